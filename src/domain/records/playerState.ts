@@ -1,0 +1,44 @@
+import * as v from 'valibot';
+
+import { IdSchema, LocalDateSchema, TimestampSchema } from './fields';
+import { PracticeSourceSchema } from './practiceLog';
+import { RoutineSchema } from './routine';
+
+export const MOVE_VERSIONS = ['standard', 'easier'] as const;
+
+export type MoveVersion = (typeof MOVE_VERSIONS)[number];
+
+const SecondsSchema = v.pipe(v.number(), v.minValue(0));
+const IndexSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
+
+const PlayerStepSchema = v.object({
+  moveId: IdSchema,
+  sec: SecondsSchema,
+  version: v.picklist(MOVE_VERSIONS),
+});
+
+export type PlayerStep = v.InferOutput<typeof PlayerStepSchema>;
+
+/** The resume snapshot. It is self-contained, so editing or deleting its source cannot break it. */
+export const PlayerStateSchema = v.pipe(
+  v.object({
+    ...PracticeSourceSchema.entries,
+    sourceName: v.optional(RoutineSchema.entries.name),
+    stepIndex: IndexSchema,
+    /** A rest precedes the step at `stepIndex`. The rest before step 0 is the lead-in. */
+    phase: v.picklist(['work', 'rest']),
+    remainingSec: SecondsSchema,
+    savedAt: TimestampSchema,
+    /** The id of the practice log that this run produces, which makes logging idempotent. */
+    logId: IdSchema,
+    startDate: LocalDateSchema,
+    steps: v.array(PlayerStepSchema),
+    restSec: SecondsSchema,
+    completedStepIndexes: v.array(IndexSchema),
+    practicedSec: SecondsSchema,
+    mirrored: v.boolean(),
+  }),
+  v.check((state) => state.stepIndex < state.steps.length),
+);
+
+export type PlayerState = v.InferOutput<typeof PlayerStateSchema>;

@@ -1,0 +1,30 @@
+import type { LocalDate } from './localDate';
+
+/** A 24-hour wall-clock time, `HH:mm`. String order is chronological order. */
+export type LocalTime = string;
+
+export type LocalDateTime = { date: LocalDate; time: LocalTime };
+
+const formatterByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+function getFormatter(timeZone: string): Intl.DateTimeFormat {
+  const formatter =
+    formatterByTimeZone.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+      hourCycle: 'h23',
+    });
+  formatterByTimeZone.set(timeZone, formatter);
+  return formatter;
+}
+
+/** Takes an explicit `timeZone` because Hermes keeps the launch-time zone in `Date`. */
+export function convertToLocalDateTime(epochMs: number, timeZone: string): LocalDateTime {
+  const [month, day, year, hour, minute] = getFormatter(timeZone).format(epochMs).split(/\D+/);
+  return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+}
