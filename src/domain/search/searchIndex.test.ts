@@ -1,0 +1,114 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import { createSearchIndex } from './searchIndex';
+import { LANGUAGES } from '../language';
+
+function searchNames(names, query, language = 'en') {
+  return createSearchIndex(names, (name) => name, language).search(query);
+}
+
+describe('matching', () => {
+  it.each([
+    ['fr', 'the', 'Thé'],
+    ['fr', 'CREME', 'Crème'],
+    ['fr', 'oeuf', 'Œuf'],
+    ['de', 'weissbrot', 'Weißbrot'],
+    ['de', 'kaese', 'Käse'],
+    ['ru', 'мед', 'Мёд'],
+    ['en', 'ｅｇｇ', 'Egg'],
+    ['ja', 'ばなな', 'バナナ'],
+    ['ja', 'ﾘﾝｺﾞ', 'りんご'],
+  ])('ignores case, accents and script in %s: %s finds %s', (language, query, name) => {
+    expect(searchNames(['Kiwi', name], query, language)).toEqual([name]);
+  });
+
+  it.each([
+    ['en', 'eggs', 'Egg'],
+    ['en', 'strawberry', 'Strawberries'],
+    ['en', 'tomatoes', 'Tomato'],
+    ['en', 'loaves', 'Meat loaf'],
+    ['es', 'nuez', 'Nueces'],
+    ['es', 'huevos fritos', 'Huevo frito'],
+    ['fr', 'gâteaux', 'Gâteau'],
+    ['de', 'Eier', 'Ei'],
+    ['de', 'Äpfel', 'Apfel'],
+    ['de', 'Kartoffeln', 'Kartoffelsalat'],
+    ['it', 'uova', 'Uovo'],
+    ['it', 'pesche', 'Pesca'],
+    ['pt', 'pães', 'Pão'],
+    ['pt', 'feijões', 'Feijão'],
+    ['ru', 'яйца', 'Яйцо'],
+    ['ru', 'огурцы', 'Огурец'],
+    ['ru', 'курица', 'Суп с курицей'],
+    ['ko', '사과들', '사과'],
+  ])('ignores inflection in %s: %s finds %s', (language, query, name) => {
+    expect(searchNames(['Kiwi', name], query, language)).toEqual([name]);
+  });
+
+  it.each([
+    ['en', 'brown rice', 'Rice, brown'],
+    ['en', 'peanutbutter', 'Peanut butter'],
+    ['en', 'shepherds pie', 'Shepherd’s pie'],
+    ['zh', '煮鸡蛋', '鸡蛋（水煮）'],
+    ['ja', 'ゆで卵', '卵（ゆで）'],
+    ['ko', '삶은달걀', '삶은 달걀'],
+    ['ko', '달걀 삶은', '삶은 달걀'],
+  ])('ignores word order and spacing in %s: %s finds %s', (language, query, name) => {
+    expect(searchNames(['Kiwi', name], query, language)).toEqual([name]);
+  });
+
+  it('matches a Korean syllable that is still being composed', () => {
+    expect(searchNames(['김밥', '김치'], '김ㅊ', 'ko')).toEqual(['김치']);
+  });
+
+  it('distinguishes voiced from unvoiced kana', () => {
+    expect(searchNames(['ごはん', 'パン'], 'ぱん', 'ja')).toEqual(['パン']);
+  });
+
+  it('requires every word of the query', () => {
+    expect(searchNames(['Rice, white', 'Brown sugar'], 'brown rice')).toEqual([]);
+  });
+
+  it('treats regular expression syntax as text', () => {
+    expect(searchNames(['Egg', 'Vitamin C+'], 'c+')).toEqual(['Vitamin C+']);
+  });
+
+  it('returns every item in its original order for a blank query', () => {
+    expect(searchNames(['Pear', 'Apple'], '  ')).toEqual(['Pear', 'Apple']);
+  });
+
+  it('finds any item by its own name', () => {
+    fc.assert(
+      fc.property(
+        fc.string({ unit: 'grapheme' }),
+        fc.constantFrom(...LANGUAGES),
+        (name, language) => {
+          expect(searchNames([name], name, language)).toEqual([name]);
+        },
+      ),
+    );
+  });
+});
+
+describe('ranking', () => {
+  it('ranks a whole word before a prefix, and a prefix before a substring', () => {
+    const names = ['Veggie burger', 'Eggplant', 'Egg'];
+    expect(searchNames(names, 'egg')).toEqual(['Egg', 'Eggplant', 'Veggie burger']);
+  });
+
+  it.each([
+    ['en', 'milk', 'Milk, whole', 'Milk chocolate'],
+    ['en', 'eggs', 'Egg, boiled', 'Eggs Benedict'],
+    ['en', 'ban', 'Banana', 'Banana bread'],
+    ['zh', '蛋', '鸡蛋', '蛋糕'],
+    ['ko', '우유', '저지방우유', '우유식빵'],
+  ])('ranks the plain item first in %s: %s gives %s before %s', (language, query, plain, dish) => {
+    expect(searchNames([dish, plain], query, language)).toEqual([plain, dish]);
+  });
+
+  it('keeps the original order of equally ranked items', () => {
+    const names = ['Chicken breast', 'Chicken soup'];
+    expect(searchNames(names, 'chicken')).toEqual(names);
+  });
+});

@@ -1,0 +1,79 @@
+import { createTermMatcher, type SearchableName, type TermMatcher } from './matchTerm';
+import { type Token, tokenizeText } from './tokenize';
+import type { Language } from '../language';
+
+export type SearchIndex<Item> = {
+  /** Returns the items that match every word of `query`, best first. A blank query matches all. */
+  search(query: string): Item[];
+};
+
+type IndexEntry<Item> = SearchableName & {
+  item: Item;
+  /** The words before the first comma or bracket: "Milk" in "Milk, whole". */
+  headWords: readonly Token[];
+};
+
+type RankedItem<Item> = {
+  item: Item;
+  /** True when the query names the item itself rather than one of its ingredients. */
+  isHeadMatch: boolean;
+  cost: number;
+  extraLength: number;
+  headWordCount: number;
+};
+
+function createIndexEntry<Item>(item: Item, name: string, language: Language): IndexEntry<Item> {
+  const [head = '', ...qualifiers] = name.split(/[,(，、（]/);
+  const headWords = tokenizeText(head, language);
+  const words = [...headWords, ...qualifiers.flatMap((text) => tokenizeText(text, language))];
+  return { item, headWords, words, joinedText: words.map((word) => word.text).join('') };
+}
+
+function rankEntry<Item>(
+  entry: IndexEntry<Item>,
+  terms: readonly Token[],
+  matchers: readonly TermMatcher[],
+): RankedItem<Item> | undefined {
+  let cost = 0;
+  let extraLength = 0;
+  for (const matchTerm of matchers) {
+    const match = matchTerm(entry);
+    if (!match) return undefined;
+    cost += match.cost;
+    extraLength += match.extraLength;
+  }
+  const { item, headWords } = entry;
+  const isHeadMatch = headWords.every((word) => terms.some((term) => term.stem === word.stem));
+  return { item, isHeadMatch, cost, extraLength, headWordCount: headWords.length };
+}
+
+function compareRanks<Item>(first: RankedItem<Item>, second: RankedItem<Item>): number {
+  return (
+    Number(second.isHeadMatch) - Number(first.isHeadMatch) ||
+    first.cost - second.cost ||
+    first.extraLength - second.extraLength ||
+    first.headWordCount - second.headWordCount
+  );
+}
+
+/** Tokenizes every name once. Items of equal rank keep their order in `items`. */
+export function createSearchIndex<Item>(
+  items: readonly Item[],
+  getName: (item: Item) => string,
+  language: Language,
+): SearchIndex<Item> {
+  const entries = items.map((item) => createIndexEntry(item, getName(item), language));
+
+  return {
+    search(query) {
+      const terms = tokenizeText(query, language);
+      if (terms.length === 0) return [...items];
+      const matchers = terms.map(createTermMatcher);
+      return entries
+        .map((entry) => rankEntry(entry, terms, matchers))
+        .filter((rankedItem) => rankedItem !== undefined)
+        .sort(compareRanks)
+        .map(({ item }) => item);
+    },
+  };
+}
