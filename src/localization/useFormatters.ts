@@ -1,0 +1,10 @@
+import { useTranslation } from 'react-i18next';
+
+import { resolveLanguage } from '@/domain/language';
+
+import { type Formatters, getFormatters } from './formatters';
+
+export function useFormatters(): Formatters {
+  const { i18n } = useTranslation();
+  return getFormatters(resolveLanguage([i18n.language]));
+}
