@@ -1,12 +1,14 @@
 import * as v from 'valibot';
 
 import { IdSchema, LocalDateSchema, TimestampSchema } from './fields';
-import { PracticeSourceSchema } from './practiceLog';
+import { MAX_DURATION_SEC, type PracticeLog, PracticeSourceSchema } from './practiceLog';
 import { RoutineSchema } from './routine';
 
 export const MOVE_VERSIONS = ['standard', 'easier'] as const;
 
 export type MoveVersion = (typeof MOVE_VERSIONS)[number];
+
+const RESUME_WINDOW_MS = 2 * 60 * 60 * 1000;
 
 const SecondsSchema = v.pipe(v.number(), v.minValue(0));
 const IndexSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
@@ -42,3 +44,30 @@ export const PlayerStateSchema = v.pipe(
 );
 
 export type PlayerState = v.InferOutput<typeof PlayerStateSchema>;
+
+export function isSnapshotExpired(snapshot: PlayerState, epochMs: number): boolean {
+  return epochMs - Date.parse(snapshot.savedAt) > RESUME_WINDOW_MS;
+}
+
+/** A snapshot before it receives its timestamp. */
+export type PlayerRun = Omit<PlayerState, 'savedAt'>;
+
+/** Returns null when `run` has no completed move. */
+export function createPracticeLog(
+  run: PlayerRun,
+  status: PracticeLog['status'],
+): PracticeLog | null {
+  const completedSteps = run.steps.filter((_, index) => run.completedStepIndexes.includes(index));
+  if (completedSteps.length === 0) return null;
+  return {
+    id: run.logId,
+    date: run.startDate,
+    sourceType: run.sourceType,
+    sourceId: run.sourceId,
+    sourceName: run.sourceName,
+    completedMoves: completedSteps.length,
+    totalMoves: run.steps.length,
+    durationSec: Math.min(Math.round(run.practicedSec), MAX_DURATION_SEC),
+    status,
+  };
+}

@@ -4,9 +4,9 @@ import { createIntegerSchema, createTextSchema, IdSchema, LocalDateSchema } from
 import { RoutineSchema } from './routine';
 
 export const MAX_NOTE_LENGTH = 1000;
+export const MAX_DURATION_SEC = 86_400;
 
 const CountSchema = createIntegerSchema({ min: 0, max: 1000 });
-const SECONDS_PER_DAY = 86_400;
 
 export const PracticeSourceSchema = v.object({
   sourceType: v.picklist(['session', 'routine']),
@@ -14,6 +14,10 @@ export const PracticeSourceSchema = v.object({
 });
 
 export type PracticeSource = v.InferOutput<typeof PracticeSourceSchema>;
+
+export function getSourceKey({ sourceType, sourceId }: PracticeSource): string {
+  return `${sourceType}/${sourceId}`;
+}
 
 export const NoteSchema = createTextSchema(MAX_NOTE_LENGTH);
 
@@ -26,7 +30,7 @@ export const PracticeLogSchema = v.pipe(
     sourceName: v.optional(RoutineSchema.entries.name),
     completedMoves: CountSchema,
     totalMoves: CountSchema,
-    durationSec: createIntegerSchema({ min: 0, max: SECONDS_PER_DAY }),
+    durationSec: createIntegerSchema({ min: 0, max: MAX_DURATION_SEC }),
     status: v.picklist(['completed', 'partial']),
     note: v.nullish(NoteSchema),
   }),

@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { formatISO } from 'date-fns/formatISO';
 import { getISODay } from 'date-fns/getISODay';
 import { isValid } from 'date-fns/isValid';
@@ -51,4 +52,12 @@ export function getYearMonth(date: LocalDate): YearMonth {
 
 export function addCalendarMonths(month: YearMonth, monthCount: number): YearMonth {
   return getYearMonth(formatLocalDate(addMonths(parseISO(month), monthCount)));
+}
+
+/** The months that the inclusive range from `startDate` to `endDate` touches. */
+export function listMonths(startDate: LocalDate, endDate: LocalDate): YearMonth[] {
+  const monthCount = differenceInCalendarMonths(parseISO(endDate), parseISO(startDate)) + 1;
+  return Array.from({ length: monthCount }, (_, offset) =>
+    addCalendarMonths(getYearMonth(startDate), offset),
+  );
 }

@@ -1,0 +1,36 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { WeightEntry } from '@/domain/records/weightEntry';
+import type { LocalDate } from '@/domain/time/localDate';
+import { getCurrentDate } from '@/services/clock/clock';
+import { DOCUMENTS } from '@/storage/documents';
+
+import { deleteRecord, saveRecord } from './persistence/changeDocument';
+import { selectDocument } from './persistence/selectors';
+import type { AppThunk, RootState } from './types';
+
+/** `date` defaults to the clock's current date. */
+export type WeightEntryInput = { weightKg: number; date?: LocalDate; id?: string };
+
+/** Oldest first. Requires `useLoadedCollection('weightEntries')`. */
+export const selectWeightEntries = createSelector(
+  [(state: RootState) => selectDocument(state, DOCUMENTS.weightEntries)],
+  (entries): readonly WeightEntry[] =>
+    [...entries].sort((first, second) => (first.date < second.date ? -1 : 1)),
+);
+
+/** Replaces any entry of the same date. Passing a deleted entry undoes its deletion. */
+export function saveWeightEntry(input: WeightEntryInput): AppThunk<WeightEntry> {
+  return (dispatch, _getState, { services }) =>
+    dispatch(
+      saveRecord(DOCUMENTS.weightEntries, {
+        id: input.id ?? services.device.createId(),
+        date: input.date ?? getCurrentDate(services.clock),
+        weightKg: input.weightKg,
+      }),
+    );
+}
+
+export function deleteWeightEntry(entry: WeightEntry): AppThunk {
+  return deleteRecord(DOCUMENTS.weightEntries, entry.date);
+}
