@@ -57,15 +57,20 @@ export function endPractice(
   };
 }
 
-/** Stores `run` with the current time. Another run's snapshot is first logged as `partial`. */
+/**
+ * Stores `run` with the current time. Another run's snapshot is ended as `partial`, never
+ * overwritten, so a call may store nothing; the player calls again every second.
+ */
 export function savePlayerSnapshot(run: PlayerRun): AppThunk {
   return (dispatch, getState, { services }) => {
-    // An unread snapshot may hold an unlogged run. The player calls again in a second.
     if (!selectIsLoaded(getState(), DOCUMENTS.playerState.name)) return;
     if (selectLogOfRun(getState(), run)) return;
 
-    const previous = selectPlayerSnapshot(getState());
-    if (previous && previous.logId !== run.logId) void dispatch(endPractice(previous, 'partial'));
+    const storedSnapshot = selectDocument(getState(), DOCUMENTS.playerState);
+    if (storedSnapshot && storedSnapshot.logId !== run.logId) {
+      void dispatch(endPractice(storedSnapshot, 'partial'));
+      return;
+    }
 
     const snapshot = { ...run, savedAt: getCurrentTimestamp(services.clock) };
     dispatch(changeDocument(DOCUMENTS.playerState, () => snapshot));

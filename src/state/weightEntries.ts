@@ -19,16 +19,16 @@ export const selectWeightEntries = createSelector(
     [...entries].sort((first, second) => (first.date < second.date ? -1 : 1)),
 );
 
-/** Replaces any entry of the same date. Passing a deleted entry undoes its deletion. */
+/** Replaces any entry with the same date or id. Passing a deleted entry undoes its deletion. */
 export function saveWeightEntry(input: WeightEntryInput): AppThunk<WeightEntry> {
-  return (dispatch, _getState, { services }) =>
-    dispatch(
-      saveRecord(DOCUMENTS.weightEntries, {
-        id: input.id ?? services.device.createId(),
-        date: input.date ?? getCurrentDate(services.clock),
-        weightKg: input.weightKg,
-      }),
-    );
+  return (dispatch, getState, { services }) => {
+    const id = input.id ?? services.device.createId();
+    const date = input.date ?? getCurrentDate(services.clock);
+    const previousEntry = selectWeightEntries(getState()).find((entry) => entry.id === id);
+    const savedEntry = dispatch(saveRecord(DOCUMENTS.weightEntries, { ...input, id, date }));
+    if (previousEntry && previousEntry.date !== date) dispatch(deleteWeightEntry(previousEntry));
+    return savedEntry;
+  };
 }
 
 export function deleteWeightEntry(entry: WeightEntry): AppThunk {

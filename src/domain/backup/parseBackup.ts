@@ -9,10 +9,10 @@ import {
 } from './backup';
 import { isTruncatedJsonObject } from './isTruncatedJsonObject';
 import {
-  deduplicateRecords,
   LIST_COLLECTIONS,
   type ListCollection,
   RECORD_TYPES,
+  type RecordType,
 } from '../records/collections';
 
 export const MAX_BACKUP_BYTES = 50_000_000;
@@ -41,9 +41,12 @@ function describeIssue(issue: v.BaseIssue<unknown>): BackupProblem {
     : { reason: 'wrongShape' };
 }
 
-function hasDuplicates(backup: Backup, collection: ListCollection): boolean {
+function hasDuplicateRecords(backup: Backup, collection: ListCollection): boolean {
+  const recordType: RecordType<unknown> = RECORD_TYPES[collection];
   const records = backup[collection];
-  return deduplicateRecords<unknown>(records, RECORD_TYPES[collection]).length < records.length;
+  const keys = records.map(recordType.getKey);
+  const ids = records.flatMap((record) => ('id' in record ? [record.id] : []));
+  return new Set(keys).size < keys.length || new Set(ids).size < ids.length;
 }
 
 function validateBackup(input: unknown): ParsedBackup {
@@ -53,7 +56,7 @@ function validateBackup(input: unknown): ParsedBackup {
   if (!result.success) return { status: 'invalid', ...describeIssue(result.issues[0]) };
   const backup = result.output;
 
-  const collection = LIST_COLLECTIONS.find((name) => hasDuplicates(backup, name));
+  const collection = LIST_COLLECTIONS.find((name) => hasDuplicateRecords(backup, name));
   if (collection) return { status: 'invalid', reason: 'duplicateRecords', collection };
 
   if (backup.seasonEnrollments.filter(({ status }) => status === 'active').length > 1) {

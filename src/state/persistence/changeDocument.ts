@@ -23,20 +23,19 @@ export function changeDocument<T>(
 ): AppThunk {
   return (dispatch, getState, { persistence: { heldChanges } }) => {
     const { name } = document;
+    const previousValue = selectDocument(getState(), document);
+    const value = change(previousValue);
     if (!selectIsLoaded(getState(), name)) {
       heldChanges.set(name, [...(heldChanges.get(name) ?? []), change as DocumentChange]);
       void dispatch(loadDocuments([document]));
     }
-    const previousValue = selectDocument(getState(), document);
-    const value = change(previousValue);
     if (value !== previousValue) dispatch(documentChanged({ name, value }));
   };
 }
 
 /** Throws, and changes nothing, if a value in `fields` is invalid. */
 export function updateFields<T>(document: ObjectDocument<T>, fields: Partial<T>): AppThunk {
-  v.assert(document.schema, { ...document.defaultValue, ...fields });
-  return changeDocument(document, (value) => ({ ...value, ...fields }));
+  return changeDocument(document, (value) => v.parse(document.schema, { ...value, ...fields }));
 }
 
 /** Adds `record`, or replaces the one with its key. Throws, and changes nothing, if it is invalid. */
