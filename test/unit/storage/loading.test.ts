@@ -1,0 +1,111 @@
+import { describe, expect, it } from 'vitest';
+
+import { addMealEntries, selectMealEntriesByDate } from '@/state/mealEntries';
+import { loadMonths } from '@/state/pages';
+import { selectProfile } from '@/state/profile';
+import { addStepEntry } from '@/state/stepEntries';
+import { refreshToday, selectToday } from '@/state/today';
+
+import { createMemoryStorage } from '../../stand-ins/createMemoryStorage';
+import { getStorageKey } from '../../stand-ins/createStoredValues';
+import { createTestServices } from '../../stand-ins/createTestServices';
+import { launchStore, launchStoreOn, type TestStore } from '../../stand-ins/launchStore';
+import { buildMealEntries, buildMealEntry, TODAY } from '../../stand-ins/records';
+import { createFullBackup } from '../backup/backupHelpers';
+
+function listOperationKeys({ storage }: TestStore, method: string) {
+  return storage.operations
+    .filter((operation) => operation.method === method)
+    .map(({ key }) => key);
+}
+
+describe('start-up', () => {
+  it('takes language and units from the device on a fresh install', async () => {
+    const services = createTestServices();
+    services.device.regionalSettings = { language: 'es', units: 'imperial', uses24HourClock: null };
+
+    const store = await launchStoreOn(createMemoryStorage(), services);
+
+    expect(selectProfile(store.getState())).toMatchObject({
+      locale: 'es',
+      units: 'imperial',
+      onboardingDone: false,
+    });
+  });
+
+  it('reads the same keys for three years of history as for two months', async () => {
+    const shortStore = await launchStore(createFullBackup(1, 60));
+    const longStore = await launchStore(createFullBackup(1, 1096));
+
+    expect(listOperationKeys(longStore, 'get')).toEqual(listOperationKeys(shortStore, 'get'));
+  });
+
+  it.each(['weightEntries', 'customFoods'])('does not read %s', async (name) => {
+    const store = await launchStore(createFullBackup(1));
+
+    expect(listOperationKeys(store, 'get')).not.toContain(getStorageKey(name));
+  });
+});
+
+describe('pages', () => {
+  it('logging several entries writes their page once and nothing else', async () => {
+    const store = await launchStore(createFullBackup(1, 60));
+
+    store.dispatch(addMealEntries(buildMealEntries(3)));
+    await store.waitForWrites();
+
+    expect(listOperationKeys(store, 'set')).toEqual([getStorageKey('mealEntries/2027-01')]);
+  });
+
+  it('overlapping requests read a page once', async () => {
+    const store = await launchStore();
+    store.storage.operations.length = 0;
+
+    await Promise.all([1, 2].map(() => store.dispatch(loadMonths('mealEntries', ['2026-03']))));
+
+    expect(listOperationKeys(store, 'get')).toEqual([getStorageKey('mealEntries/2026-03')]);
+  });
+
+  it('a change made during a read is merged with the stored records', async () => {
+    const date = '2026-03-05';
+    const store = await launchStore({ mealEntries: buildMealEntries(2, date) });
+
+    const loading = store.dispatch(loadMonths('mealEntries', ['2026-03', '2026-03']));
+    store.dispatch(addMealEntries([buildMealEntry({ date })]));
+    await loading;
+
+    expect(selectMealEntriesByDate(store.getState(), date)).toHaveLength(3);
+  });
+
+  it('a selection keeps its identity when another document changes', async () => {
+    const store = await launchStore({ mealEntries: buildMealEntries(2) });
+    const entries = selectMealEntriesByDate(store.getState(), TODAY);
+
+    store.dispatch(addStepEntry(500));
+
+    expect(selectMealEntriesByDate(store.getState(), TODAY)).toBe(entries);
+  });
+});
+
+describe('refreshToday', () => {
+  it('loads the pages of a new month', async () => {
+    const mealEntries = buildMealEntries(1, '2027-02-01');
+    const store = await launchStore({ mealEntries });
+    store.services.clock.setTime('2027-02-01T00:02:00Z');
+
+    await store.dispatch(refreshToday());
+
+    expect(selectMealEntriesByDate(store.getState(), selectToday(store.getState()))).toEqual(
+      mealEntries,
+    );
+  });
+
+  it('leaves the state unchanged within a day', async () => {
+    const store = await launchStore(createFullBackup(1));
+    const state = store.getState();
+
+    await store.dispatch(refreshToday());
+
+    expect(store.getState()).toBe(state);
+  });
+});
