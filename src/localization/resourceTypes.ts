@@ -1,6 +1,12 @@
 import type common from './locales/en/common.json';
 import type foods from './locales/en/foods.json';
 import type mealPlan from './locales/en/mealPlan.json';
+import type movesMorning from './locales/en/movesMorning.json';
+import type movesSeated from './locales/en/movesSeated.json';
+import type movesStanding from './locales/en/movesStanding.json';
+import type movesWalking from './locales/en/movesWalking.json';
+import type movesWall from './locales/en/movesWall.json';
+import type movesYoga from './locales/en/movesYoga.json';
 import type servings from './locales/en/servings.json';
 
 /** Each locale file is a top-level key of the single namespace. English defines the keys. */
@@ -8,6 +14,12 @@ type Translations = {
   common: typeof common;
   foods: typeof foods;
   mealPlan: typeof mealPlan;
+  movesMorning: typeof movesMorning;
+  movesSeated: typeof movesSeated;
+  movesStanding: typeof movesStanding;
+  movesWalking: typeof movesWalking;
+  movesWall: typeof movesWall;
+  movesYoga: typeof movesYoga;
   servings: typeof servings;
 };
 

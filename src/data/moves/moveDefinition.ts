@@ -1,0 +1,57 @@
+import type { PoseTiming, SidePattern } from '@/domain/movement/moveTiming';
+import type { TranslationKey } from '@/domain/translationKey';
+import type { Framing, Pose, Prop, ViewAngle } from '@/figure/pose';
+
+import type { CueKeys, Move } from './move';
+
+type KeyPrefix<Key, Suffix extends string> = Key extends `moves${infer Rest}.${Suffix}`
+  ? `moves${Rest}`
+  : never;
+
+/** A locale entry with `name`, `setup`, `mistake` and `easier`, such as `movesStanding.opening`. */
+type MoveTextKey = KeyPrefix<TranslationKey, 'mistake'>;
+
+export type Cue = TranslationKey | CueKeys;
+
+/** One row of a move's table: a key pose, and how the teacher arrives at it. */
+export interface PoseRow extends Pose, Omit<PoseTiming, 'cueIndex' | 'holdCueIndex'> {
+  /** Spoken as she starts toward this pose. */
+  cue?: Cue;
+  /** Spoken as the hold starts. */
+  holdCue?: Cue;
+  /** Marks the pose that represents the move in a still picture. */
+  isStill?: boolean;
+  /** What differs in the easier version. */
+  easier?: Partial<Pose> & { cue?: Cue; holdCue?: Cue };
+}
+
+export interface EasierDefinition {
+  /** Overrides for every pose, applied before each row's own `easier`. */
+  adjustPose?: (pose: Pose) => Partial<Pose>;
+  /** Replaces the standard version's prop. */
+  prop?: Prop;
+  setupKey?: TranslationKey;
+}
+
+export interface MoveDefinition extends Pick<Move, 'id' | 'position' | 'defaultSec' | 'loads'> {
+  text: MoveTextKey;
+  traditionalName?: NonNullable<Move['traditionalName']>;
+  pattern: SidePattern;
+  repetitionsPerBreath?: number;
+  bestAngle: ViewAngle;
+  /** Defaults to `wholeBody`. */
+  framing?: Framing;
+  /** Defaults to the chair for a chair move. */
+  prop?: Prop;
+  isOneLegged?: boolean;
+  /** Written for the left side. */
+  poses: readonly [PoseRow, ...PoseRow[]];
+  /** Where a step ends and a sided move changes sides. Defaults to the first pose. */
+  neutralPose?: Pose & { easier?: Partial<Pose> };
+  easier?: EasierDefinition;
+}
+
+/** A cue whose locale entry holds a whole sentence for `left` and another for `right`. */
+export function createSidedCue(key: KeyPrefix<TranslationKey, 'left'>): CueKeys {
+  return { left: `${key}.left`, right: `${key}.right` };
+}

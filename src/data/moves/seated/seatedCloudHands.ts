@@ -1,0 +1,60 @@
+import { defineMove } from '../defineMove';
+import { createSidedCue } from '../moveDefinition';
+import { halveTurn } from '../vocabulary/adjustments';
+import { LAP, placeHand } from '../vocabulary/hands';
+import { SEATED } from '../vocabulary/stances';
+
+const TEXT = 'movesSeated.seatedCloudHands';
+
+export const SEATED_CLOUD_HANDS = defineMove({
+  id: 'seated-cloud-hands',
+  text: TEXT,
+  traditionalName: { chinese: '云手', pinyin: 'yún shǒu' },
+  position: 'chair',
+  pattern: 'alternating',
+  bestAngle: 'front',
+  defaultSec: 60,
+  loads: ['shoulders', 'back'],
+  repetitionsPerBreath: 1,
+  poses: [
+    {
+      seconds: 1.8,
+      cue: `${TEXT}.cues.change`,
+      stance: SEATED,
+      weight: [40, 60],
+      waist: -25,
+      leftHand: placeHand('shoulder', 'midAcross', 'back'),
+      rightHand: placeHand('ribs', 'diagonal', ['down', 'down', 'outward']),
+      gaze: 'leftHand',
+      easier: {
+        leftHand: placeHand('ribs', 'midAcross', 'back'),
+        rightHand: placeHand('belly', 'diagonal', 'down'),
+      },
+    },
+    {
+      seconds: 1.6,
+      cue: createSidedCue(`${TEXT}.cues.drift`),
+      stance: SEATED,
+      leftHand: placeHand('face', 'midCenter', 'back', {
+        offset: { x: 0.04, y: -0.04 },
+        elbow: ['down', 'outward'],
+      }),
+      rightHand: placeHand('belly', 'near', ['back', 'inward'], { offset: { x: -0.03, y: -0.03 } }),
+      gaze: 'leftHand',
+      easier: { leftHand: placeHand('chest', 'midCenter', 'back') },
+    },
+    {
+      seconds: 1.6,
+      isStill: true,
+      stance: SEATED,
+      weight: [60, 40],
+      waist: 25,
+      leftHand: placeHand('face', 'mid', ['front', 'inward'], { offset: { x: 0.03, y: -0.04 } }),
+      rightHand: placeHand('ribs', 'nearAcross', ['back', 'up'], { offset: { y: -0.03 } }),
+      gaze: 'leftHand',
+      easier: { leftHand: placeHand('chest', 'mid', ['down', 'inward']) },
+    },
+  ],
+  neutralPose: { stance: SEATED, leftHand: LAP },
+  easier: { adjustPose: halveTurn },
+});

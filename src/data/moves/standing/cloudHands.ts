@@ -1,0 +1,60 @@
+import { defineMove } from '../defineMove';
+import { createSidedCue } from '../moveDefinition';
+import { halveTurn } from '../vocabulary/adjustments';
+import { HANG, placeHand } from '../vocabulary/hands';
+import { HORSE, SOFT } from '../vocabulary/stances';
+
+const TEXT = 'movesStanding.cloudHands';
+
+export const CLOUD_HANDS = defineMove({
+  id: 'cloud-hands',
+  text: TEXT,
+  traditionalName: { chinese: '云手', pinyin: 'yún shǒu' },
+  position: 'standing',
+  pattern: 'alternating',
+  bestAngle: 'front',
+  defaultSec: 60,
+  loads: ['knees', 'shoulders', 'back'],
+  repetitionsPerBreath: 1,
+  poses: [
+    {
+      seconds: 1.8,
+      cue: `${TEXT}.cues.change`,
+      stance: HORSE,
+      weight: [25, 75],
+      waist: -35,
+      leftHand: placeHand('shoulder', 'midAcross', 'back'),
+      rightHand: placeHand('ribs', 'diagonal', ['down', 'down', 'outward']),
+      gaze: 'leftHand',
+      easier: {
+        leftHand: placeHand('ribs', 'midAcross', 'back'),
+        rightHand: placeHand('belly', 'diagonal', 'down'),
+      },
+    },
+    {
+      seconds: 1.6,
+      cue: createSidedCue(`${TEXT}.cues.drift`),
+      stance: HORSE,
+      leftHand: placeHand('face', 'midCenter', 'back', {
+        offset: { x: 0.04, y: -0.04 },
+        elbow: ['down', 'outward'],
+      }),
+      rightHand: placeHand('belly', 'near', ['back', 'inward'], { offset: { x: -0.03, y: -0.03 } }),
+      gaze: 'leftHand',
+      easier: { leftHand: placeHand('chest', 'midCenter', 'back') },
+    },
+    {
+      seconds: 1.6,
+      isStill: true,
+      stance: HORSE,
+      weight: [75, 25],
+      waist: 35,
+      leftHand: placeHand('face', 'mid', ['front', 'inward'], { offset: { x: 0.03, y: -0.04 } }),
+      rightHand: placeHand('ribs', 'nearAcross', ['back', 'up'], { offset: { y: -0.03 } }),
+      gaze: 'leftHand',
+      easier: { leftHand: placeHand('chest', 'mid', ['down', 'inward']) },
+    },
+  ],
+  neutralPose: { stance: HORSE, sink: SOFT, leftHand: HANG },
+  easier: { adjustPose: (pose) => ({ ...halveTurn(pose), sink: SOFT }) },
+});

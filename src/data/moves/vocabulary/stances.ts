@@ -1,0 +1,54 @@
+import { BODY } from '@/figure/dimensions';
+import type { FootPlacement, Stance } from '@/figure/pose';
+import { RADIANS_PER_DEGREE } from '@/figure/vector';
+
+// Values for a pose's `sink`.
+export const UPRIGHT = 0.003;
+export const SOFT = 0.012;
+export const SUNK = 0.028;
+
+// Values for a pose's `leftFoot` or `rightFoot`.
+export const BALL_ONLY = { pitch: -22 };
+export const HEEL_ONLY = { pitch: 22 };
+export const SOLE_FLAT = { pitch: 0 };
+
+/** A flat foot whose ankle is `x` outward from the midline and `z` ahead. */
+export function placeFoot(x: number, z: number, turnOut = 0): FootPlacement {
+  return { x, z, turnOut, pitch: 0, lift: 0 };
+}
+
+/** Turns `foot` to `turnOut` degrees while its heel stays in position. */
+export function pivotOnHeel(foot: FootPlacement, turnOut: number): FootPlacement {
+  const from = foot.turnOut * RADIANS_PER_DEGREE;
+  const to = turnOut * RADIANS_PER_DEGREE;
+  return {
+    ...foot,
+    x: foot.x + BODY.ankleToHeel * (Math.sin(to) - Math.sin(from)),
+    z: foot.z + BODY.ankleToHeel * (Math.cos(to) - Math.cos(from)),
+    turnOut,
+  };
+}
+
+export function createEvenStance(foot: FootPlacement, sink: number): Stance {
+  return { left: foot, right: foot, sink };
+}
+
+export const NARROW = createEvenStance(placeFoot(0.04, 0), UPRIGHT);
+export const EASY = createEvenStance(placeFoot(0.06, 0, 5), UPRIGHT);
+export const PARALLEL = createEvenStance(placeFoot(0.085, 0, 5), UPRIGHT);
+export const HORSE = createEvenStance(placeFoot(0.125, 0, 12), SUNK);
+
+/** Both feet are turned out, so either can become the rear foot without pivoting. */
+export const HOME = createEvenStance(placeFoot(0.045, 0, 25), SUNK);
+
+// In these stances the right foot stays where it is in HOME.
+export const T_STEP: Stance = { ...HOME, left: { ...HOME.left, ...BALL_ONLY } };
+export const BOW: Stance = { ...HOME, left: placeFoot(0.095, 0.23) };
+export const HEEL: Stance = { ...BOW, left: { ...BOW.left, ...HEEL_ONLY } };
+export const ONE_LEG: Stance = {
+  ...HOME,
+  left: { ...placeFoot(0.045, 0.19, 5), pitch: -25, lift: 0.13 },
+  sink: SOFT,
+};
+
+export const SEATED: Stance = { ...createEvenStance(placeFoot(0.07, 0.245, 6), 0), isSeated: true };

@@ -1,0 +1,51 @@
+import { defineMove } from '../defineMove';
+import { createSidedCue } from '../moveDefinition';
+import { placeFingertipsOnWall, placeHandOnWall } from '../vocabulary/hands';
+import { HEEL_ONLY, NARROW, placeFoot, SOFT } from '../vocabulary/stances';
+
+const TEXT = 'movesWall.wallTandem';
+const WALL_Z = 0.31;
+const HAND_HEIGHT = 0.76;
+const PALM = placeHandOnWall(WALL_Z, HAND_HEIGHT);
+const TANDEM = { ...NARROW, left: placeFoot(-NARROW.right.x, 0.15), sink: SOFT };
+const HALF_TANDEM = { ...TANDEM, left: placeFoot(0.025, 0.075) };
+
+export const WALL_TANDEM = defineMove({
+  id: 'wall-tandem',
+  text: TEXT,
+  position: 'wall',
+  pattern: 'alternating',
+  bestAngle: 'side',
+  defaultSec: 64,
+  loads: ['balance', 'hips'],
+  prop: { kind: 'wall', z: WALL_Z },
+  poses: [
+    {
+      seconds: 2.5,
+      breath: 'exhale',
+      cue: `${TEXT}.cues.stepBack`,
+      stance: NARROW,
+      leftHand: PALM,
+    },
+    {
+      seconds: 2.5,
+      breath: 'inhale',
+      cue: createSidedCue(`${TEXT}.cues.step`),
+      stance: TANDEM,
+      leftFoot: HEEL_ONLY,
+      weight: [5, 95],
+      leftHand: PALM,
+      easier: { cue: createSidedCue(`${TEXT}.cues.halfStep`), stance: HALF_TANDEM },
+    },
+    {
+      seconds: 1.5,
+      breath: 'exhale',
+      holdSec: 9.5,
+      cue: `${TEXT}.cues.settle`,
+      isStill: true,
+      stance: TANDEM,
+      leftHand: placeFingertipsOnWall(WALL_Z, HAND_HEIGHT),
+      easier: { stance: HALF_TANDEM, leftHand: PALM },
+    },
+  ],
+});

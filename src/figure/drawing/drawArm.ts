@@ -1,0 +1,88 @@
+import { drawHand, drawPalm } from './drawHand';
+import { createCircle, createDisc, drawHull, projectEllipsoid } from './hull';
+import { drawOpenCapsule } from './path';
+import { BODY } from '../dimensions';
+import type { SideSign } from '../skeleton/rig';
+import type { Skeleton } from '../skeleton/skeleton';
+import { type Camera, project, projectTransform } from '../stage/camera';
+import { toLocalPoint, type Transform } from '../transform';
+import { clamp, dot, lerpVector, scale, subtract, type Vector } from '../vector';
+
+const ELBOW_RADIUS = 0.027;
+/** A limb beside the trunk counts as in front, so that it does not flicker in the front view. */
+const FRONT_THRESHOLD = -0.2;
+
+export interface ArmDrawing {
+  upperArm: string;
+  forearm: string;
+  cuff: string;
+  hand: string;
+  palm: string;
+  isUpperArmInFront: boolean;
+  isForearmInFront: boolean;
+  nearness: number;
+}
+
+/**
+ * Tests the plane that separates the segment from the trunk. The result changes only when that
+ * plane is edge-on, where the two do not overlap in the picture.
+ */
+function isInFrontOfTrunk(chest: Transform, camera: Camera, start: Vector, end: Vector): boolean {
+  'worklet';
+  const from = toLocalPoint(chest, start);
+  const to = toLocalPoint(chest, end);
+  const fromX = from.x / BODY.trunkHalfWidth;
+  const fromZ = from.z / BODY.trunkHalfDepth;
+  const deltaX = to.x / BODY.trunkHalfWidth - fromX;
+  const deltaZ = to.z / BODY.trunkHalfDepth - fromZ;
+  const closest = clamp(
+    -(fromX * deltaX + fromZ * deltaZ) / (deltaX ** 2 + deltaZ ** 2 || 1),
+    0,
+    1,
+  );
+  const normalX = (fromX + deltaX * closest) / BODY.trunkHalfWidth;
+  const normalZ = (fromZ + deltaZ * closest) / BODY.trunkHalfDepth;
+  const facing = normalX * dot(chest.left, camera.near) + normalZ * dot(chest.forward, camera.near);
+  return facing > FRONT_THRESHOLD * Math.hypot(normalX, normalZ);
+}
+
+export function drawArm(skeleton: Skeleton, camera: Camera, sideSign: SideSign): ArmDrawing {
+  'worklet';
+  const arm = sideSign === 1 ? skeleton.leftArm : skeleton.rightArm;
+  const { chest } = skeleton.body;
+  const { shoulderLift, shoulderForward } = skeleton.rig.trunk;
+  const shoulder = project(camera, arm.shoulder);
+  const elbow = project(camera, arm.elbow);
+  const hand = projectTransform(camera, arm.hand);
+  const forearmAxis = scale(subtract(hand.origin, elbow), 1 / BODY.forearm);
+  const cuffStart = lerpVector(elbow, hand.origin, 0.74);
+  const cuffEnd = lerpVector(elbow, hand.origin, 0.91);
+
+  const armhole = projectEllipsoid(projectTransform(camera, chest), [
+    0.082 * sideSign,
+    shoulderLift - 0.016,
+    shoulderForward,
+    0.006,
+    0.039,
+    0.03,
+  ]);
+  const deltoid = createCircle(lerpVector(shoulder, elbow, 0.12), 0.0245);
+  return {
+    upperArm: drawHull(
+      [armhole, deltoid, createCircle(elbow, ELBOW_RADIUS)],
+      subtract(elbow, shoulder),
+      16,
+    ),
+    forearm: drawOpenCapsule(elbow, ELBOW_RADIUS, cuffStart, 0.022),
+    cuff: drawHull(
+      [createDisc(cuffStart, 0.0245, forearmAxis), createDisc(cuffEnd, 0.021, forearmAxis)],
+      forearmAxis,
+      12,
+    ),
+    hand: drawHand(hand, arm.fingers, lerpVector(elbow, hand.origin, 0.97)),
+    palm: drawPalm(hand, arm.fingers),
+    isUpperArmInFront: isInFrontOfTrunk(chest, camera, arm.shoulder, arm.elbow),
+    isForearmInFront: isInFrontOfTrunk(chest, camera, arm.elbow, arm.hand.origin),
+    nearness: hand.origin.z + hand.up.z * BODY.wristToPalm,
+  };
+}

@@ -1,0 +1,121 @@
+import { drawHull, type Ellipsoid, projectEllipsoid } from './hull';
+import { drawEllipse, drawLens } from './path';
+import { type Transform, transformPoint } from '../transform';
+import { clamp, lerpVector } from '../vector';
+
+const SKULL: Ellipsoid = [0, 0, 0, 0.047, 0.052, 0.051];
+const JAW: Ellipsoid = [0, -0.031, 0.013, 0.039, 0.031, 0.036];
+const CHIN: Ellipsoid = [0, -0.056, 0.034, 0.016, 0.012, 0.013];
+const NOSE_BRIDGE: Ellipsoid = [0, -0.006, 0.046, 0.003, 0.004, 0.003];
+const NOSE_TIP: Ellipsoid = [0, -0.025, 0.051, 0.005, 0.0045, 0.009];
+
+/** A crescent on the face: its ends, and the heights of its two control points. */
+interface Feature {
+  innerX: number;
+  outerX: number;
+  innerY: number;
+  outerY: number;
+  innerZ: number;
+  outerZ: number;
+  upperY: number;
+  lowerY: number;
+}
+
+const EYE: Feature = {
+  innerX: 0.0105,
+  outerX: 0.03,
+  innerY: -0.006,
+  outerY: -0.005,
+  innerZ: 0.046,
+  outerZ: 0.037,
+  upperY: -0.0095,
+  lowerY: -0.0155,
+};
+const BROW: Feature = {
+  innerX: 0.01,
+  outerX: 0.032,
+  innerY: 0.008,
+  outerY: 0.0055,
+  innerZ: 0.048,
+  outerZ: 0.037,
+  upperY: 0.0135,
+  lowerY: 0.0108,
+};
+
+export interface FaceDrawing {
+  face: string;
+  eyes: string;
+  lips: string;
+  blush: string;
+}
+
+/** `visibility` shortens the feature toward its inner end as it turns out of sight. */
+function drawFeature(
+  head: Transform,
+  feature: Feature,
+  sideSign: number,
+  visibility: number,
+): string {
+  'worklet';
+  if (visibility === 0) return '';
+  const inner = transformPoint(head, feature.innerX * sideSign, feature.innerY, feature.innerZ);
+  const outer = transformPoint(head, feature.outerX * sideSign, feature.outerY, feature.outerZ);
+  const x = ((feature.innerX + feature.outerX) / 2) * sideSign;
+  const z = (feature.innerZ + feature.outerZ) / 2 + 0.002;
+  return drawLens(
+    inner,
+    lerpVector(inner, transformPoint(head, x, feature.upperY, z), visibility),
+    lerpVector(inner, outer, visibility),
+    lerpVector(inner, transformPoint(head, x, feature.lowerY, z), visibility),
+  );
+}
+
+/** A crescent across the center line, whose far end shortens as the head turns. */
+function drawCenteredFeature(
+  head: Transform,
+  halfWidth: number,
+  y: number,
+  z: number,
+  dips: readonly [number, number],
+): string {
+  'worklet';
+  if (head.forward.z < -0.15) return '';
+  const leftX = halfWidth * clamp(1.5 * head.forward.z + head.left.z * 0.9 + 0.3, 0, 1);
+  const rightX = -halfWidth * clamp(1.5 * head.forward.z - head.left.z * 0.9 + 0.3, 0, 1);
+  const middleX = (leftX + rightX) / 2;
+  return drawLens(
+    transformPoint(head, leftX, y + leftX * 0.2, z - leftX * 0.6),
+    transformPoint(head, middleX, y - dips[0], z),
+    transformPoint(head, rightX, y - rightX * 0.2, z + rightX * 0.6),
+    transformPoint(head, middleX, y - dips[1], z),
+  );
+}
+
+/** `head` is a projected transform. */
+export function drawFace(head: Transform): FaceDrawing {
+  'worklet';
+  const outline = [SKULL, JAW, CHIN].map((part) => projectEllipsoid(head, part));
+  const nose = [NOSE_BRIDGE, NOSE_TIP].map((part) => projectEllipsoid(head, part));
+  let face = drawHull(outline, head.up, 12) + drawHull(nose, head.up, 12);
+  let eyes = '';
+  let blush = '';
+
+  for (const sideSign of [1, -1]) {
+    const facing = head.forward.z * 0.85 + head.left.z * 0.5 * sideSign;
+    const visibility = clamp(facing * 4 + 0.5, 0, 1);
+    eyes +=
+      drawFeature(head, EYE, sideSign, visibility) + drawFeature(head, BROW, sideSign, visibility);
+    const cheekSize = clamp(facing * 2 - 0.55, 0, 1);
+    blush += drawEllipse(
+      transformPoint(head, 0.026 * sideSign, -0.026, 0.033),
+      0.0095 * cheekSize,
+      0.0068 * Math.sqrt(cheekSize),
+    );
+    face += drawEllipse(transformPoint(head, 0.046 * sideSign, -0.014, -0.002), 0.007, 0.0115);
+  }
+
+  const lips =
+    drawCenteredFeature(head, 0.0138, -0.0425, 0.048, [0.0008, 0.0105]) +
+    drawCenteredFeature(head, 0.0058, -0.0275, 0.053, [0.0012, 0.004]);
+  return { face, eyes, lips, blush };
+}

@@ -1,0 +1,85 @@
+import { getKeyframe, getMovePhase } from '@/domain/movement/movePhase';
+import type { MoveSchedule } from '@/domain/movement/moveSchedule';
+import type { Side } from '@/domain/movement/moveTiming';
+import type { PoseReference } from '@/domain/movement/segments';
+
+import { blendFeet } from './blendFeet';
+import { resolvePose } from './resolvePose';
+import {
+  blendArc,
+  blendFields,
+  blendMonotone,
+  createSplinePosition,
+  type SplinePosition,
+} from './spline';
+import type { Choreography } from '../pose';
+import type { ArmRig, Rig } from '../skeleton/rig';
+import { type Skeleton, solveSkeleton } from '../skeleton/skeleton';
+import { lerp } from '../vector';
+
+/** A choreography's resolved key poses. Plain data, so a worklet can capture it. */
+export interface Motion extends Record<Side, readonly Rig[]> {
+  neutral: Rig;
+}
+
+export function createMotion({ poses, neutralPose, prop }: Choreography): Motion {
+  return {
+    left: poses.map((pose) => resolvePose(pose, 'left', prop)),
+    right: poses.map((pose) => resolvePose(pose, 'right', prop)),
+    neutral: resolvePose(neutralPose, 'left', prop),
+  };
+}
+
+function getRig(motion: Motion, { poseSide, poseIndex }: PoseReference): Rig {
+  'worklet';
+  return motion[poseSide][poseIndex] ?? motion.neutral;
+}
+
+function blendArm(a: ArmRig, b: ArmRig, c: ArmRig, d: ArmRig, at: SplinePosition): ArmRig {
+  'worklet';
+  const supported = lerp(b.supported, c.supported, at.change);
+  return {
+    wristInChest: blendArc(a.wristInChest, b.wristInChest, c.wristInChest, d.wristInChest, at),
+    wristInRoom:
+      supported > 0
+        ? blendFields(a.wristInRoom, b.wristInRoom, c.wristInRoom, d.wristInRoom, at)
+        : b.wristInRoom,
+    reach: blendMonotone(a.reach, b.reach, c.reach, d.reach, at),
+    supported,
+    elbowInChest: blendArc(a.elbowInChest, b.elbowInChest, c.elbowInChest, d.elbowInChest, at),
+    wristAngles: blendFields(a.wristAngles, b.wristAngles, c.wristAngles, d.wristAngles, at),
+    fingers: blendFields(a.fingers, b.fingers, c.fingers, d.fingers, at),
+  };
+}
+
+export function sampleSkeleton(
+  motion: Motion,
+  schedule: MoveSchedule,
+  elapsedSec: number,
+): Skeleton {
+  'worklet';
+  const { keyframeIndex, progress, breathLevel } = getMovePhase(schedule, elapsedSec);
+  const previous = getKeyframe(schedule, keyframeIndex - 1);
+  const from = getKeyframe(schedule, keyframeIndex);
+  const to = getKeyframe(schedule, keyframeIndex + 1);
+  const next = getKeyframe(schedule, keyframeIndex + 2);
+  const seconds = to.timeSec - from.timeSec;
+  const at = createSplinePosition(
+    progress,
+    seconds / (from.timeSec - previous.timeSec || seconds),
+    seconds / (next.timeSec - to.timeSec || seconds),
+  );
+
+  const a = getRig(motion, previous);
+  const b = getRig(motion, from);
+  const c = getRig(motion, to);
+  const d = getRig(motion, next);
+  const rig = {
+    trunk: blendFields(a.trunk, b.trunk, c.trunk, d.trunk, at),
+    feet: blendFeet([a.feet, b.feet, c.feet, d.feet], progress, at, b.trunk.seated === 1),
+    head: blendFields(a.head, b.head, c.head, d.head, at),
+    leftArm: blendArm(a.leftArm, b.leftArm, c.leftArm, d.leftArm, at),
+    rightArm: blendArm(a.rightArm, b.rightArm, c.rightArm, d.rightArm, at),
+  };
+  return solveSkeleton(rig, breathLevel);
+}

@@ -1,0 +1,42 @@
+import { type Arm, solveArm } from './arm';
+import { type Body, solveBody } from './body';
+import type { Rig } from './rig';
+import { createTransform, type Transform, transformPoint } from '../transform';
+
+const CHEST_TO_NECK_PIVOT = 0.07;
+const NECK_PIVOT_TO_HEAD = 0.068;
+
+export interface Skeleton {
+  rig: Rig;
+  breathLevel: number;
+  body: Body;
+  /** At the center of the skull. */
+  head: Transform;
+  leftArm: Arm;
+  rightArm: Arm;
+}
+
+function solveHead(chest: Transform, { trunk, head }: Rig): Transform {
+  'worklet';
+  const pivot = createTransform(
+    transformPoint(chest, 0, CHEST_TO_NECK_PIVOT, 0.004 - head.retraction),
+    trunk.waist + head.turn,
+    trunk.hinge - trunk.arch / 2 + head.nod,
+    trunk.sideBend + head.tilt,
+  );
+  const { left, up, forward } = pivot;
+  return { origin: transformPoint(pivot, 0, NECK_PIVOT_TO_HEAD, 0.004), left, up, forward };
+}
+
+export function solveSkeleton(rig: Rig, breathLevel: number): Skeleton {
+  'worklet';
+  const body = solveBody(rig.trunk, rig.feet, breathLevel);
+  return {
+    rig,
+    breathLevel,
+    body,
+    head: solveHead(body.chest, rig),
+    leftArm: solveArm(body.chest, body.leftShoulder, rig.leftArm, 1),
+    rightArm: solveArm(body.chest, body.rightShoulder, rig.rightArm, -1),
+  };
+}

@@ -1,0 +1,127 @@
+import { type Camera, PICTURE_SCALE, project } from './camera';
+import { createPropParts, type PropPart } from './props';
+import { drawEllipse, drawPolygon, type Point } from '../drawing/path';
+import type { Shape } from '../drawing/slots';
+import type { Framing, Prop } from '../pose';
+import type { Skeleton } from '../skeleton/skeleton';
+import { transformPoint } from '../transform';
+import type { Vector } from '../vector';
+
+/** Covers the thickness of a limb around its landmarks, and leaves some air. */
+const STAGE_MARGIN = 0.06 * PICTURE_SCALE;
+const FLOOR_MARGIN_X = 0.11 * PICTURE_SCALE;
+const FLOOR_MARGIN_Y = 0.036 * PICTURE_SCALE;
+
+export interface Bounds {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+/** Everything about a picture that does not change while the teacher moves. */
+export interface Stage {
+  camera: Camera;
+  bounds: Bounds;
+  background: Shape[];
+  foreground: Shape[];
+}
+
+function getBounds(points: readonly Point[], marginX: number, marginY: number): Bounds {
+  const xValues = points.map((point) => point.x);
+  const yValues = points.map((point) => point.y);
+  const x = Math.floor(Math.min(...xValues) - marginX);
+  const y = Math.floor(Math.min(...yValues) - marginY);
+  return {
+    x,
+    y,
+    width: Math.ceil(Math.max(...xValues) + marginX) - x,
+    height: Math.ceil(Math.max(...yValues) + marginY) - y,
+  };
+}
+
+function getCorners({ x, y, width, height }: Bounds): Point[] {
+  return [
+    { x, y },
+    { x: x + width, y: y + height },
+  ];
+}
+
+/** The extremities that `framing` must keep in the picture. */
+export function getLandmarks(skeleton: Skeleton, framing: Framing): Vector[] {
+  const { body, head, leftArm, rightArm } = skeleton;
+  const upperBody = [
+    transformPoint(head, 0, 0.075, -0.05),
+    transformPoint(head, 0, 0.06, 0.05),
+    transformPoint(body.pelvis, 0, 0, -0.06),
+    ...[leftArm, rightArm].flatMap(({ elbow, hand }) => [
+      elbow,
+      hand.origin,
+      transformPoint(hand, 0, 0.09, 0),
+    ]),
+  ];
+  if (framing === 'upperBody') return upperBody;
+  const legs = [body.leftLeg, body.rightLeg];
+  return [...upperBody, ...legs.flatMap(({ knee, foot }) => [knee, foot.heel, foot.toe])];
+}
+
+function drawPropParts(parts: readonly PropPart[], camera: Camera): Shape[] {
+  return parts.map(({ points, paint }) => ({
+    path: drawPolygon(points.map((point) => project(camera, point))),
+    paint,
+  }));
+}
+
+/** Fits a fixed picture around all of `skeletons`, the floor under them and the prop. */
+export function fitStage(
+  skeletons: readonly Skeleton[],
+  camera: Camera,
+  prop: Prop | undefined,
+  framing: Framing,
+): Stage {
+  const parts = createPropParts(prop, camera);
+  const propPoints = parts.flatMap((part) => part.points);
+  const feet = skeletons.flatMap(({ body }) => [body.leftLeg.foot, body.rightLeg.foot]);
+  const footprints = [
+    ...feet.flatMap(({ heel, toe }) => [heel, toe]),
+    ...(prop?.kind === 'wall' ? [] : propPoints),
+  ];
+  const floor = getBounds(
+    footprints.map((point) => project(camera, { ...point, y: 0 })),
+    FLOOR_MARGIN_X,
+    FLOOR_MARGIN_Y,
+  );
+  const floorPath = drawEllipse(
+    { x: floor.x + floor.width / 2, y: floor.y + floor.height / 2 },
+    floor.width / 2 / PICTURE_SCALE,
+    floor.height / 2 / PICTURE_SCALE,
+  );
+
+  const showsFloor = framing === 'wholeBody';
+  const landmarks = skeletons.flatMap((skeleton) => getLandmarks(skeleton, framing));
+  const subject = getBounds(
+    [...landmarks, ...(showsFloor ? propPoints : [])].map((point) => project(camera, point)),
+    STAGE_MARGIN,
+    STAGE_MARGIN,
+  );
+
+  return {
+    camera,
+    bounds: showsFloor ? getBounds([subject, floor].flatMap(getCorners), 0, 0) : subject,
+    background: [
+      { path: floorPath, paint: { fill: 'floor' } },
+      ...drawPropParts(
+        parts.filter((part) => !part.isInFront),
+        camera,
+      ),
+    ],
+    foreground: drawPropParts(
+      parts.filter((part) => part.isInFront),
+      camera,
+    ),
+  };
+}
+
+export function getViewBox({ bounds }: Stage): string {
+  return `${bounds.x} ${bounds.y} ${bounds.width} ${bounds.height}`;
+}

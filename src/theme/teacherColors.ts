@@ -1,0 +1,66 @@
+import type { Paint, TeacherColor } from '@/figure/drawing/slots';
+
+export type TeacherPalette = Record<TeacherColor, string>;
+
+const light: TeacherPalette = {
+  glow: '#F0B24F',
+  trail: '#E8961E',
+  shoe: '#161D26',
+  farTrouser: '#2A3646',
+  nearTrouser: '#364558',
+  jacket: '#0E6B5E',
+  jacketLine: '#0A5349',
+  sleeve: '#4DB9A1',
+  trim: '#FFF6E2',
+  skin: '#E8B48F',
+  skinShade: '#D69C76',
+  skinLine: '#A96B47',
+  palm: '#FBDDC6',
+  blush: '#E8A283',
+  lips: '#B85A50',
+  eyes: '#4A352F',
+  hair: '#D9DDE3',
+  hairLine: '#97A0AD',
+  floor: '#CFE7DF',
+  wood: '#CFA274',
+  woodShade: '#AD8055',
+  glass: '#6FA9B52E',
+  glassLine: '#86B3B8',
+};
+
+const dark: TeacherPalette = {
+  ...light,
+  glow: '#C98F2E',
+  trail: '#FFC65C',
+  shoe: '#F3F0E8',
+  farTrouser: '#93A1B3',
+  nearTrouser: '#AEBACA',
+  jacket: '#1B8C79',
+  jacketLine: '#0F6557',
+  sleeve: '#7CDCC6',
+  floor: '#16423B',
+  wood: '#B98D61',
+  woodShade: '#916A44',
+  glass: '#9FD8DE1F',
+  glassLine: '#4F8584',
+};
+
+export const TEACHER_PALETTES = { light, dark };
+
+export interface PaintAttributes {
+  fill: string;
+  stroke: string;
+  strokeWidth: number;
+  strokeLinecap: 'round';
+  strokeLinejoin: 'round';
+}
+
+export function getPaintAttributes(paint: Paint, palette: TeacherPalette): PaintAttributes {
+  return {
+    fill: paint.fill ? palette[paint.fill] : 'none',
+    stroke: paint.stroke ? palette[paint.stroke] : 'none',
+    strokeWidth: paint.strokeWidth ?? 0,
+    strokeLinecap: 'round',
+    strokeLinejoin: 'round',
+  };
+}
