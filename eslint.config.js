@@ -124,6 +124,10 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['test/**'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
     files: ['src/**/*.tsx'],
     plugins: { i18next },
     rules: {

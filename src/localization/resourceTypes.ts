@@ -1,3 +1,4 @@
+import type catalog from './locales/en/catalog.json';
 import type common from './locales/en/common.json';
 import type foods from './locales/en/foods.json';
 import type mealPlan from './locales/en/mealPlan.json';
@@ -11,6 +12,7 @@ import type servings from './locales/en/servings.json';
 
 /** Each locale file is a top-level key of the single namespace. English defines the keys. */
 type Translations = {
+  catalog: typeof catalog;
   common: typeof common;
   foods: typeof foods;
   mealPlan: typeof mealPlan;

@@ -1,0 +1,23 @@
+import '@expo/metro-runtime';
+
+import { createExpoServices } from '@/services/expoServices';
+import { startApp } from '@/startApp';
+import { asyncStorageAdapter } from '@/storage/asyncStorageAdapter';
+import i18next from 'i18next';
+import { Platform } from 'react-native';
+
+import { noOpUsageSink } from './noOpUsageSink';
+import { createBrowserFiles } from './stand-ins/browserFiles';
+import { createBrowserReminders } from './stand-ins/browserReminders';
+
+const services = createExpoServices(noOpUsageSink);
+
+if (Platform.OS === 'web') {
+  services.files = createBrowserFiles();
+  services.reminders = createBrowserReminders();
+  i18next.on('languageChanged', (language) => {
+    document.documentElement.lang = language;
+  });
+}
+
+startApp(asyncStorageAdapter, services);

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { Tab } from './tabs';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable, type TouchableProps } from '../ui/Touchable';
+
+type TabButtonProps = Pick<TouchableProps, 'onPress' | 'onLayout'> & {
+  tab: Tab;
+  isSelected: boolean;
+  maxLabelScale: number;
+};
+
+export function TabButton({
+  tab,
+  isSelected,
+  maxLabelScale,
+  ...touchableProps
+}: TabButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const color = isSelected ? 'onFloating' : 'onFloatingSecondary';
+  return (
+    <Touchable role="tab" aria-selected={isSelected} style={styles.tab} {...touchableProps}>
+      <Icon icon={tab.icon} color={color} />
+      <Text variant="tabLabel" color={color} maxScale={maxLabelScale}>
+        {t(tab.labelKey)}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The width follows the label, so that a long label borrows room from a short one.
+  tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+});

@@ -1,0 +1,86 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStylesHook } from '@/theme/createStylesHook';
+import { RADIUS, SPACING } from '@/theme/metrics';
+import { useTheme } from '@/theme/useTheme';
+
+type ModalPanelProps = PropsWithChildren<{
+  /** The accessible name. */
+  label: string;
+  placement: 'bottom' | 'center';
+  /** Called for Android's Back, the screen reader's escape gesture and a tap on the scrim. */
+  onClose: () => void;
+}>;
+
+/** The base of `Sheet` and `Dialog`. It is open for as long as it is mounted. */
+export function ModalPanel({ label, placement, onClose, children }: ModalPanelProps): ReactElement {
+  const { reduceMotion } = useTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isAtBottom = placement === 'bottom';
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      animationType={reduceMotion ? 'none' : 'fade'}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.frame,
+            isAtBottom ? styles.bottomFrame : styles.centerFrame,
+            { paddingTop: insets.top + SPACING.lg },
+            !isAtBottom && { paddingBottom: insets.bottom + SPACING.lg },
+          ]}
+        >
+          <View
+            style={[
+              styles.panel,
+              isAtBottom ? styles.bottomPanel : styles.centerPanel,
+              isAtBottom && { paddingBottom: insets.bottom },
+            ]}
+          >
+            {children}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  frame: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  bottomFrame: { justifyContent: 'flex-end' },
+  centerFrame: { justifyContent: 'center', paddingHorizontal: SPACING.lg },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    overflow: 'hidden',
+    borderRadius: RADIUS.xl,
+    borderCurve: 'continuous',
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  bottomPanel: {
+    maxWidth: 560,
+    borderBottomWidth: 0,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+  },
+  centerPanel: { maxWidth: 440 },
+}));

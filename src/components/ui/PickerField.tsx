@@ -1,0 +1,72 @@
+import { Picker } from '@react-native-picker/picker';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { createStylesHook } from '@/theme/createStylesHook';
+import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/theme/metrics';
+import { useTheme } from '@/theme/useTheme';
+
+import { Text } from './Text';
+import type { SelectProps } from './selectProps';
+import { useInputTextStyle } from './useInputTextStyle';
+
+/** A wheel about 216 points high on iOS, and a drop-down on Android. */
+export function PickerField<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: SelectProps<Value>): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const textStyle = useInputTextStyle();
+
+  // The index identifies the option, because the reported value can lose its type.
+  function selectOption(index: number): void {
+    const option = options[index];
+    if (option) onChange(option.value);
+  }
+
+  return (
+    <View style={styles.field}>
+      <Text variant="captionStrong" aria-hidden>
+        {label}
+      </Text>
+      <View style={styles.outline}>
+        <Picker
+          aria-label={label}
+          accessibilityLabel={label}
+          mode="dropdown"
+          selectedValue={value}
+          onValueChange={(_value, index) => selectOption(index)}
+          dropdownIconColor={colors.text}
+          itemStyle={textStyle}
+          style={[styles.picker, textStyle]}
+        >
+          {options.map((option) => (
+            <Picker.Item
+              key={option.value}
+              label={option.label}
+              value={option.value}
+              color={colors.text}
+              style={{ ...textStyle, backgroundColor: colors.card }}
+            />
+          ))}
+        </Picker>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  field: { gap: SPACING.xs },
+  outline: {
+    overflow: 'hidden',
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.md,
+    borderWidth: 1.5,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  picker: { minHeight: CONTROL_HEIGHT, borderWidth: 0, backgroundColor: colors.card },
+}));

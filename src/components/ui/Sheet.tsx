@@ -1,0 +1,61 @@
+import X from 'lucide-react-native/icons/x';
+import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/theme/metrics';
+
+import { DiscardDialog } from './DiscardDialog';
+import { Heading } from './Heading';
+import { IconButton } from './IconButton';
+import { ModalPanel } from './ModalPanel';
+import { ScrollArea } from './ScrollArea';
+
+type SheetProps = PropsWithChildren<{
+  title: string;
+  /** Stays visible below the scrolling content and above the keyboard. */
+  footer?: ReactNode;
+  /** Asks for confirmation before `onClose`. */
+  hasUnsavedChanges?: boolean;
+  onClose: () => void;
+}>;
+
+/** A bottom sheet. It is open for as long as it is mounted. */
+export function Sheet({
+  title,
+  footer,
+  hasUnsavedChanges,
+  onClose,
+  children,
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const requestClose = hasUnsavedChanges ? () => setIsConfirmingDiscard(true) : onClose;
+
+  return (
+    <ModalPanel label={title} placement="bottom" onClose={requestClose}>
+      <View style={styles.header}>
+        <Heading style={styles.title}>{title}</Heading>
+        <IconButton icon={X} label={t('common.close')} onPress={requestClose} />
+      </View>
+      <ScrollArea contentContainerStyle={styles.content}>{children}</ScrollArea>
+      {footer && <View style={styles.footer}>{footer}</View>}
+      {isConfirmingDiscard && (
+        <DiscardDialog onDiscard={onClose} onCancel={() => setIsConfirmingDiscard(false)} />
+      )}
+    </ModalPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.lg,
+    paddingBottom: SPACING.sm,
+  },
+  title: { flex: 1 },
+  content: { gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.xs },
+  footer: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.sm },
+});

@@ -1,0 +1,15 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import type { Services } from '@/services/services';
+import type { KeyValueStorage } from '@/storage/keyValueStorage';
+
+import { AppRoot } from './AppRoot';
+import { initializeApp } from './initializeApp';
+
+export function startApp(storage: KeyValueStorage, services: Services): void {
+  void preventAutoHideAsync();
+  const localeFiles = require.context('./localization/locales', true, /\.json$/);
+  const store = initializeApp(storage, services, localeFiles);
+  registerRootComponent(() => <AppRoot store={store} services={services} />);
+}

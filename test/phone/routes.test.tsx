@@ -1,0 +1,29 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderApp, routeFiles } from './support/renderApp';
+import { listScenarios } from '../scenarios/scenario';
+
+const scenarios = listScenarios();
+
+function createPathPattern(routeFile: string) {
+  const pattern = routeFile
+    .replace(/^\.|\/\(\w+\)|(\/index)?\.tsx$/g, '')
+    .replace(/\[\w+\]/g, '[^/]+');
+  return new RegExp(`^${pattern}/?(\\?|$)`);
+}
+
+test.each(scenarios)('$name renders its screen', async ({ path, data }) => {
+  await renderApp(path, data);
+
+  expect(screen.getAllByRole('heading').length).toBeGreaterThan(0);
+  expect(screen.queryByText('Something went wrong')).toBeNull();
+});
+
+test('every route has a scenario', () => {
+  const uncoveredRouteFiles = routeFiles
+    .keys()
+    .filter((routeFile) => !/_layout|\+not-found/.test(routeFile))
+    .filter((routeFile) => !scenarios.some(({ path }) => createPathPattern(routeFile).test(path)));
+
+  expect(uncoveredRouteFiles).toEqual([]);
+});
