@@ -1,14 +1,11 @@
-import { chromium } from '@playwright/test';
-import which from 'which';
-
 import { CRANE_CANVAS_SIZE } from '@/components/brand/craneShapes';
+import { chromium } from '@playwright/test';
 
+import { getChromiumLaunchOptions } from '../chromium';
 import { IMAGE_DEFINITIONS } from './imageDefinitions';
 
 async function renderImages(): Promise<void> {
-  const browser = await chromium.launch({
-    executablePath: which.sync('chromium', { nothrow: true }) ?? undefined,
-  });
+  const browser = await chromium.launch(getChromiumLaunchOptions());
   const page = await browser.newPage();
 
   for (const { fileName, sizePx, markup } of IMAGE_DEFINITIONS) {
