@@ -8,6 +8,7 @@ import type movesStanding from './locales/en/movesStanding.json';
 import type movesWalking from './locales/en/movesWalking.json';
 import type movesWall from './locales/en/movesWall.json';
 import type movesYoga from './locales/en/movesYoga.json';
+import type preferences from './locales/en/preferences.json';
 import type servings from './locales/en/servings.json';
 
 /** Each locale file is a top-level key of the single namespace. English defines the keys. */
@@ -22,6 +23,7 @@ type Translations = {
   movesWalking: typeof movesWalking;
   movesWall: typeof movesWall;
   movesYoga: typeof movesYoga;
+  preferences: typeof preferences;
   servings: typeof servings;
 };
 
