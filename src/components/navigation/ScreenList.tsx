@@ -1,10 +1,12 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 
 import { useScreenBottomPadding } from './ScreenBody';
 
+type ScreenListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
+
 /** A virtualized list that fills the rest of a screen whose `scrollable` is false. */
-export function ScreenList<Item>(props: FlashListProps<Item>): ReactElement {
+export function ScreenList<Item>(props: ScreenListProps<Item>): ReactElement {
   const paddingBottom = useScreenBottomPadding();
   return (
     <FlashList
