@@ -1,5 +1,6 @@
 import type catalog from './locales/en/catalog.json';
 import type common from './locales/en/common.json';
+import type seasons from './locales/en/seasons.json';
 import type foods from './locales/en/foods.json';
 import type mealPlan from './locales/en/mealPlan.json';
 import type movesMorning from './locales/en/movesMorning.json';
@@ -15,6 +16,7 @@ import type servings from './locales/en/servings.json';
 type Translations = {
   catalog: typeof catalog;
   common: typeof common;
+  seasons: typeof seasons;
   foods: typeof foods;
   mealPlan: typeof mealPlan;
   movesMorning: typeof movesMorning;

@@ -1,0 +1,36 @@
+import type { TranslationKey } from '@/domain/translationKey';
+
+import { type ProgramId, PROGRAMS } from './programs';
+import { MOVE_IDS_BY_SESSION, type SessionId } from './sessionMoves';
+import { getMove } from '../moves/catalog';
+import type { MoveId } from '../moves/moveIds';
+
+export type Session = {
+  id: SessionId;
+  programId: ProgramId;
+  nameKey: TranslationKey;
+  steps: readonly { moveId: MoveId; sec: number }[];
+  restSec: number;
+};
+
+/** Looks up an id from a route or a stored record, which may be unknown. */
+export function findSession(sessionId: string): Session | undefined {
+  for (const program of PROGRAMS) {
+    const id = program.sessionIds.find((candidateId) => candidateId === sessionId);
+    if (!id) continue;
+    return {
+      id,
+      programId: program.id,
+      nameKey: `catalog.sessions.${id}.name`,
+      steps: MOVE_IDS_BY_SESSION[id].map((moveId) => ({ moveId, sec: getMove(moveId).defaultSec })),
+      restSec: program.restSec,
+    };
+  }
+  return undefined;
+}
+
+export function getSession(sessionId: SessionId): Session {
+  const session = findSession(sessionId);
+  if (!session) throw new Error(`Session "${sessionId}" is not in any program's sessionIds.`);
+  return session;
+}
