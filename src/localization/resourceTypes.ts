@@ -3,6 +3,7 @@ import type common from './locales/en/common.json';
 import type seasons from './locales/en/seasons.json';
 import type foods from './locales/en/foods.json';
 import type mealPlan from './locales/en/mealPlan.json';
+import type measures from './locales/en/measures.json';
 import type movesMorning from './locales/en/movesMorning.json';
 import type movesSeated from './locales/en/movesSeated.json';
 import type movesStanding from './locales/en/movesStanding.json';
@@ -10,6 +11,7 @@ import type movesWalking from './locales/en/movesWalking.json';
 import type movesWall from './locales/en/movesWall.json';
 import type movesYoga from './locales/en/movesYoga.json';
 import type preferences from './locales/en/preferences.json';
+import type progress from './locales/en/progress.json';
 import type servings from './locales/en/servings.json';
 
 /** Each locale file is a top-level key of the single namespace. English defines the keys. */
@@ -19,6 +21,7 @@ type Translations = {
   seasons: typeof seasons;
   foods: typeof foods;
   mealPlan: typeof mealPlan;
+  measures: typeof measures;
   movesMorning: typeof movesMorning;
   movesSeated: typeof movesSeated;
   movesStanding: typeof movesStanding;
@@ -26,6 +29,7 @@ type Translations = {
   movesWall: typeof movesWall;
   movesYoga: typeof movesYoga;
   preferences: typeof preferences;
+  progress: typeof progress;
   servings: typeof servings;
 };
 

@@ -7,7 +7,7 @@ import { ErrorMessage } from './ErrorMessage';
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
 
-export type TextFieldProps = Omit<TextInputProps, 'invalid'> & { label: string; error?: string };
+export type TextFieldProps = TextInputProps & { label: string; error?: string };
 
 export function TextField({ label, error, ...inputProps }: TextFieldProps): ReactElement {
   return (

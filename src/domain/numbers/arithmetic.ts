@@ -1,0 +1,10 @@
+import type { NumberRange } from '../records/fields';
+
+export function roundToDigits(value: number, fractionDigits: number): number {
+  const factor = 10 ** fractionDigits;
+  return Math.round(value * factor) / factor;
+}
+
+export function clampToRange(value: number, { min, max }: NumberRange): number {
+  return Math.min(Math.max(value, min), max);
+}
