@@ -1,6 +1,7 @@
 import type { TranslationKey } from '@/domain/translationKey';
 
 import { type ProgramId, PROGRAMS } from './programs';
+import { COVER_MOVE_ID_BY_SESSION } from './sessionCovers';
 import { MOVE_IDS_BY_SESSION, type SessionId } from './sessionMoves';
 import { getMove } from '../moves/catalog';
 import type { MoveId } from '../moves/moveIds';
@@ -9,6 +10,7 @@ export type Session = {
   id: SessionId;
   programId: ProgramId;
   nameKey: TranslationKey;
+  coverMoveId: MoveId;
   steps: readonly { moveId: MoveId; sec: number }[];
   restSec: number;
 };
@@ -22,6 +24,7 @@ export function findSession(sessionId: string): Session | undefined {
       id,
       programId: program.id,
       nameKey: `catalog.sessions.${id}.name`,
+      coverMoveId: COVER_MOVE_ID_BY_SESSION[id],
       steps: MOVE_IDS_BY_SESSION[id].map((moveId) => ({ moveId, sec: getMove(moveId).defaultSec })),
       restSec: program.restSec,
     };
