@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '@/theme/metrics';
 
@@ -13,6 +13,8 @@ import { ScrollArea } from './ScrollArea';
 
 type SheetProps = PropsWithChildren<{
   title: string;
+  /** Pass false when `children` scroll by themselves. The sheet then takes its full height. */
+  scrollable?: boolean;
   /** Stays visible below the scrolling content and above the keyboard. */
   footer?: ReactNode;
   /** Asks for confirmation before `onClose`. */
@@ -23,12 +25,14 @@ type SheetProps = PropsWithChildren<{
 /** A bottom sheet. It is open for as long as it is mounted. */
 export function Sheet({
   title,
+  scrollable = true,
   footer,
   hasUnsavedChanges,
   onClose,
   children,
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
+  const { height: windowHeight } = useWindowDimensions();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const requestClose = hasUnsavedChanges ? () => setIsConfirmingDiscard(true) : onClose;
 
@@ -38,7 +42,11 @@ export function Sheet({
         <Heading style={styles.title}>{title}</Heading>
         <IconButton icon={X} label={t('common.close')} onPress={requestClose} />
       </View>
-      <ScrollArea contentContainerStyle={styles.content}>{children}</ScrollArea>
+      {scrollable ? (
+        <ScrollArea contentContainerStyle={styles.content}>{children}</ScrollArea>
+      ) : (
+        <View style={[styles.fullHeightContent, { height: windowHeight }]}>{children}</View>
+      )}
       {footer && <View style={styles.footer}>{footer}</View>}
       {isConfirmingDiscard && (
         <DiscardDialog onDiscard={onClose} onCancel={() => setIsConfirmingDiscard(false)} />
@@ -57,5 +65,6 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   content: { gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.xs },
+  fullHeightContent: { flexShrink: 1, paddingHorizontal: SPACING.lg },
   footer: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.sm },
 });
