@@ -12,6 +12,7 @@ import type movesWall from './locales/en/movesWall.json';
 import type movesYoga from './locales/en/movesYoga.json';
 import type preferences from './locales/en/preferences.json';
 import type progress from './locales/en/progress.json';
+import type nutrition from './locales/en/nutrition.json';
 import type servings from './locales/en/servings.json';
 
 /** Each locale file is a top-level key of the single namespace. English defines the keys. */
@@ -30,6 +31,7 @@ type Translations = {
   movesYoga: typeof movesYoga;
   preferences: typeof preferences;
   progress: typeof progress;
+  nutrition: typeof nutrition;
   servings: typeof servings;
 };
 

@@ -1,3 +1,4 @@
+import type { CustomFood } from '@/domain/records/customFood';
 import type { MealEntry } from '@/domain/records/mealEntry';
 import type { PlayerState } from '@/domain/records/playerState';
 import type { PracticeLog } from '@/domain/records/practiceLog';
@@ -16,6 +17,20 @@ export function buildMealEntry(fields: Partial<MealEntry> = {}): MealEntry {
     kcal: 95,
     proteinG: 0.5,
     fiberG: 4.4,
+    ...fields,
+  };
+}
+
+export function buildCustomFood(fields: Partial<CustomFood> = {}): CustomFood {
+  return {
+    id: 'barley-soup',
+    name: 'Barley soup',
+    kcal: 250,
+    proteinG: 12,
+    fiberG: 4.5,
+    servingLabel: '1 mug',
+    vegetarian: false,
+    custom: true,
     ...fields,
   };
 }

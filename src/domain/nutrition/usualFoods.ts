@@ -1,4 +1,4 @@
-import type { MealSlot } from './createMealEntry';
+import type { MealSlot } from './mealEntryDraft';
 import type { MealEntry } from '../records/mealEntry';
 import { countCalendarDays } from '../time/localDate';
 

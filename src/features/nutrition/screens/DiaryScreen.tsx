@@ -1,9 +1,78 @@
-import type { ReactElement } from 'react';
+import { router } from 'expo-router';
+import ChefHat from 'lucide-react-native/icons/chef-hat';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TabScreen } from '@/components/navigation/TabScreen';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListItem } from '@/components/ui/ListItem';
+import { Text } from '@/components/ui/Text';
+import { type MealEntry, MEALS } from '@/domain/records/mealEntry';
+import { addCalendarDays, type LocalDate } from '@/domain/time/localDate';
+import { useAppSelector } from '@/state/hooks';
+import { selectToday } from '@/state/today';
+import { useTheme } from '@/theme/useTheme';
+
+import { DateSwitcher } from '../components/DateSwitcher';
+import { DaySummaryCard } from '../components/DaySummaryCard';
+import { EditEntrySheet } from '../components/EditEntrySheet';
+import { MealCard } from '../components/MealCard';
+import { useMealEntries } from '../hooks/useMealEntries';
 
 export function DiaryScreen(): ReactElement {
   const { t } = useTranslation();
-  return <TabScreen title={t('common.tabs.nutrition')} />;
+  const { isCompact } = useTheme();
+  const today = useAppSelector(selectToday);
+  // Undefined while today is shown, so that the diary follows today across midnight.
+  const [pastDate, setPastDate] = useState<LocalDate>();
+  const [editedEntry, setEditedEntry] = useState<MealEntry>();
+  const date = pastDate ?? today;
+  const previousDate = addCalendarDays(date, -1);
+  const { entries } = useMealEntries(date, date);
+  const { entries: previousEntries } = useMealEntries(previousDate, previousDate);
+
+  return (
+    <TabScreen title={t('common.tabs.nutrition')}>
+      <DateSwitcher
+        date={date}
+        today={today}
+        onChange={(newDate) => setPastDate(newDate < today ? newDate : undefined)}
+      />
+      <DaySummaryCard entries={entries} />
+      {MEALS.map((meal) => (
+        <MealCard
+          key={meal}
+          slot={{ date, meal }}
+          entries={entries.filter((entry) => entry.meal === meal)}
+          previousEntries={previousEntries.filter((entry) => entry.meal === meal)}
+          onAddFood={() =>
+            router.navigate({ pathname: '/nutrition/add', params: { meal, date: pastDate } })
+          }
+          onEditEntry={setEditedEntry}
+        />
+      ))}
+      <ListCard>
+        <ListItem
+          title={t('mealPlan.title')}
+          detail={t('nutrition.diary.mealPlanDetail')}
+          leading={!isCompact && <IconBadge icon={ChefHat} />}
+          onPress={() => router.navigate('/nutrition/meal-plan')}
+        />
+        <ListItem
+          title={t('nutrition.customFoods.title')}
+          detail={t('nutrition.diary.customFoodsDetail')}
+          leading={!isCompact && <IconBadge icon={NotebookPen} />}
+          onPress={() => router.navigate('/nutrition/my-foods')}
+        />
+      </ListCard>
+      <Text variant="caption" color="secondaryText" align="center">
+        {t('nutrition.sourceCredit')}
+      </Text>
+      {editedEntry && (
+        <EditEntrySheet entry={editedEntry} onClose={() => setEditedEntry(undefined)} />
+      )}
+    </TabScreen>
+  );
 }

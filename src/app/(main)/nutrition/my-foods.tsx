@@ -1,0 +1,1 @@
+export { CustomFoodListScreen as default } from '@/features/nutrition/screens/CustomFoodListScreen';

@@ -1,0 +1,61 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { addCalendarDays, countCalendarDays, type LocalDate } from '@/domain/time/localDate';
+import { useFormatters } from '@/localization/useFormatters';
+import { SPACING } from '@/theme/metrics';
+
+type DateSwitcherProps = { date: LocalDate; today: LocalDate; onChange: (date: LocalDate) => void };
+
+export function DateSwitcher({ date, today, onChange }: DateSwitcherProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const daysAgo = countCalendarDays(date, today);
+  const relativeDayNames = [t('nutrition.diary.today'), t('nutrition.diary.yesterday')];
+  const dayName = relativeDayNames[daysAgo] ?? formatDate(date, 'weekdayName');
+  const fullDate = formatDate(date, 'long');
+
+  return (
+    <View>
+      <View style={styles.row}>
+        <IconButton
+          icon={ChevronLeft}
+          label={t('nutrition.diary.previousDay')}
+          onPress={() => onChange(addCalendarDays(date, -1))}
+        />
+        <View accessible aria-live="polite" style={styles.date}>
+          <Text variant="subheading" align="center">
+            {dayName}
+          </Text>
+          <Text variant="caption" color="secondaryText" align="center">
+            {fullDate}
+          </Text>
+        </View>
+        <IconButton
+          icon={ChevronRight}
+          label={t('nutrition.diary.nextDay')}
+          disabled={daysAgo <= 0}
+          onPress={() => onChange(addCalendarDays(date, 1))}
+        />
+      </View>
+      {daysAgo > 1 && (
+        <Button
+          label={t('nutrition.diary.showToday')}
+          variant="plain"
+          onPress={() => onChange(today)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  date: { flex: 1 },
+});

@@ -1,0 +1,66 @@
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Divider } from '@/components/ui/Divider';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListItem } from '@/components/ui/ListItem';
+import type { Portion } from '@/domain/nutrition/food';
+import { createStylesHook } from '@/theme/createStylesHook';
+import { RADIUS, SPACING } from '@/theme/metrics';
+
+import { formatPortion, getFoodText } from '../foodText';
+
+type FoodItemProps = {
+  portion: Portion;
+  /** Whether the meal already has this food. */
+  isLogged: boolean;
+  onSelect: (portion: Portion) => void;
+  onQuickAdd: (portion: Portion) => void;
+};
+
+export function FoodItem({ portion, isLogged, onSelect, onQuickAdd }: FoodItemProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { name, serving } = getFoodText(portion.food, t);
+
+  return (
+    <>
+      <ListItem
+        title={name}
+        detail={formatPortion(serving, portion.food, portion.servings, t)}
+        onPress={() => onSelect(portion)}
+        action={
+          <View>
+            <IconButton
+              icon={Plus}
+              label={t('nutrition.search.quickAdd', { name })}
+              onPress={() => onQuickAdd(portion)}
+            />
+            {isLogged && (
+              <View style={styles.loggedBadge}>
+                <Icon icon={Check} color="onAccent" size={16} />
+              </View>
+            )}
+          </View>
+        }
+      />
+      <Divider />
+    </>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  loggedBadge: {
+    position: 'absolute',
+    top: -SPACING.xs,
+    left: -SPACING.sm,
+    padding: SPACING.xs,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.accent,
+    pointerEvents: 'none',
+  },
+}));

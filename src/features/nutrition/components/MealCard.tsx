@@ -1,0 +1,67 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListItem } from '@/components/ui/ListItem';
+import type { MealSlot } from '@/domain/nutrition/mealEntryDraft';
+import { sumNutrients } from '@/domain/nutrition/nutrients';
+import type { MealEntry } from '@/domain/records/mealEntry';
+
+import { MealHeader } from './MealHeader';
+import { RepeatMealItem } from './RepeatMealItem';
+import { formatCalories, formatPortion, getEntryText } from '../foodText';
+import { useFoods } from '../hooks/useFoods';
+
+type MealCardProps = {
+  slot: MealSlot;
+  entries: readonly MealEntry[];
+  /** The entries of the same meal one day earlier. */
+  previousEntries: readonly MealEntry[];
+  onAddFood: () => void;
+  onEditEntry: (entry: MealEntry) => void;
+};
+
+export function MealCard({
+  slot,
+  entries,
+  previousEntries,
+  onAddFood,
+  onEditEntry,
+}: MealCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { findFood } = useFoods();
+  const isEmpty = entries.length === 0;
+
+  return (
+    <ListCard>
+      <MealHeader
+        meal={slot.meal}
+        detail={isEmpty ? t('nutrition.diary.emptyMeal') : formatCalories(sumNutrients(entries), t)}
+        action={
+          <IconButton
+            icon={Plus}
+            label={t(`nutrition.diary.addFood.${slot.meal}`)}
+            variant="primary"
+            onPress={onAddFood}
+          />
+        }
+      />
+      {entries.map((entry) => {
+        const { name, serving } = getEntryText(entry, findFood(entry.foodId), t);
+        return (
+          <ListItem
+            key={entry.id}
+            title={name}
+            detail={formatPortion(serving, entry, entry.servings, t)}
+            onPress={() => onEditEntry(entry)}
+          />
+        );
+      })}
+      {isEmpty && previousEntries.length > 0 && (
+        <RepeatMealItem entries={previousEntries} targetDate={slot.date} />
+      )}
+    </ListCard>
+  );
+}

@@ -1,0 +1,64 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StackScreen } from '@/components/navigation/StackScreen';
+import { Card } from '@/components/ui/Card';
+import { Heading } from '@/components/ui/Heading';
+import { SegmentedButtons } from '@/components/ui/SegmentedButtons';
+import {
+  listPlannedPortions,
+  MEAL_PLAN,
+  MEAL_PLAN_VARIANTS,
+  type MealPlanVariant,
+} from '@/data/mealPlan/mealPlan';
+import { sumPortions } from '@/domain/nutrition/nutrients';
+import { MEALS } from '@/domain/records/mealEntry';
+import { getWeekdayIndex } from '@/domain/time/localDate';
+import { useFormatters } from '@/localization/useFormatters';
+import { useAppSelector } from '@/state/hooks';
+import { selectToday } from '@/state/today';
+
+import { NutrientTotals } from '../components/NutrientTotals';
+import { PlannedMealCard } from '../components/PlannedMealCard';
+
+export function MealPlanScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const today = useAppSelector(selectToday);
+  const [variant, setVariant] = useState<MealPlanVariant>('standard');
+  // Day 1 is Monday, so the plan opens on a different day each day of the week.
+  const [selectedDay, setSelectedDay] = useState(getWeekdayIndex(today) + 1);
+  const planDays = MEAL_PLAN.filter((planDay) => planDay.variant === variant);
+  const planDay = planDays.find(({ day }) => day === selectedDay);
+
+  return (
+    <StackScreen title={t('mealPlan.title')}>
+      <SegmentedButtons
+        label={t('mealPlan.variant')}
+        options={MEAL_PLAN_VARIANTS.map((value) => ({
+          value,
+          label: t(`mealPlan.variants.${value}`),
+        }))}
+        value={variant}
+        onChange={setVariant}
+      />
+      <SegmentedButtons
+        label={t('mealPlan.daySelector')}
+        options={planDays.map(({ day }) => ({ value: day, label: formatNumber(day) }))}
+        value={selectedDay}
+        onChange={setSelectedDay}
+      />
+      {planDay && (
+        <>
+          <Card variant="hero">
+            <Heading variant="heading">{t('mealPlan.day', { day: planDay.day })}</Heading>
+            <NutrientTotals totals={sumPortions(listPlannedPortions(planDay, MEALS))} />
+          </Card>
+          {MEALS.map((meal) => (
+            <PlannedMealCard key={meal} planDay={planDay} meal={meal} />
+          ))}
+        </>
+      )}
+    </StackScreen>
+  );
+}
