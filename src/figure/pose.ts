@@ -84,10 +84,10 @@ export type Prop =
   | { kind: 'chair' }
   /** `z` is positive for a wall ahead and negative for a wall behind. */
   | { kind: 'wall'; z: number }
-  /** A counter on the `right` stays there on both sides, so the hands do not swap. */
-  | { kind: 'counter'; placement: 'front' | 'right' };
+  /** A counter on the `left` stays there on both sides, so the hands do not swap. */
+  | { kind: 'counter'; placement: 'front' | 'left' };
 
-export type ViewAngle = 'front' | 'threeQuarter' | 'side';
+export type ViewAngle = 'front' | 'threeQuarter' | 'side' | 'profile';
 export type Framing = 'wholeBody' | 'upperBody';
 
 export interface Choreography {

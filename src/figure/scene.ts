@@ -42,14 +42,14 @@ export function createAnimatedScene(
   timing: MoveTiming,
   view: TeacherView,
 ): AnimatedScene {
-  const { bestAngle, prop, framing } = choreography;
+  const { prop, framing } = choreography;
   const motion = createMotion(choreography);
   const loopSides: readonly Side[] = timing.pattern === 'sided' ? SIDES : ['left'];
   const skeletons = [
     solveSkeleton(motion.neutral, STILL_BREATH_LEVEL),
     ...loopSides.flatMap((side) => sampleLoop(motion, timing, side)),
   ];
-  return { motion, stage: fitStage(skeletons, createCamera(view, bestAngle), prop, framing) };
+  return { motion, stage: fitStage(skeletons, createCamera(view, choreography), prop, framing) };
 }
 
 /** Solves one key pose and fits the stage to it alone. A still always shows the whole body. */
@@ -59,10 +59,10 @@ export function createStillScene(
   side: Side,
   view: TeacherView,
 ): StillScene {
-  const { poses, neutralPose, bestAngle, prop } = choreography;
+  const { poses, neutralPose, prop } = choreography;
   const rig = resolvePose(poses[poseIndex] ?? neutralPose, side, prop);
   const skeleton = solveSkeleton(rig, STILL_BREATH_LEVEL);
-  const stage = fitStage([skeleton], createCamera(view, bestAngle), prop, 'wholeBody');
+  const stage = fitStage([skeleton], createCamera(view, choreography), prop, 'wholeBody');
   const figure = getFrameShapes(drawSkeleton(skeleton, stage.camera, ''));
   return { stage, shapes: [...stage.background, ...figure, ...stage.foreground] };
 }

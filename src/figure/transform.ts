@@ -48,9 +48,13 @@ export function transformPoint(transform: Transform, x: number, y: number, z: nu
   };
 }
 
-export function transformDirection(transform: Transform, { x, y, z }: Vector): Vector {
+export function transformDirection({ left, up, forward }: Transform, { x, y, z }: Vector): Vector {
   'worklet';
-  return subtract(transformPoint(transform, x, y, z), transform.origin);
+  return {
+    x: left.x * x + up.x * y + forward.x * z,
+    y: left.y * x + up.y * y + forward.y * z,
+    z: left.z * x + up.z * y + forward.z * z,
+  };
 }
 
 export function toLocalDirection({ left, up, forward }: Transform, direction: Vector): Vector {

@@ -8,7 +8,8 @@ import { type Camera, project, projectTransform } from '../stage/camera';
 import { toLocalPoint, type Transform } from '../transform';
 import { clamp, dot, lerpVector, scale, subtract, type Vector } from '../vector';
 
-const ELBOW_RADIUS = 0.027;
+const ELBOW_RADIUS = 0.025;
+const SLEEVE_FULLNESS = 0.004;
 /** A limb beside the trunk counts as in front, so that it does not flicker in the front view. */
 const FRONT_THRESHOLD = -0.2;
 
@@ -56,30 +57,30 @@ export function drawArm(skeleton: Skeleton, camera: Camera, sideSign: SideSign):
   const hand = projectTransform(camera, arm.hand);
   const forearmAxis = scale(subtract(hand.origin, elbow), 1 / BODY.forearm);
   const cuffStart = lerpVector(elbow, hand.origin, 0.74);
-  const cuffEnd = lerpVector(elbow, hand.origin, 0.91);
+  const cuffEnd = lerpVector(elbow, hand.origin, 0.93);
 
   const armhole = projectEllipsoid(projectTransform(camera, chest), [
-    0.082 * sideSign,
-    shoulderLift - 0.016,
+    0.076 * sideSign,
+    shoulderLift - 0.012,
     shoulderForward,
-    0.006,
-    0.039,
-    0.03,
+    0.005,
+    0.036,
+    0.027,
   ]);
-  const deltoid = createCircle(lerpVector(shoulder, elbow, 0.12), 0.0245);
+  const deltoid = createCircle(lerpVector(shoulder, elbow, 0.17), 0.027);
   return {
     upperArm: drawHull(
-      [armhole, deltoid, createCircle(elbow, ELBOW_RADIUS)],
+      [armhole, createCircle(shoulder, 0.0185), deltoid, createCircle(elbow, ELBOW_RADIUS)],
       subtract(elbow, shoulder),
       16,
     ),
-    forearm: drawOpenCapsule(elbow, ELBOW_RADIUS, cuffStart, 0.022),
+    forearm: drawOpenCapsule(elbow, ELBOW_RADIUS, cuffStart, 0.0225, SLEEVE_FULLNESS),
     cuff: drawHull(
       [createDisc(cuffStart, 0.0245, forearmAxis), createDisc(cuffEnd, 0.021, forearmAxis)],
       forearmAxis,
       12,
     ),
-    hand: drawHand(hand, arm.fingers, lerpVector(elbow, hand.origin, 0.97)),
+    hand: drawHand(hand, arm.fingers, lerpVector(elbow, hand.origin, 0.98)),
     palm: drawPalm(hand, arm.fingers),
     isUpperArmInFront: isInFrontOfTrunk(chest, camera, arm.shoulder, arm.elbow),
     isForearmInFront: isInFrontOfTrunk(chest, camera, arm.elbow, arm.hand.origin),

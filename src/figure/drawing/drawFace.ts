@@ -4,8 +4,8 @@ import { type Transform, transformPoint } from '../transform';
 import { clamp, lerpVector } from '../vector';
 
 const SKULL: Ellipsoid = [0, 0, 0, 0.047, 0.052, 0.051];
-const JAW: Ellipsoid = [0, -0.031, 0.013, 0.039, 0.031, 0.036];
-const CHIN: Ellipsoid = [0, -0.056, 0.034, 0.016, 0.012, 0.013];
+const JAW: Ellipsoid = [0, -0.028, 0.012, 0.042, 0.033, 0.039];
+const CHIN: Ellipsoid = [0, -0.052, 0.031, 0.019, 0.014, 0.016];
 const NOSE_BRIDGE: Ellipsoid = [0, -0.006, 0.046, 0.003, 0.004, 0.003];
 const NOSE_TIP: Ellipsoid = [0, -0.025, 0.051, 0.005, 0.0045, 0.009];
 
@@ -26,8 +26,8 @@ const EYE: Feature = {
   outerX: 0.03,
   innerY: -0.006,
   outerY: -0.005,
-  innerZ: 0.046,
-  outerZ: 0.037,
+  innerZ: 0.045,
+  outerZ: 0.033,
   upperY: -0.0095,
   lowerY: -0.0155,
 };
@@ -36,8 +36,8 @@ const BROW: Feature = {
   outerX: 0.032,
   innerY: 0.008,
   outerY: 0.0055,
-  innerZ: 0.048,
-  outerZ: 0.037,
+  innerZ: 0.046,
+  outerZ: 0.033,
   upperY: 0.0135,
   lowerY: 0.0108,
 };
@@ -91,18 +91,30 @@ function drawCenteredFeature(
   );
 }
 
+/** The side of the nose, which widens as the head turns from the viewer. */
+function drawNoseShade(head: Transform): string {
+  'worklet';
+  if (head.forward.z < -0.15) return '';
+  return drawLens(
+    transformPoint(head, 0, -0.003, 0.047),
+    transformPoint(head, 0, -0.016, 0.051),
+    transformPoint(head, 0, -0.026, 0.059),
+    transformPoint(head, 0, -0.034, 0.042),
+  );
+}
+
 /** `head` is a projected transform. */
 export function drawFace(head: Transform): FaceDrawing {
   'worklet';
   const outline = [SKULL, JAW, CHIN].map((part) => projectEllipsoid(head, part));
   const nose = [NOSE_BRIDGE, NOSE_TIP].map((part) => projectEllipsoid(head, part));
-  let face = drawHull(outline, head.up, 12) + drawHull(nose, head.up, 12);
+  let face = drawHull(outline, head.up, 12) + drawHull(nose, head.up, 8);
   let eyes = '';
-  let blush = '';
+  let blush = drawNoseShade(head);
 
   for (const sideSign of [1, -1]) {
     const facing = head.forward.z * 0.85 + head.left.z * 0.5 * sideSign;
-    const visibility = clamp(facing * 4 + 0.5, 0, 1);
+    const visibility = clamp(facing * 2.2 + 0.1, 0, 1);
     eyes +=
       drawFeature(head, EYE, sideSign, visibility) + drawFeature(head, BROW, sideSign, visibility);
     const cheekSize = clamp(facing * 2 - 0.55, 0, 1);

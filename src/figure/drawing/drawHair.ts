@@ -1,4 +1,4 @@
-import { drawCurve, drawEllipse, drawLens, formatPoint } from './path';
+import { drawCurve, drawEllipse, drawLens, drawOpenCapsule, formatPoint } from './path';
 import { PICTURE_SCALE } from '../stage/camera';
 import { type Transform, transformPoint } from '../transform';
 import { lerpVector, RADIANS_PER_DEGREE, type Vector } from '../vector';
@@ -6,6 +6,7 @@ import { lerpVector, RADIANS_PER_DEGREE, type Vector } from '../vector';
 // The hair is the part of a sphere above a hairline.
 
 const HAIR_RADIUS = 0.058;
+const FAR_SIDE_RADIUS = 0.044;
 const BUN_RADIUS = 0.028;
 
 /** `azimuth` is in degrees from the nose toward the left ear, and `elevation` above the ears. */
@@ -40,8 +41,8 @@ const HAIRLINE = [
 /** Combed lines, each a start, a middle and an end on the scalp. */
 const STRANDS: readonly (readonly [Vector, Vector, Vector])[] = [
   [getScalpPoint(14, 38), getScalpPoint(15, 54), getScalpPoint(20, 70)],
-  [getScalpPoint(-6, 48), getScalpPoint(-36, 31), getScalpPoint(-66, 20)],
-  [getScalpPoint(34, 44), getScalpPoint(50, 28), getScalpPoint(72, 17)],
+  [getScalpPoint(-6, 50), getScalpPoint(-30, 25), getScalpPoint(-66, 18)],
+  [getScalpPoint(34, 44), getScalpPoint(44, 23), getScalpPoint(72, 17)],
   [getScalpPoint(72, 46), getScalpPoint(100, 42), getScalpPoint(128, 42)],
   [getScalpPoint(-72, 46), getScalpPoint(-100, 42), getScalpPoint(-128, 42)],
   [getScalpPoint(92, 6), getScalpPoint(120, 8), getScalpPoint(146, 20)],
@@ -52,8 +53,10 @@ const STRANDS: readonly (readonly [Vector, Vector, Vector])[] = [
 
 export interface HairDrawing {
   hair: string;
-  bun: string;
-  isBunInFront: boolean;
+  /** The hair seen past the nape and the forehead, and the bun while it is behind the head. */
+  backHair: string;
+  frontBun: string;
+  hairpin: string;
 }
 
 /** Where the hairline between a visible and a hidden point meets the sphere's silhouette. */
@@ -107,10 +110,18 @@ export function drawHair(head: Transform): HairDrawing {
     const end = transformPoint(scalp, strand[2].x, strand[2].y, strand[2].z);
     hair += drawLens(start, middle, end, middle);
   }
-  const bun = transformPoint(scalp, 0, 0.044, -0.053);
+  const bunCenter = transformPoint(scalp, 0, 0.046, -0.052);
+  const bun = drawEllipse(bunCenter, BUN_RADIUS, BUN_RADIUS * 0.92);
+  const isBunInFront = bunCenter.z > horizon + 0.02;
+  const farSide =
+    drawEllipse(transformPoint(scalp, 0, -0.008, -0.011), FAR_SIDE_RADIUS, FAR_SIDE_RADIUS) +
+    drawEllipse(transformPoint(scalp, 0, 0.006, 0.012), FAR_SIDE_RADIUS, FAR_SIDE_RADIUS);
+  const pinTip = transformPoint(scalp, 0.04, 0.046, -0.072);
+  const pinHead = transformPoint(scalp, -0.039, 0.07, -0.034);
   return {
     hair,
-    bun: drawEllipse(bun, BUN_RADIUS, BUN_RADIUS * 0.92),
-    isBunInFront: bun.z > horizon + 0.02,
+    backHair: isBunInFront ? farSide : farSide + bun,
+    frontBun: isBunInFront ? bun : '',
+    hairpin: drawOpenCapsule(pinTip, 0.0005, pinHead, 0.0015) + drawEllipse(pinHead, 0.004, 0.004),
   };
 }

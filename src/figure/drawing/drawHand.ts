@@ -12,6 +12,7 @@ const FINGERS = [
   { x: -0.005, y: 0.051, length: 0.043, isIndex: false },
   { x: -0.0145, y: 0.047, length: 0.035, isIndex: false },
 ];
+const WRIST_RADIUS = 0.008;
 const PALM: Ellipsoid = [0, 0.028, 0.001, 0.016, 0.022, 0.005];
 const KNUCKLES: Ellipsoid = [0, 0.049, 0, 0.0152, 0.004, 0.001];
 /** Radians at full curl. */
@@ -41,12 +42,12 @@ function drawThumb(hand: Transform, { curl, spread }: FingerRig): string {
 export function drawHand(hand: Transform, rig: FingerRig, cuff: Point): string {
   'worklet';
   const palm = [
-    createCircle(hand.origin, 0.0075),
+    createCircle(hand.origin, WRIST_RADIUS),
     projectEllipsoid(hand, PALM),
     projectEllipsoid(hand, KNUCKLES),
   ];
   let path = drawHull(palm, hand.up, 8) + drawThumb(hand, rig);
-  path += drawOpenCapsule(hand.origin, 0.0075, cuff, 0.0075);
+  path += drawOpenCapsule(hand.origin, WRIST_RADIUS, cuff, WRIST_RADIUS);
   for (const { x, y, length, isIndex } of FINGERS) {
     const curl = isIndex ? rig.indexCurl : rig.curl;
     const jointY = y + length * 0.58 * Math.cos(curl * KNUCKLE_BEND);
@@ -68,6 +69,7 @@ export function drawPalm(hand: Transform, rig: FingerRig): string {
   'worklet';
   const size = clamp(hand.forward.z * 4, 0, 1) * clamp(2 - 2.2 * rig.curl, 0, 1);
   if (size === 0) return '';
-  const patch = projectEllipsoid(hand, [0, 0.03, 0.005, 0.0165 * size, 0.022 * size, 0]);
-  return drawHull([patch], hand.up, 8);
+  const heel = projectEllipsoid(hand, [0, 0.024, 0.004, 0.0185 * size, 0.022 * size, 0]);
+  const pads = projectEllipsoid(hand, [0, 0.043, 0.003, 0.018 * size, 0.008 * size, 0]);
+  return drawHull([heel, pads], hand.up, 8);
 }

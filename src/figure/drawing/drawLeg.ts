@@ -5,37 +5,39 @@ import type { Foot, Leg } from '../skeleton/leg';
 import { type Camera, project } from '../stage/camera';
 import { addScaled, lerpVector, subtract } from '../vector';
 
-const KNEE_RADIUS = 0.038;
-const CALF_RADIUS = 0.031;
-const FULL_GLOW_RADIUS = 0.115;
+const ANKLE_RADIUS = 0.0225;
+const THIGH_FULLNESS = 0.005;
+const CALF_RADIUS = 0.036;
+const CALF_FULLNESS = 0.008;
+const FULL_GLOW_RADIUS = 0.125;
 /** The height of a circle on the floor as a fraction of its width. */
-export const FLOOR_ASPECT = 0.27;
+const FLOOR_ASPECT = 0.3;
 
 export function drawTrouserLeg(leg: Leg, camera: Camera): string {
   'worklet';
   const hip = project(camera, leg.hip);
   const knee = project(camera, leg.knee);
   const ankle = project(camera, leg.ankle);
-  const calf = lerpVector(knee, ankle, 0.76);
+  const calf = lerpVector(knee, ankle, 0.55);
   return (
     drawEllipse(hip, BODY.thighRadius, BODY.thighRadius) +
-    drawOpenCapsule(hip, BODY.thighRadius, knee, KNEE_RADIUS) +
-    drawEllipse(knee, KNEE_RADIUS, KNEE_RADIUS) +
-    drawOpenCapsule(knee, KNEE_RADIUS, calf, CALF_RADIUS) +
-    drawOpenCapsule(calf, CALF_RADIUS, lerpVector(knee, ankle, 0.92), 0.02)
+    drawOpenCapsule(hip, BODY.thighRadius, knee, BODY.kneeRadius, THIGH_FULLNESS) +
+    drawEllipse(knee, BODY.kneeRadius, BODY.kneeRadius) +
+    drawOpenCapsule(knee, BODY.kneeRadius, calf, CALF_RADIUS) +
+    drawOpenCapsule(calf, CALF_RADIUS, lerpVector(knee, ankle, 0.93), ANKLE_RADIUS, CALF_FULLNESS)
   );
 }
 
 export function drawShoe(foot: Foot, camera: Camera): string {
   'worklet';
-  const heel = project(camera, addScaled(lerpVector(foot.heel, foot.ball, 0.1), foot.up, 0.016));
+  const heel = project(camera, addScaled(lerpVector(foot.heel, foot.ball, 0.15), foot.up, 0.016));
   const ball = project(camera, addScaled(lerpVector(foot.heel, foot.ball, 0.85), foot.up, 0.016));
   const toe = project(camera, addScaled(lerpVector(foot.ball, foot.toe, 0.6), foot.up, 0.01));
-  const ankle = project(camera, foot.ankle);
+  const ankle = project(camera, addScaled(foot.ankle, foot.up, -0.009));
   const parts = [
-    createCircle(heel, 0.018),
-    createCircle(ankle, 0.016),
-    createCircle(ball, 0.02),
+    createCircle(heel, 0.016),
+    createCircle(ankle, 0.018),
+    createCircle(ball, 0.0205),
     createCircle(toe, 0.013),
   ];
   return drawHull(parts, subtract(ball, heel), 12);

@@ -19,7 +19,7 @@ export function drawSkeleton(skeleton: Skeleton, camera: Camera, trails: string)
   const { feet, trunk } = skeleton.rig;
   const head = projectTransform(camera, skeleton.head);
   const neckBase = project(camera, transformPoint(chest, 0, 0.03, 0));
-  const { hair, bun, isBunInFront } = drawHair(head);
+  const { hair, backHair, frontBun, hairpin } = drawHair(head);
   const { face, eyes, lips, blush } = drawFace(head);
   const { jacket, trim } = drawTrunk(skeleton, camera);
 
@@ -50,15 +50,15 @@ export function drawSkeleton(skeleton: Skeleton, camera: Camera, trails: string)
     nearShoe: drawShoe((camera.near.x < 0 ? rightLeg : leftLeg).foot, camera),
     nearLeg: drawTrouserLeg(camera.near.x < 0 ? rightLeg : leftLeg, camera),
     neck: drawOpenCapsule(neckBase, 0.0225, transformPoint(head, 0, -0.035, -0.006), 0.0205),
-    jacket,
+    jacket: jacket + hairpin,
     trim,
-    backBun: isBunInFront ? '' : bun,
+    backHair,
     face,
     blush,
     lips,
     eyes,
     hair,
-    frontBun: isBunInFront ? bun : '',
+    frontBun,
     frontUpperArms:
       (farArm.isUpperArmInFront ? farArm.upperArm : '') +
       (nearArm.isUpperArmInFront ? nearArm.upperArm : ''),

@@ -2,7 +2,7 @@ import { getExtremePoint, projectEllipsoid } from './hull';
 import { drawCurve, drawEllipse, drawOpenCapsule, type Point } from './path';
 import type { Body } from '../skeleton/body';
 import type { Skeleton } from '../skeleton/skeleton';
-import { type Camera, project, projectTransform } from '../stage/camera';
+import { type Camera, PICTURE_SCALE, project, projectTransform } from '../stage/camera';
 import { type Transform, transformPoint } from '../transform';
 import {
   addScaled,
@@ -17,6 +17,7 @@ import {
 } from '../vector';
 
 const HEM_LENGTH = 0.085;
+const PIPING_WIDTH = 0.0036 * PICTURE_SCALE;
 /** Radians around the trunk: half a clasp's length, and how far from the viewer one is visible. */
 const CLASP_HALF_ANGLE = 0.29;
 const VISIBLE_HALF_ANGLE = 1.3;
@@ -62,20 +63,28 @@ function getHemArc({ pelvis, leftLeg, rightLeg }: Body, camera: Camera): Point[]
   const depth = 0.064 + 0.018 * flexion + 0.55 * Math.abs(dot(stride, pelvis.forward));
   return getNearArc(
     project(camera, center),
-    project(camera, addScaled(stride, pelvis.left, 0.103)),
-    project(camera, sumScaled(pelvis.forward, depth, pelvis.up, 0.036 * flexion)),
+    project(camera, addScaled(stride, pelvis.left, 0.104 - 0.008 * flexion)),
+    project(camera, sumScaled(pelvis.forward, depth, pelvis.up, 0.014 * flexion)),
   );
 }
 
-function getSurfacePoint(section: Section, angle: number, rise: number): Point {
+function getSurfacePoint(section: Section, angle: number): Point {
   'worklet';
   const { joint, y, z, halfWidth, halfDepth } = section;
   return transformPoint(
     joint,
     halfWidth * Math.sin(angle),
-    y + rise,
+    y,
     z + halfDepth * 0.95 * Math.cos(angle),
   );
+}
+
+/** A band along `curve` that extends by the offset to either side. */
+function drawPiping(curve: readonly Point[], offsetX: number, offsetY: number): string {
+  'worklet';
+  const outward = curve.map(({ x, y }) => ({ x: x + offsetX, y: y + offsetY }));
+  const inward = curve.map(({ x, y }) => ({ x: x - offsetX, y: y - offsetY }));
+  return `${drawCurve('M', outward)}${drawCurve('L', inward.reverse())}Z`;
 }
 
 /** A knotted clasp on the center line. The part that has turned out of sight is omitted. */
@@ -87,11 +96,23 @@ function drawClasp(section: Section): string {
   const end = Math.min(CLASP_HALF_ANGLE, viewAngle + VISIBLE_HALF_ANGLE);
   if (start >= end) return '';
   const knotRadius = 0.005 * clamp(Math.min(-start, end) * 8, 0, 1);
-  const first = getSurfacePoint(section, end, 0);
-  const last = getSurfacePoint(section, start, 0);
+  const first = getSurfacePoint(section, end);
+  const last = getSurfacePoint(section, start);
   return (
     drawOpenCapsule(first, 0.0021, last, 0.0021) +
-    drawEllipse(getSurfacePoint(section, 0, 0), knotRadius, knotRadius)
+    drawEllipse(getSurfacePoint(section, 0), knotRadius, knotRadius)
+  );
+}
+
+/** The jacket's closure, which narrows to nothing as the center line turns out of sight. */
+function drawPlacket(sections: readonly Section[], chest: Transform): string {
+  'worklet';
+  const width = PIPING_WIDTH * 0.6 * clamp((chest.forward.z - 0.25) * 5, 0, 1);
+  if (width === 0) return '';
+  return drawPiping(
+    sections.map((section) => getSurfacePoint(section, 0)),
+    width / 2,
+    0,
   );
 }
 
@@ -105,7 +126,7 @@ function drawCollar(chest: Transform): string {
   const upper = getNearArc(
     transformPoint(chest, 0, 0.06, 0.003),
     scale(chest.left, 0.025),
-    sumScaled(chest.forward, 0.025, chest.up, -0.008),
+    sumScaled(chest.forward, 0.025, chest.up, -0.006),
   );
   return `${drawCurve('M', lower)}${drawCurve('L', upper.reverse())}Z`;
 }
@@ -120,23 +141,23 @@ export function drawTrunk({ body, rig, breathLevel }: Skeleton, camera: Camera):
   const swell = 0.005 * breathLevel;
 
   const claspSections: Section[] = [
-    { joint: chest, y: -0.008, z: 0, halfWidth: 0.084, halfDepth: 0.048 + swell / 2 },
-    { joint: ribs, y: 0.027, z: 0.008, halfWidth: 0.078 + swell / 2, halfDepth: 0.06 + swell },
-    { joint: ribs, y: -0.028, z: 0.007, halfWidth: 0.071 + swell, halfDepth: 0.053 + swell },
-    { joint: waist, y: 0.007, z: 0.006, halfWidth: 0.069 + swell, halfDepth: 0.049 + swell },
+    { joint: chest, y: -0.008, z: 0, halfWidth: 0.078, halfDepth: 0.048 + swell / 2 },
+    { joint: ribs, y: 0.027, z: 0.008, halfWidth: 0.076 + swell / 2, halfDepth: 0.06 + swell },
+    { joint: ribs, y: -0.028, z: 0.007, halfWidth: 0.068 + swell, halfDepth: 0.053 + swell },
+    { joint: waist, y: 0.007, z: 0.006, halfWidth: 0.068 + swell, halfDepth: 0.049 + swell },
   ];
   const sections: Section[] = [
     { joint: chest, y: 0.046, z: 0, halfWidth: 0.027, halfDepth: 0.027 },
-    { joint: chest, y: 0.032 + shoulderLift / 2, z: -0.002, halfWidth: 0.056, halfDepth: 0.033 },
+    { joint: chest, y: 0.034 + shoulderLift / 2, z: -0.002, halfWidth: 0.05, halfDepth: 0.033 },
     {
       joint: chest,
-      y: 0.022 + shoulderLift,
+      y: 0.025 + shoulderLift,
       z: shoulderForward / 2 - 0.002,
-      halfWidth: 0.088,
+      halfWidth: 0.085,
       halfDepth: 0.037,
     },
     ...claspSections,
-    { joint: pelvis, y: 0.02, z: -0.002, halfWidth: 0.096, halfDepth: 0.064 },
+    { joint: pelvis, y: 0.032, z: -0.003, halfWidth: 0.097, halfDepth: 0.066 },
   ];
 
   const rightEdge: Point[] = [];
@@ -147,8 +168,13 @@ export function drawTrunk({ body, rig, breathLevel }: Skeleton, camera: Camera):
     leftEdge.unshift(getExtremePoint(ellipse, joint.up.y, -joint.up.x));
   }
   const hem = getHemArc(body, camera);
+  const hemPiping = hem.map(({ x, y }) => ({ x, y: y - 2 * PIPING_WIDTH }));
   return {
     jacket: `${drawCurve('M', rightEdge.concat(hem.slice(0, 1)))}${drawCurve('L', hem)}${drawCurve('L', hem.slice(-1).concat(leftEdge))}Z`,
-    trim: drawCollar(chest) + claspSections.map(drawClasp).join(''),
+    trim:
+      drawCollar(chest) +
+      drawPlacket(sections.slice(0, -1), chest) +
+      drawPiping(hemPiping, 0, PIPING_WIDTH / 2) +
+      claspSections.map(drawClasp).join(''),
   };
 }

@@ -55,12 +55,16 @@ export function drawEllipse(center: Point, radiusX: number, radiusY: number): st
   return `M${(center.x - x) | 0} ${center.y | 0}${arc}${2 * x} 0${arc}${-2 * x} 0Z`;
 }
 
-/** A tapered limb with a round end. It is left open across `start`, so no outline shows there. */
+/**
+ * A tapered limb with a round end, whose sides curve outward by `fullness`.
+ * It is left open across `start`, so no outline shows there.
+ */
 export function drawOpenCapsule(
   start: Point,
   startRadius: number,
   end: Point,
   endRadius: number,
+  fullness = 0,
 ): string {
   'worklet';
   const startSize = startRadius * PICTURE_SCALE;
@@ -72,10 +76,15 @@ export function drawOpenCapsule(
   const firstY = Math.sin(heading - spread);
   const secondX = Math.cos(heading + spread);
   const secondY = Math.sin(heading + spread);
+  const middleX = (start.x + end.x) / 2;
+  const middleY = (start.y + end.y) / 2;
+  const middleSize = (startSize + endSize) / 2 + fullness * PICTURE_SCALE;
   return (
     `M${(start.x + firstX * startSize) | 0} ${(start.y + firstY * startSize) | 0}` +
-    `L${(end.x + firstX * endSize) | 0} ${(end.y + firstY * endSize) | 0}` +
+    `Q${(middleX + firstX * middleSize) | 0} ${(middleY + firstY * middleSize) | 0} ` +
+    `${(end.x + firstX * endSize) | 0} ${(end.y + firstY * endSize) | 0}` +
     `A${endSize} ${endSize} 0 0 1 ${(end.x + secondX * endSize) | 0} ${(end.y + secondY * endSize) | 0}` +
-    `L${(start.x + secondX * startSize) | 0} ${(start.y + secondY * startSize) | 0}`
+    `Q${(middleX + secondX * middleSize) | 0} ${(middleY + secondY * middleSize) | 0} ` +
+    `${(start.x + secondX * startSize) | 0} ${(start.y + secondY * startSize) | 0}`
   );
 }

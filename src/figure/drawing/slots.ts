@@ -58,7 +58,7 @@ export const SLOTS = [
   { name: 'neck', paint: { fill: 'skinShade' } },
   { name: 'jacket', paint: { fill: 'jacket', stroke: 'jacketLine', strokeWidth: LINE_WIDTH } },
   { name: 'trim', paint: { fill: 'trim' } },
-  { name: 'backBun', paint: HAIR },
+  { name: 'backHair', paint: HAIR },
   { name: 'face', paint: { fill: 'skin' } },
   { name: 'blush', paint: { fill: 'blush' } },
   { name: 'lips', paint: { fill: 'lips' } },

@@ -18,6 +18,7 @@ import {
   dot,
   getDirection,
   getDistance,
+  lerp,
   lerpVector,
   normalize,
   orthonormalize,
@@ -29,7 +30,8 @@ import {
 
 const MAX_WRIST_FLEXION = 72;
 const MAX_WRIST_DEVIATION = 28;
-const MAX_SUPINATION = 150;
+const MAX_SUPINATION = 115;
+const MAX_PRONATION = 135;
 /** Leaves about 18 degrees of bend in the elbow. */
 const MAX_ARM_REACH = (BODY.upperArm + BODY.forearm) * 0.988;
 /** The wrist's position and the hand's direction depend on each other, so they are iterated. */
@@ -64,7 +66,10 @@ function locatePalm(body: Body, target: HandTarget, sideSign: SideSign): Transfo
       const forward = getDirection(hip, knee);
       const left = orthonormalize(body.pelvis.left, forward);
       const thigh = { origin: lerpVector(hip, knee, z), left, up: cross(forward, left), forward };
-      return { ...thigh, origin: transformPoint(thigh, x, y + BODY.thighRadius, 0) };
+      return {
+        ...thigh,
+        origin: transformPoint(thigh, x, y + lerp(BODY.thighRadius, BODY.kneeRadius, z), 0),
+      };
     }
   }
 }
@@ -72,7 +77,7 @@ function locatePalm(body: Body, target: HandTarget, sideSign: SideSign): Transfo
 /** Down and a little outward; further outward as the hand crosses the body, to clear the trunk. */
 function getDefaultElbow(reachInChest: Vector, sideSign: SideSign): Vector {
   const crossing = Math.max(0, -reachInChest.x * sideSign);
-  return { x: 0.4 + 2.2 * crossing, y: -1, z: 0.7 * reachInChest.y };
+  return { x: 0.55 + 2.2 * crossing, y: -1, z: 0.7 * reachInChest.y };
 }
 
 /** Fingers continue the forearm, except that a push points them up and a press forward. */
@@ -85,7 +90,7 @@ function getDefaultFingers(palm: Vector, forearm: Vector, chest: Transform): Vec
 function getWristAngles(neutralHand: Transform, thumb: Vector, fingers: Vector): WristAngles {
   const localThumb = toLocalDirection(neutralHand, thumb);
   const signedRoll = Math.atan2(-localThumb.z, localThumb.x) / RADIANS_PER_DEGREE;
-  const roll = signedRoll > MAX_SUPINATION ? signedRoll - 360 : signedRoll;
+  const roll = clamp(signedRoll, -MAX_PRONATION, MAX_SUPINATION);
   const rolledHand = rotateHand(neutralHand, { roll, flexion: 0, deviation: 0 });
   const localFingers = toLocalDirection(rolledHand, fingers);
   const flexion = Math.atan2(localFingers.z, localFingers.y) / RADIANS_PER_DEGREE;

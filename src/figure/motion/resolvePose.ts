@@ -69,7 +69,7 @@ export function resolvePose(pose: Pose, side: Side, prop: Prop | undefined): Rig
   const body = solveBody(trunk, feet, 0.5);
 
   const { leftHand, rightHand = leftHand, gaze = {} } = pose;
-  const isBesideCounter = prop?.kind === 'counter' && prop.placement === 'right';
+  const isBesideCounter = prop?.kind === 'counter' && prop.placement === 'left';
   const swapsHands = side === 'right' && !isBesideCounter;
   const leftArm = resolveArm(body, swapsHands ? rightHand : leftHand, 1);
   const rightArm = resolveArm(body, swapsHands ? leftHand : rightHand, -1);

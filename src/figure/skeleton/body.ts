@@ -5,6 +5,7 @@ import { createTransform, type Transform, transformPoint } from '../transform';
 import { addScaled, lerp, RADIANS_PER_DEGREE, type Vector } from '../vector';
 
 const MAX_LEG_REACH = BODY.thigh + BODY.shin - 0.0005;
+const ANKLE_TO_BALANCE_POINT = 0.015;
 const SEATED_WEIGHT_SHIFT = 0.06;
 const INHALE_SPINE_GROWTH = 0.022;
 
@@ -42,7 +43,7 @@ function locatePelvis(trunk: TrunkRig, feet: FeetRig, leftFoot: Foot, rightFoot:
   // Proportional to the weight near the middle, easing to 85% of the way while both feet are down.
   const leftShare = 0.5 + lerp(bias * (1.05 - 1.4 * bias * bias), bias, feet.oneLegged);
   const standingX = lerp(-feet.right.x, feet.left.x, leftShare);
-  const standingZ = lerp(feet.right.z, feet.left.z, leftShare);
+  const standingZ = lerp(feet.right.z, feet.left.z, leftShare) + ANKLE_TO_BALANCE_POINT;
   const heelRise = Math.min(leftFoot.ankle.y, rightFoot.ankle.y) - BODY.ankleHeight;
 
   const x = lerp(standingX, bias * SEATED_WEIGHT_SHIFT, trunk.seated);

@@ -3,7 +3,7 @@ import { type Body, solveBody } from './body';
 import type { Rig } from './rig';
 import { createTransform, type Transform, transformPoint } from '../transform';
 
-const CHEST_TO_NECK_PIVOT = 0.07;
+const CHEST_TO_NECK_PIVOT = 0.064;
 const NECK_PIVOT_TO_HEAD = 0.068;
 
 export interface Skeleton {

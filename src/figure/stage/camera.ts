@@ -1,6 +1,6 @@
 import type { TeacherView } from '@/domain/records/profile';
 
-import type { ViewAngle } from '../pose';
+import type { Choreography, ViewAngle } from '../pose';
 import type { Transform } from '../transform';
 import { RADIANS_PER_DEGREE, scale, sumScaled, type Vector } from '../vector';
 
@@ -12,10 +12,13 @@ const UP: Vector = { x: 0, y: 1, z: 0 };
 
 /** Degrees by which the teacher is turned toward the left of the screen. */
 const VIEW_YAWS: Record<TeacherView, Record<ViewAngle, number>> = {
-  facing: { front: 0, threeQuarter: 42, side: 64 },
-  side: { front: 84, threeQuarter: 84, side: 86 },
-  behind: { front: 0, threeQuarter: 30, side: 56 },
+  facing: { front: 0, threeQuarter: 42, side: 62, profile: 77 },
+  side: { front: 84, threeQuarter: 84, side: 86, profile: 88 },
+  behind: { front: 0, threeQuarter: 30, side: 56, profile: 56 },
 };
+
+/** Seen from straight ahead, seated thighs vanish and the teacher appears to stand. */
+const MIN_SEATED_YAW = 13;
 
 /** The picture's axes in room coordinates. */
 export interface Camera {
@@ -26,8 +29,9 @@ export interface Camera {
 }
 
 /** The teacher's left is the screen's left both from behind and facing, where she is a reflection. */
-export function createCamera(view: TeacherView, bestAngle: ViewAngle): Camera {
-  const yaw = -VIEW_YAWS[view][bestAngle] * RADIANS_PER_DEGREE;
+export function createCamera(view: TeacherView, { bestAngle, prop }: Choreography): Camera {
+  const minYaw = prop?.kind === 'chair' ? MIN_SEATED_YAW : 0;
+  const yaw = -Math.max(minYaw, VIEW_YAWS[view][bestAngle]) * RADIANS_PER_DEGREE;
   const level = scale({ x: Math.sin(yaw), y: 0, z: Math.cos(yaw) }, view === 'behind' ? -1 : 1);
   return {
     right: scale({ x: -Math.cos(yaw), y: 0, z: Math.sin(yaw) }, PICTURE_SCALE),

@@ -43,11 +43,15 @@ function createPanel(z: number, halfWidth: number, minY: number, maxY: number): 
   ];
 }
 
+function createLeg(corner: Vector): PropPart {
+  return { points: [corner, { ...corner, y: 0.006 }], paint: POST, isInFront: false };
+}
+
 /** Four legs under a board whose corners are `top`. */
 function createTable(top: Vector[]): PropPart[] {
   const edge = top.map((corner) => ({ ...corner, y: corner.y - 0.01 }));
   return [
-    ...top.map((corner) => ({ points: [corner, { ...corner, y: 0.006 }], paint: POST })),
+    ...top.map(createLeg),
     { points: edge, paint: BOARD_EDGE },
     { points: top, paint: BOARD },
   ].map((part) => ({ ...part, isInFront: false }));
@@ -78,14 +82,28 @@ function createChair(camera: Camera): PropPart[] {
   ];
 }
 
-function createCounter(placement: 'front' | 'right'): PropPart[] {
+/** The top is always behind the teacher's hands; the outer edge covers her when it is nearer. */
+function createCounter(placement: 'front' | 'left', camera: Camera): PropPart[] {
   const { distance, depth } = COUNTER;
   const y = COUNTER.height - 0.008;
-  return createTable(
+  const axis = placement === 'front' ? 'z' : 'x';
+  const top =
     placement === 'front'
       ? createSurface(y, -0.26, 0.26, distance, distance + depth)
-      : createSurface(y, -distance - depth, -distance, -0.1, 0.32),
-  );
+      : createSurface(y, distance, distance + depth, -0.1, 0.32);
+  const outerEdge = top
+    .filter((corner) => corner[axis] > distance)
+    .map((corner) => ({ ...corner, y: y - 0.01 }));
+  const apron = [
+    ...outerEdge,
+    ...outerEdge.map((corner) => ({ ...corner, y: y - 0.03 })).reverse(),
+  ];
+  const isInFront = camera.near[axis] > 0;
+  return [
+    ...createTable(top),
+    ...outerEdge.map((corner) => ({ ...createLeg(corner), isInFront })),
+    { points: apron, paint: BOARD_EDGE, isInFront },
+  ];
 }
 
 /** The parts of `prop`, back to front. */
@@ -96,7 +114,7 @@ export function createPropParts(prop: Prop | undefined, camera: Camera): PropPar
     case 'chair':
       return createChair(camera);
     case 'counter':
-      return createCounter(prop.placement);
+      return createCounter(prop.placement, camera);
     case 'wall': {
       const points = createPanel(prop.z, WALL_HALF_WIDTH, 0, WALL_HEIGHT);
       return [{ points, paint: GLASS, isInFront: prop.z * camera.near.z > 0 }];

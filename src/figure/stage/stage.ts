@@ -8,7 +8,7 @@ import { transformPoint } from '../transform';
 import type { Vector } from '../vector';
 
 /** Covers the thickness of a limb around its landmarks, and leaves some air. */
-const STAGE_MARGIN = 0.06 * PICTURE_SCALE;
+const STAGE_MARGIN = 0.05 * PICTURE_SCALE;
 const FLOOR_MARGIN_X = 0.11 * PICTURE_SCALE;
 const FLOOR_MARGIN_Y = 0.036 * PICTURE_SCALE;
 

@@ -10,7 +10,7 @@ export const MORNING_MARCH = defineMove({
   text: TEXT,
   position: 'standing',
   pattern: 'alternating',
-  bestAngle: 'side',
+  bestAngle: 'threeQuarter',
   defaultSec: 48,
   loads: ['hips', 'knees', 'balance'],
   repetitionsPerBreath: 2,

@@ -24,11 +24,13 @@ export const SEATED_CLOUD_HANDS = defineMove({
       weight: [40, 60],
       waist: -25,
       leftHand: placeHand('shoulder', 'midAcross', 'back'),
-      rightHand: placeHand('ribs', 'diagonal', ['down', 'down', 'outward']),
+      rightHand: placeHand('ribs', 'mid', ['down', 'down', 'front'], {
+        offset: { x: 0.07, y: 0.02 },
+      }),
       gaze: 'leftHand',
       easier: {
-        leftHand: placeHand('ribs', 'midAcross', 'back'),
-        rightHand: placeHand('belly', 'diagonal', 'down'),
+        leftHand: placeHand('chest', 'midAcross', 'back'),
+        rightHand: placeHand('belly', 'mid', 'down', { offset: { x: 0.07, y: 0.03 } }),
       },
     },
     {
@@ -39,7 +41,7 @@ export const SEATED_CLOUD_HANDS = defineMove({
         offset: { x: 0.04, y: -0.04 },
         elbow: ['down', 'outward'],
       }),
-      rightHand: placeHand('belly', 'near', ['back', 'inward'], { offset: { x: -0.03, y: -0.03 } }),
+      rightHand: placeHand('belly', 'near', ['back', 'inward'], { offset: { x: -0.05, y: 0.035 } }),
       gaze: 'leftHand',
       easier: { leftHand: placeHand('chest', 'midCenter', 'back') },
     },

@@ -19,8 +19,8 @@ export const SEATED_OPEN_CLOSE = defineMove({
       breath: 'exhale',
       stance: SEATED,
       leftHand: placeHand('chest', 'near', 'inward', {
-        fingers: 'up',
-        offset: { x: -0.055, y: 0.02 },
+        fingers: ['up', 'up', 'front'],
+        offset: { z: 0.03, x: -0.055, y: 0.02 },
       }),
       easier: { leftHand: placeHand('belly', 'mid', 'inward', { offset: { x: -0.055 } }) },
     },
@@ -31,9 +31,9 @@ export const SEATED_OPEN_CLOSE = defineMove({
       isStill: true,
       stance: SEATED,
       arch: 2,
-      leftHand: placeHand('chest', 'near', ['inward', 'inward', 'front'], {
-        fingers: 'up',
-        offset: { x: 0.085, y: 0.03 },
+      leftHand: placeHand('chest', 'near', 'inward', {
+        fingers: ['up', 'up', 'front'],
+        offset: { x: 0.085, y: 0.02, z: 0.03 },
       }),
       easier: { leftHand: placeHand('belly', 'mid', 'inward', { offset: { x: 0.085 } }) },
     },
@@ -43,8 +43,8 @@ export const SEATED_OPEN_CLOSE = defineMove({
       cue: `${TEXT}.cues.close`,
       stance: SEATED,
       leftHand: placeHand('chest', 'near', 'inward', {
-        fingers: 'up',
-        offset: { x: 0.01, y: 0.015 },
+        fingers: ['up', 'up', 'front'],
+        offset: { z: 0.03, x: 0.01, y: 0.015 },
       }),
       easier: { leftHand: placeHand('belly', 'mid', 'inward') },
     },

@@ -10,7 +10,7 @@ export const SEATED_ROW_BOAT = defineMove({
   traditionalName: { chinese: '湖心划船', pinyin: 'hú xīn huá chuán' },
   position: 'chair',
   pattern: 'symmetric',
-  bestAngle: 'side',
+  bestAngle: 'threeQuarter',
   defaultSec: 48,
   loads: ['shoulders'],
   poses: [
@@ -34,7 +34,7 @@ export const SEATED_ROW_BOAT = defineMove({
       isStill: true,
       stance: SEATED,
       arch: 3,
-      leftHand: placeHand('brow', 'near', 'front', { offset: { x: 0.05, y: 0.03, z: 0.02 } }),
+      leftHand: placeHand('brow', 'near', 'front', { offset: { x: 0.1, y: 0.06 } }),
       easier: { leftHand: placeHand('chest', 'near', ['front', 'down'], { offset: { x: 0.06 } }) },
     },
     {

@@ -3,7 +3,11 @@ import { placeHand } from '../vocabulary/hands';
 import { SEATED } from '../vocabulary/stances';
 
 const TEXT = 'movesSeated.seatedSettle';
-const FINGERS_INWARD = { fingers: 'inward', elbow: ['down', 'outward'] } as const;
+const FINGERS_INWARD = {
+  fingers: 'inward',
+  elbow: ['down', 'outward'],
+  offset: { x: -0.015, y: 0.035 },
+} as const;
 
 export const SEATED_SETTLE = defineMove({
   id: 'seated-settle',
@@ -26,7 +30,10 @@ export const SEATED_SETTLE = defineMove({
       breath: 'inhale',
       cue: `${TEXT}.cues.lift`,
       stance: SEATED,
-      leftHand: placeHand('shoulder', 'near', ['up', 'up', 'back'], FINGERS_INWARD),
+      leftHand: placeHand('shoulder', 'near', 'up', {
+        fingers: ['inward', 'inward', 'front'],
+        offset: { y: -0.03, z: 0.03 },
+      }),
       easier: { leftHand: placeHand('ribs', 'near', 'up', FINGERS_INWARD) },
     },
     {

@@ -24,11 +24,13 @@ export const CLOUD_HANDS = defineMove({
       weight: [25, 75],
       waist: -35,
       leftHand: placeHand('shoulder', 'midAcross', 'back'),
-      rightHand: placeHand('ribs', 'diagonal', ['down', 'down', 'outward']),
+      rightHand: placeHand('ribs', 'mid', ['down', 'down', 'front'], {
+        offset: { x: 0.07, y: 0.02 },
+      }),
       gaze: 'leftHand',
       easier: {
-        leftHand: placeHand('ribs', 'midAcross', 'back'),
-        rightHand: placeHand('belly', 'diagonal', 'down'),
+        leftHand: placeHand('chest', 'midAcross', 'back'),
+        rightHand: placeHand('belly', 'mid', 'down', { offset: { x: 0.07, y: 0.03 } }),
       },
     },
     {

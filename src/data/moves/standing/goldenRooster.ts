@@ -53,8 +53,8 @@ export const GOLDEN_ROOSTER = defineMove({
     },
   ],
   easier: {
-    prop: { kind: 'counter', placement: 'right' },
+    prop: { kind: 'counter', placement: 'left' },
     setupKey: `${TEXT}.easierSetup`,
-    adjustPose: () => ({ rightHand: ON_SIDE_COUNTER }),
+    adjustPose: ({ leftHand }) => ({ leftHand: ON_SIDE_COUNTER, rightHand: leftHand }),
   },
 });

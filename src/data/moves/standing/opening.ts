@@ -10,7 +10,7 @@ export const OPENING = defineMove({
   traditionalName: { chinese: '起势', pinyin: 'qǐ shì' },
   position: 'standing',
   pattern: 'symmetric',
-  bestAngle: 'threeQuarter',
+  bestAngle: 'side',
   defaultSec: 40,
   loads: ['shoulders', 'knees'],
   poses: [
@@ -28,7 +28,9 @@ export const OPENING = defineMove({
       cue: `${TEXT}.cues.rise`,
       isStill: true,
       stance: PARALLEL,
-      leftHand: placeHand('shoulder', 'far', ['down', 'down', 'back']),
+      leftHand: placeHand('shoulder', 'far', ['down', 'down', 'down', 'back'], {
+        offset: { x: 0.02, z: 0.02 },
+      }),
       easier: { leftHand: placeHand('ribs', 'far', ['down', 'down', 'back']) },
     },
     {

@@ -18,7 +18,7 @@ const HEIGHTS = {
 const LOCATIONS = {
   near: { x: 0.1, z: 0.16 },
   mid: { x: 0.1, z: 0.24 },
-  far: { x: 0.1, z: 0.32 },
+  far: { x: 0.1, z: 0.33 },
   nearCenter: { x: 0.01, z: 0.16 },
   midCenter: { x: 0.01, z: 0.23 },
   farCenter: { x: 0.01, z: 0.3 },
@@ -89,7 +89,7 @@ export function placeHand(
 
 /** A palm resting on its own thigh, `fraction` of the way from hip to knee. */
 export function placeHandOnThigh(fraction: number): HandTarget {
-  return anchorHand('thigh', { x: 0.008, y: 0.003, z: fraction }, 'down', {
+  return anchorHand('thigh', { x: 0.008, y: PALM_THICKNESS, z: fraction }, 'down', {
     fingers: ['front', 'front', 'front', 'inward'],
     elbow: ['back', 'back', 'outward'],
   });
@@ -128,6 +128,12 @@ export const BESIDE_EAR = anchorHand(
 export const AT_WAIST = anchorHand('chest', { x: 0.115, y: 0.61, z: 0.09 }, 'up', {
   elbow: ['back', 'back', 'outward'],
 });
+export const ON_HIP = anchorHand(
+  'pelvis',
+  { x: 0.092, y: 0.59, z: 0.025 },
+  ['inward', 'inward', 'down'],
+  { fingers: ['front', 'down'], elbow: ['outward', 'outward', 'back'] },
+);
 export const LAP = placeHandOnThigh(0.62);
 export const SEAT_EDGE = anchorHand(
   'room',
@@ -136,10 +142,18 @@ export const SEAT_EDGE = anchorHand(
   { shape: 'cupped' },
 );
 
-/** For the right hand, with a counter whose `placement` is `right`. */
+/** For the left hand, with a counter whose `placement` is `left`. */
 export const ON_SIDE_COUNTER = anchorHand(
   'room',
   { x: COUNTER.distance + 0.04, y: COUNTER.height + PALM_THICKNESS, z: 0.12 },
+  'down',
+  { shape: 'flat' },
+);
+
+/** With a counter whose `placement` is `front`. */
+export const ON_FRONT_COUNTER = anchorHand(
+  'room',
+  { x: 0.12, y: COUNTER.height + PALM_THICKNESS, z: COUNTER.distance + 0.025 },
   'down',
   { shape: 'flat' },
 );

@@ -45,6 +45,9 @@ export const HOME = createEvenStance(placeFoot(0.045, 0, 25), SUNK);
 export const T_STEP: Stance = { ...HOME, left: { ...HOME.left, ...BALL_ONLY } };
 export const BOW: Stance = { ...HOME, left: placeFoot(0.095, 0.23) };
 export const HEEL: Stance = { ...BOW, left: { ...BOW.left, ...HEEL_ONLY } };
+export const TOE_EMPTY: Stance = { ...HOME, left: { ...placeFoot(0.045, 0.16), ...BALL_ONLY } };
+export const HEEL_EMPTY: Stance = { ...HOME, left: { ...TOE_EMPTY.left, ...HEEL_ONLY } };
+export const BACK: Stance = { ...HOME, left: placeFoot(0.075, -0.18, 30) };
 export const ONE_LEG: Stance = {
   ...HOME,
   left: { ...placeFoot(0.045, 0.19, 5), pitch: -25, lift: 0.13 },
@@ -52,3 +55,6 @@ export const ONE_LEG: Stance = {
 };
 
 export const SEATED: Stance = { ...createEvenStance(placeFoot(0.07, 0.245, 6), 0), isSeated: true };
+
+/** The `z` of a wall that touches the back when `pelvisForward` is 0 and the feet are at z 0. */
+export const BACK_WALL_Z = -0.05;

@@ -25,7 +25,7 @@ export const WALK_FORWARD = defineMove({
   traditionalName: { chinese: '进步', pinyin: 'jìn bù' },
   position: 'walking',
   pattern: 'symmetric',
-  bestAngle: 'side',
+  bestAngle: 'profile',
   defaultSec: 64,
   loads: ['knees', 'hips', 'balance'],
   poses: [

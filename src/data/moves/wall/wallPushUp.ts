@@ -3,8 +3,8 @@ import { placeHandOnWall } from '../vocabulary/hands';
 import { EASY } from '../vocabulary/stances';
 
 const TEXT = 'movesWall.wallPushUp';
-const WALL_Z = 0.4;
-const EASIER_WALL_Z = 0.34;
+const WALL_Z = 0.415;
+const EASIER_WALL_Z = 0.355;
 const HAND_HEIGHT = 0.8;
 
 export const WALL_PUSH_UP = defineMove({
@@ -12,7 +12,7 @@ export const WALL_PUSH_UP = defineMove({
   text: TEXT,
   position: 'wall',
   pattern: 'symmetric',
-  bestAngle: 'side',
+  bestAngle: 'profile',
   defaultSec: 48,
   loads: ['wrists', 'shoulders'],
   prop: { kind: 'wall', z: WALL_Z },

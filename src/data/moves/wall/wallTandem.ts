@@ -15,7 +15,7 @@ export const WALL_TANDEM = defineMove({
   text: TEXT,
   position: 'wall',
   pattern: 'alternating',
-  bestAngle: 'side',
+  bestAngle: 'profile',
   defaultSec: 64,
   loads: ['balance', 'hips'],
   prop: { kind: 'wall', z: WALL_Z },

@@ -9,7 +9,7 @@ export const CHAIR_CAT_COW = defineMove({
   text: TEXT,
   position: 'chair',
   pattern: 'symmetric',
-  bestAngle: 'side',
+  bestAngle: 'profile',
   defaultSec: 48,
   loads: ['back', 'neck'],
   poses: [
@@ -20,7 +20,7 @@ export const CHAIR_CAT_COW = defineMove({
       cue: `${TEXT}.cues.lift`,
       isStill: true,
       stance: SEATED,
-      arch: 14,
+      arch: 18,
       shoulderForward: -0.016,
       leftHand: placeHandOnThigh(0.45),
       gaze: { nod: -8 },

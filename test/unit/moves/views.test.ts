@@ -1,0 +1,46 @@
+import { describe, expect, it } from 'vitest';
+
+import { getMove } from '@/data/moves/catalog';
+import { createLoopSchedule } from '@/domain/movement/moveSchedule';
+import type { TeacherView } from '@/domain/records/profile';
+import { drawFrame } from '@/figure/drawFrame';
+import { sampleSkeleton } from '@/figure/motion/motion';
+import { createAnimatedScene } from '@/figure/scene';
+import { project } from '@/figure/stage/camera';
+
+describe.each(['facing', 'behind'] as const)('in the %s view', (view) => {
+  it.each([
+    ['left', -1],
+    ['right', 1],
+  ] as const)('the %s reach is on that side of the screen', (side, expectedSign) => {
+    const { versions, timing } = getMove('morning-reach');
+    const { motion, stage } = createAnimatedScene(versions.standard.choreography, timing, view);
+
+    const { leftArm, rightArm } = sampleSkeleton(motion, createLoopSchedule(timing, side), 4);
+    const raisedArm = leftArm.elbow.y > rightArm.elbow.y ? leftArm : rightArm;
+
+    expect(Math.sign(project(stage.camera, raisedArm.hand.origin).x)).toBe(expectedSign);
+  });
+});
+
+describe('hands held before the chest', () => {
+  function drawOpenAndClose(view: TeacherView) {
+    const { versions, timing } = getMove('seated-open-close');
+    const { motion, stage } = createAnimatedScene(versions.standard.choreography, timing, view);
+    return drawFrame(motion, stage.camera, createLoopSchedule(timing, 'left'), 0);
+  }
+
+  it('cover the trunk in the facing view', () => {
+    expect(drawOpenAndClose('facing')).toMatchObject({
+      backHands: '',
+      frontHand: expect.stringMatching(/^M/),
+    });
+  });
+
+  it('are covered by the trunk from behind', () => {
+    expect(drawOpenAndClose('behind')).toMatchObject({
+      backHands: expect.stringMatching(/^M/),
+      frontHand: '',
+    });
+  });
+});
