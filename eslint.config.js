@@ -135,6 +135,7 @@ module.exports = defineConfig([
         'error',
         {
           mode: 'jsx-only',
+          callees: { exclude: ['t', 'format\\w+'] },
           'jsx-attributes': {
             include: [
               '.*[lL]abel',

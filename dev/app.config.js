@@ -11,6 +11,6 @@ module.exports = {
   orientation,
   userInterfaceStyle,
   // Static rendering would bypass the entry point.
-  web: { output: 'single' },
+  web: { output: 'single', favicon: '../assets/images/favicon.png' },
   experiments: { reactCompiler: expo.experiments.reactCompiler },
 };

@@ -1,10 +1,15 @@
 import { deduplicateRecords, RECORD_TYPES } from './records/collections';
 import { SEASON_LENGTH_DAYS, type SeasonEnrollment } from './records/seasonEnrollment';
-import { addCalendarDays, type LocalDate } from './time/localDate';
+import { addCalendarDays, countCalendarDays, type LocalDate } from './time/localDate';
 
 /** The date of day 28. */
 export function getSeasonEndDate(enrollment: SeasonEnrollment): LocalDate {
   return addCalendarDays(enrollment.startDate, SEASON_LENGTH_DAYS - 1);
+}
+
+/** 1 on `startDate`, and also before it, which travel across time zones can cause. */
+export function getSeasonDayNumber(enrollment: SeasonEnrollment, today: LocalDate): number {
+  return Math.max(countCalendarDays(enrollment.startDate, today), 0) + 1;
 }
 
 export function hasSeasonEnded(enrollment: SeasonEnrollment, today: LocalDate): boolean {

@@ -1,7 +1,8 @@
+import type articles from './locales/en/articles.json';
 import type catalog from './locales/en/catalog.json';
 import type common from './locales/en/common.json';
-import type seasons from './locales/en/seasons.json';
 import type foods from './locales/en/foods.json';
+import type guides from './locales/en/guides.json';
 import type mealPlan from './locales/en/mealPlan.json';
 import type measures from './locales/en/measures.json';
 import type movesMorning from './locales/en/movesMorning.json';
@@ -10,15 +11,20 @@ import type movesStanding from './locales/en/movesStanding.json';
 import type movesWalking from './locales/en/movesWalking.json';
 import type movesWall from './locales/en/movesWall.json';
 import type movesYoga from './locales/en/movesYoga.json';
+import type nutrition from './locales/en/nutrition.json';
 import type preferences from './locales/en/preferences.json';
 import type progress from './locales/en/progress.json';
-import type nutrition from './locales/en/nutrition.json';
+import type seasons from './locales/en/seasons.json';
 import type servings from './locales/en/servings.json';
+import type today from './locales/en/today.json';
 
 /** Each locale file is a top-level key of the single namespace. English defines the keys. */
 type Translations = {
   catalog: typeof catalog;
   common: typeof common;
+  articles: typeof articles;
+  guides: typeof guides;
+  today: typeof today;
   seasons: typeof seasons;
   foods: typeof foods;
   mealPlan: typeof mealPlan;

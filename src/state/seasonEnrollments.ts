@@ -31,6 +31,13 @@ export function selectActiveEnrollment(state: RootState): SeasonEnrollment | und
   return enrollment && !hasSeasonEnded(enrollment, state.lifecycle.today) ? enrollment : undefined;
 }
 
+/** The latest enrollment, if it is finished and its summary has not been dismissed. */
+export function selectEnrollmentToSummarize(state: RootState): SeasonEnrollment | undefined {
+  if (selectOpenEnrollment(state)) return undefined;
+  const enrollment = selectSeasonEnrollments(state).at(-1);
+  return enrollment?.status === 'finished' && !enrollment.summaryDismissed ? enrollment : undefined;
+}
+
 function changeEnrollments(change: DocumentChange<readonly SeasonEnrollment[]>): AppThunk {
   return changeDocument(DOCUMENTS.seasonEnrollments, change);
 }

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { renderApp, routeFiles } from './support/renderApp';
 import { listScenarios } from '../scenarios/scenario';
+import { createTestServices } from '../stand-ins/createTestServices';
 
 const scenarios = listScenarios();
 
@@ -12,8 +13,11 @@ function createPathPattern(routeFile: string) {
   return new RegExp(`^${pattern}/?(\\?|$)`);
 }
 
-test.each(scenarios)('$name renders its screen', async ({ path, data }) => {
-  await renderApp(path, data);
+test.each(scenarios)('$name renders its screen', async ({ path, data, time }) => {
+  const services = createTestServices();
+  if (time) services.clock.setTime(time);
+
+  await renderApp(path, data, services);
 
   expect(screen.getAllByRole('heading').length).toBeGreaterThan(0);
   expect(screen.queryByText('Something went wrong')).toBeNull();

@@ -11,6 +11,8 @@ export type Scenario = {
   name: string;
   path: string;
   data?: PartialStoredData;
+  /** Defaults to Friday 2027-01-08 at 10:00 UTC. */
+  time?: string;
   /** Browser steps from `path` to the state. They run in every language, so locate through `t`. */
   prepare?: (page: Page, t: TFunction) => Promise<void>;
 };

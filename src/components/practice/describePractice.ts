@@ -2,16 +2,12 @@ import type { TFunction } from 'i18next';
 
 import { findMove } from '@/data/moves/catalog';
 import type { Equipment } from '@/data/moves/move';
-import { getTotalSec, roundToMinutes } from '@/domain/practice/duration';
-import type { PracticePlan } from '@/domain/practice/practicePlan';
+import { getTotalSec, roundToMinutes, type TimedSteps } from '@/domain/practice/duration';
 import type { PlayerStep } from '@/domain/records/playerState';
 import { joinPhrases } from '@/localization/formatters';
 
 /** Such as "5 minutes · 5 moves". */
-export function describeLength(
-  plan: Pick<PracticePlan, 'steps' | 'restSec'>,
-  t: TFunction,
-): string {
+export function describeLength(plan: TimedSteps, t: TFunction): string {
   return joinPhrases(
     t('common.minuteCount', { count: roundToMinutes(getTotalSec(plan)) }),
     t('common.moveCount', { count: plan.steps.length }),

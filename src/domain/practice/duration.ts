@@ -1,4 +1,4 @@
-type TimedSteps = { steps: readonly { sec: number }[]; restSec: number };
+export type TimedSteps = { steps: readonly { sec: number }[]; restSec: number };
 
 /** The steps plus one rest between each pair. The lead-in is not counted. */
 export function getTotalSec({ steps, restSec }: TimedSteps): number {

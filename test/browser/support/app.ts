@@ -49,6 +49,6 @@ export async function setAppVisibility(page: Page, visibilityState: 'visible' | 
 
 export async function openScenario(page: Page, scenario: Scenario, profile: Partial<Profile>) {
   const data = { ...scenario.data, profile: { ...scenario.data?.profile, ...profile } };
-  await launchApp(page, { path: scenario.path, data });
+  await launchApp(page, { path: scenario.path, data, time: scenario.time });
   await scenario.prepare?.(page, loadTranslator(profile.locale ?? 'en'));
 }

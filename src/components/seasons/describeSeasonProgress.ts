@@ -1,0 +1,20 @@
+import type { TFunction } from 'i18next';
+
+import { getSeasonDayNumber } from '@/domain/enrollments';
+import { SEASON_LENGTH_DAYS, type SeasonEnrollment } from '@/domain/records/seasonEnrollment';
+import type { LocalDate } from '@/domain/time/localDate';
+import { joinPhrases } from '@/localization/formatters';
+
+/** Such as "Day 11 of 28 · 6 days practiced". A count of zero is omitted. */
+export function describeSeasonProgress(
+  enrollment: SeasonEnrollment,
+  today: LocalDate,
+  t: TFunction,
+): string {
+  const day = getSeasonDayNumber(enrollment, today);
+  const count = enrollment.practicedDates.length;
+  return joinPhrases(
+    t('seasons.dayOfSeason', { day, length: SEASON_LENGTH_DAYS }),
+    count > 0 ? t('seasons.daysPracticed', { count }) : '',
+  );
+}
