@@ -3,11 +3,12 @@ import i18next from 'i18next';
 import { initializeLocalization, type LocaleFiles } from '@/localization/initializeLocalization';
 import type { Services } from '@/services/services';
 import { selectProfile } from '@/state/profile';
+import { addReminderListener } from '@/state/reminders/listener';
 import { loadInitialState } from '@/state/startup';
 import { type AppStore, createAppStore } from '@/state/store';
 import type { KeyValueStorage } from '@/storage/keyValueStorage';
 
-/** Creates the store, binds the language to it and starts loading the initial state. */
+/** Creates the store, binds the language and the reminders to it and starts loading its state. */
 export function initializeApp(
   storage: KeyValueStorage,
   services: Services,
@@ -21,6 +22,7 @@ export function initializeApp(
     if (locale !== i18next.language) void i18next.changeLanguage(locale);
   });
 
+  store.dispatch(addReminderListener());
   void store.dispatch(loadInitialState());
   return store;
 }

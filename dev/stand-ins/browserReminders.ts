@@ -45,6 +45,8 @@ export function createBrowserReminders(): Reminders {
   return {
     hasPermission,
     requestPermission: hasPermission,
+    // A page cannot open system settings, so this grants the permission directly.
+    openSystemSettings: async () => localStorage.removeItem(PERMISSION_STORAGE_KEY),
 
     async replaceSchedule(occurrences, text) {
       clearTimeout(timeoutId);

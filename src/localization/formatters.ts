@@ -33,6 +33,8 @@ export type Formatters = {
   formatDate(date: LocalDate, dateFormat: DateFormat): string;
   /** With `uses24HourClock` null, follows the language's convention. */
   formatTime(time: LocalTime, uses24HourClock: boolean | null): string;
+  /** Like `formatTime`, without the minutes. */
+  formatHour(time: LocalTime, uses24HourClock: boolean | null): string;
 };
 
 /** Intl constructors are slow, most of all on Hermes, so instances are cached by their options. */
@@ -53,6 +55,20 @@ function createFormatters(language: Language): Formatters {
       new Intl.DateTimeFormat(language, { ...options, timeZone: 'UTC' }),
   );
 
+  function formatClockTime(
+    time: LocalTime,
+    uses24HourClock: boolean | null,
+    minute?: '2-digit',
+  ): string {
+    // `hour12: false` would format midnight as 24 in English.
+    const deviceHourCycle = uses24HourClock ? 'h23' : 'h12';
+    return getDateTimeFormat({
+      hour: 'numeric',
+      minute,
+      hourCycle: uses24HourClock === null ? undefined : deviceHourCycle,
+    }).format(Date.parse(`2000-01-01T${time}:00Z`));
+  }
+
   return {
     formatNumber: (value, maximumFractionDigits = 0) =>
       getNumberFormat({ maximumFractionDigits }).format(value),
@@ -61,12 +77,8 @@ function createFormatters(language: Language): Formatters {
     formatPercent: (ratio) => getNumberFormat({ style: 'percent' }).format(ratio),
     formatDate: (date, dateFormat) =>
       getDateTimeFormat(DATE_FORMATS[dateFormat]).format(Date.parse(`${date}T12:00:00Z`)),
-    formatTime: (time, uses24HourClock) =>
-      getDateTimeFormat({
-        hour: 'numeric',
-        minute: '2-digit',
-        hour12: uses24HourClock === null ? undefined : !uses24HourClock,
-      }).format(Date.parse(`2000-01-01T${time}:00Z`)),
+    formatTime: (time, uses24HourClock) => formatClockTime(time, uses24HourClock, '2-digit'),
+    formatHour: (time, uses24HourClock) => formatClockTime(time, uses24HourClock),
   };
 }
 

@@ -1,4 +1,5 @@
 import type articles from './locales/en/articles.json';
+import type backup from './locales/en/backup.json';
 import type catalog from './locales/en/catalog.json';
 import type common from './locales/en/common.json';
 import type foods from './locales/en/foods.json';
@@ -17,9 +18,17 @@ import type progress from './locales/en/progress.json';
 import type seasons from './locales/en/seasons.json';
 import type servings from './locales/en/servings.json';
 import type today from './locales/en/today.json';
+import type onboarding from './locales/en/onboarding.json';
+import type preferences from './locales/en/preferences.json';
+import type progress from './locales/en/progress.json';
+import type reminders from './locales/en/reminders.json';
+import type seasons from './locales/en/seasons.json';
+import type servings from './locales/en/servings.json';
+import type storage from './locales/en/storage.json';
 
 /** Each locale file is a top-level key of the single namespace. English defines the keys. */
 type Translations = {
+  backup: typeof backup;
   catalog: typeof catalog;
   common: typeof common;
   articles: typeof articles;
@@ -35,10 +44,14 @@ type Translations = {
   movesWalking: typeof movesWalking;
   movesWall: typeof movesWall;
   movesYoga: typeof movesYoga;
+  nutrition: typeof nutrition;
+  onboarding: typeof onboarding;
   preferences: typeof preferences;
   progress: typeof progress;
-  nutrition: typeof nutrition;
+  reminders: typeof reminders;
+  seasons: typeof seasons;
   servings: typeof servings;
+  storage: typeof storage;
 };
 
 declare module 'i18next' {

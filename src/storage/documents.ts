@@ -5,6 +5,7 @@ import { TimestampSchema } from '@/domain/records/fields';
 import { DEFAULT_GOALS, GoalsSchema } from '@/domain/records/goals';
 import { PlayerStateSchema } from '@/domain/records/playerState';
 import { DEFAULT_PROFILE, type Profile, ProfileSchema } from '@/domain/records/profile';
+import { EMPTY_REMINDER_SCHEDULE, ReminderScheduleSchema } from '@/domain/records/reminderSchedule';
 import {
   DEFAULT_REMINDER_SETTINGS,
   ReminderSettingsSchema,
@@ -45,6 +46,11 @@ export const DOCUMENTS = {
   profile: profileDocument,
   goals: defineObjectDocument('goals', GoalsSchema, DEFAULT_GOALS),
   reminder: defineObjectDocument('reminder', ReminderSettingsSchema, DEFAULT_REMINDER_SETTINGS),
+  reminderSchedule: defineObjectDocument(
+    'reminderSchedule',
+    ReminderScheduleSchema,
+    EMPTY_REMINDER_SCHEDULE,
+  ),
   routines: defineListDocument('routines', RECORD_TYPES.routines),
   favorites: defineListDocument('favorites', RECORD_TYPES.favorites),
   seasonEnrollments: defineListDocument('seasonEnrollments', RECORD_TYPES.seasonEnrollments),

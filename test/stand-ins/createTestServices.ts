@@ -93,6 +93,9 @@ function createTestReminders() {
     dismissedDates: [] as LocalDate[],
     hasPermission: async (): Promise<boolean> => reminders.isPermissionGranted,
     requestPermission: async (): Promise<boolean> => reminders.isPermissionGranted,
+    async openSystemSettings() {
+      reminders.isPermissionGranted = true;
+    },
     async replaceSchedule(occurrences: readonly ReminderOccurrence[], text: ReminderText) {
       reminders.scheduledOccurrences = occurrences;
       reminders.scheduledText = text;

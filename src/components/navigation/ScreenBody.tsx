@@ -11,6 +11,7 @@ import { View } from 'react-native';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { SPACING } from '@/theme/metrics';
 
+import { StorageNotice } from '../storage/StorageNotice';
 import { ScrollArea } from '../ui/ScrollArea';
 import { Snackbar } from '../ui/Snackbar';
 
@@ -49,6 +50,7 @@ export function ScreenBody({
 
   return (
     <>
+      {isFocused && <StorageNotice />}
       <View style={styles.body}>
         {scrollable ? (
           <ScrollArea contentContainerStyle={[styles.content, { paddingBottom }]}>

@@ -2,15 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { ChoiceItem } from '@/components/ui/ChoiceItem';
-import { ListCard } from '@/components/ui/ListCard';
-import { Section } from '@/components/ui/Section';
-import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
 import { BODY_AREAS, type BodyArea } from '@/domain/records/profile';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { selectProfile, updateProfile } from '@/state/profile';
+
+import { Button } from '../ui/Button';
+import { ChoiceItem } from '../ui/ChoiceItem';
+import { ListCard } from '../ui/ListCard';
+import { Section } from '../ui/Section';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
 
 const CARE_TOPICS = ['soreKnees', 'osteoporosis', 'hipReplacement', 'unsteadiness'] as const;
 

@@ -4,11 +4,13 @@ import type { ReactElement } from 'react';
 import { useAppSelector } from '@/state/hooks';
 import { selectProfile } from '@/state/profile';
 
+import { useReminderEvents } from './useReminderEvents';
 import { useTodayRefresh } from './useTodayRefresh';
 import { StackNavigator } from '../navigation/StackNavigator';
 
 export function RootNavigator(): ReactElement {
   useTodayRefresh();
+  useReminderEvents();
   const isOnboarded = useAppSelector((state) => {
     const { disclaimerAccepted, onboardingDone } = selectProfile(state);
     return disclaimerAccepted && onboardingDone;

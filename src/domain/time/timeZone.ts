@@ -28,3 +28,19 @@ export function convertToLocalDateTime(epochMs: number, timeZone: string): Local
   const [month, day, year, hour, minute] = getFormatter(timeZone).format(epochMs).split(/\D+/);
   return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
 }
+
+function parseAsUtc({ date, time }: LocalDateTime): number {
+  return Date.parse(`${date}T${time}:00Z`);
+}
+
+function getOffsetMs(epochMs: number, timeZone: string): number {
+  return parseAsUtc(convertToLocalDateTime(epochMs, timeZone)) - epochMs;
+}
+
+/** A time that an offset transition skips or repeats resolves with either of the two offsets. */
+export function convertToEpochMs(localDateTime: LocalDateTime, timeZone: string): number {
+  const wallClockMs = parseAsUtc(localDateTime);
+  // The first offset is wrong when a transition lies between `wallClockMs` and the result.
+  const estimatedEpochMs = wallClockMs - getOffsetMs(wallClockMs, timeZone);
+  return wallClockMs - getOffsetMs(estimatedEpochMs, timeZone);
+}

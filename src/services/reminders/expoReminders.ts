@@ -11,7 +11,7 @@ import {
   scheduleNotificationAsync,
   setNotificationChannelAsync,
 } from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import type { LocalDate } from '@/domain/time/localDate';
 
@@ -57,6 +57,8 @@ export function createExpoReminders(): Reminders {
         await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }),
       );
     },
+
+    openSystemSettings: () => Linking.openSettings(),
 
     async replaceSchedule(occurrences, { channelName, title, body }) {
       await cancelAllScheduledNotificationsAsync();

@@ -9,6 +9,8 @@ export type Reminders = {
   hasPermission(): Promise<boolean>;
   /** Prompts when the system still allows it. Resolves to whether permission is granted. */
   requestPermission(text: ReminderText): Promise<boolean>;
+  /** Opens the system page on which the user can grant a denied permission. */
+  openSystemSettings(): Promise<void>;
   /** Cancels every pending reminder, then schedules one for each of `occurrences`. */
   replaceSchedule(occurrences: readonly ReminderOccurrence[], text: ReminderText): Promise<void>;
   dismissDelivered(date: LocalDate): Promise<void>;

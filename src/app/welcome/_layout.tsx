@@ -1,0 +1,1 @@
+export { StackNavigator as default } from '@/components/navigation/StackNavigator';

@@ -1,0 +1,1 @@
+export { AcceptDisclaimerScreen as default } from '@/features/onboarding/screens/AcceptDisclaimerScreen';

@@ -1,0 +1,1 @@
+export { OnboardingFitScreen as default } from '@/features/onboarding/screens/OnboardingFitScreen';

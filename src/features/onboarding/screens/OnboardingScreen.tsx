@@ -1,9 +1,0 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { StackScreen } from '@/components/navigation/StackScreen';
-
-export function OnboardingScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <StackScreen title={t('common.appName')} />;
-}

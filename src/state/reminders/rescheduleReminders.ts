@@ -1,0 +1,70 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { MAX_DATE_SHIFT_DAYS, planReminders } from '@/domain/reminders/planReminders';
+import { addCalendarDays, listDates, type LocalDate } from '@/domain/time/localDate';
+import type { LocalTime } from '@/domain/time/timeZone';
+import { DOCUMENTS } from '@/storage/documents';
+
+import { getReminderText } from './reminderText';
+import { reminderProblemChanged, selectReminderProblem } from './remindersSlice';
+import { getPageByDate } from '../pages';
+import { changeDocument } from '../persistence/changeDocument';
+import { loadDocuments } from '../persistence/loadDocuments';
+import { selectDocument, selectIsLoaded } from '../persistence/selectors';
+import { selectPracticeLogsByDate } from '../practiceLogs';
+import { selectReminderSettings } from '../reminderSettings';
+import { selectToday } from '../today';
+import type { AppThunk, RootState } from '../types';
+
+/** A recent practice has another date than today if it crossed midnight or the zone changed. */
+const selectNearbyDates = createSelector([selectToday], (today) =>
+  listDates(addCalendarDays(today, -MAX_DATE_SHIFT_DAYS), 2 * MAX_DATE_SHIFT_DAYS + 1),
+);
+
+export function selectNearbyCompletedDates(state: RootState): LocalDate[] {
+  return selectNearbyDates(state).filter((date) =>
+    selectPracticeLogsByDate(state, date).some(({ status }) => status === 'completed'),
+  );
+}
+
+/** A null `time` cancels every reminder. */
+function replaceSchedule(time: LocalTime | null): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services: { clock, reminders } }) => {
+    const pages = selectNearbyDates(getState()).map((date) => getPageByDate('practiceLogs', date));
+    await dispatch(loadDocuments([DOCUMENTS.reminderSchedule, ...pages]));
+
+    const completedDates = selectNearbyCompletedDates(getState());
+    const previousSchedule = selectDocument(getState(), DOCUMENTS.reminderSchedule);
+    const schedule = planReminders(previousSchedule, {
+      time,
+      nowEpochMs: clock.getEpochMs(),
+      timeZone: clock.getTimeZone(),
+      completedDates,
+    });
+
+    // An unchanged schedule is issued again, because a force stop on Android removes its alarms.
+    await reminders.replaceSchedule(schedule.pendingOccurrences, getReminderText());
+    if (JSON.stringify(schedule) !== JSON.stringify(previousSchedule)) {
+      dispatch(changeDocument(DOCUMENTS.reminderSchedule, () => schedule));
+    }
+    await Promise.all(completedDates.map((date) => reminders.dismissDelivered(date)));
+  };
+}
+
+/** Rechecks the permission and replaces the pending reminders. Never rejects. */
+export function rescheduleReminders(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services }) => {
+    // Unreadable settings default to disabled, which would cancel the user's reminders.
+    if (!selectIsLoaded(getState(), DOCUMENTS.reminder.name)) return;
+
+    const { enabled, time } = selectReminderSettings(getState());
+    const needsPermission = enabled || selectReminderProblem(getState()) === 'permissionDenied';
+    try {
+      const isDenied = needsPermission && !(await services.reminders.hasPermission());
+      await dispatch(replaceSchedule(enabled && !isDenied ? time : null));
+      dispatch(reminderProblemChanged(isDenied ? 'permissionDenied' : null));
+    } catch {
+      dispatch(reminderProblemChanged('schedulingFailed'));
+    }
+  };
+}
