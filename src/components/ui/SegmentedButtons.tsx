@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import { createStylesHook } from '@/theme/createStylesHook';
 import { RADIUS, SPACING } from '@/theme/metrics';
@@ -8,14 +8,19 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import type { SelectProps } from './selectProps';
 
+type SegmentedButtonsProps<Value> = SelectProps<Value> & { maxColumnCount?: number };
+
 /** `label` is the group's accessible name. Options wrap to further rows when they do not fit. */
 export function SegmentedButtons<Value extends string | number>({
   label,
   options,
   value,
   onChange,
-}: SelectProps<Value>): ReactElement {
+  maxColumnCount,
+}: SegmentedButtonsProps<Value>): ReactElement {
   const styles = useStyles();
+  // 99 rather than 100, so that a rounding error cannot wrap the last column.
+  const columnStyle: ViewStyle = maxColumnCount ? { minWidth: `${99 / maxColumnCount}%` } : {};
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => {
@@ -26,7 +31,7 @@ export function SegmentedButtons<Value extends string | number>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[styles.segment, columnStyle, isSelected && styles.selectedSegment]}
           >
             <Text
               variant="captionStrong"

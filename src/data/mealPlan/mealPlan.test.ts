@@ -2,8 +2,9 @@ import { describe, expect, it } from 'vitest';
 
 import { sumPortions } from '@/domain/nutrition/nutrients';
 import { MEALS, SERVING_OPTIONS } from '@/domain/records/mealEntry';
+import { MEAL_PLAN_VARIANTS } from '@/domain/records/profile';
 
-import { listPlannedPortions, MEAL_PLAN, MEAL_PLAN_VARIANTS } from './mealPlan';
+import { listPlannedPortions, MEAL_PLAN } from './mealPlan';
 
 describe.each(MEAL_PLAN)('$variant day $day', (planDay) => {
   const portions = listPlannedPortions(planDay, MEALS);

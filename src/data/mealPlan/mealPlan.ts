@@ -1,12 +1,9 @@
 import type { Portion } from '@/domain/nutrition/food';
 import { type Meal, MEALS } from '@/domain/records/mealEntry';
+import { MEAL_PLAN_VARIANTS, type MealPlanVariant } from '@/domain/records/profile';
 
 import { DISHES, type DishId } from './dishes';
 import { getBundledFood } from '../foodCatalog';
-
-export const MEAL_PLAN_VARIANTS = ['standard', 'vegetarian'] as const;
-
-export type MealPlanVariant = (typeof MEAL_PLAN_VARIANTS)[number];
 
 export type MealPlanDay = {
   /** From 1 to 7. */

@@ -9,6 +9,7 @@ export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 export const TEACHER_VIEWS = ['facing', 'side', 'behind'] as const;
 export const PACES = ['slower', 'normal'] as const;
+export const MEAL_PLAN_VARIANTS = ['standard', 'vegetarian'] as const;
 export const BODY_AREAS = [
   'knees',
   'hips',
@@ -27,6 +28,7 @@ export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
 export type ThemePreference = (typeof THEME_PREFERENCES)[number];
 export type TeacherView = (typeof TEACHER_VIEWS)[number];
 export type Pace = (typeof PACES)[number];
+export type MealPlanVariant = (typeof MEAL_PLAN_VARIANTS)[number];
 export type BodyArea = (typeof BODY_AREAS)[number];
 
 export const ProfileSchema = v.object({
@@ -48,6 +50,7 @@ export const ProfileSchema = v.object({
   onboardingDone: v.boolean(),
   teacherView: v.optional(v.picklist(TEACHER_VIEWS), 'facing'),
   pace: v.optional(v.picklist(PACES), 'normal'),
+  mealPlanVariant: v.optional(v.picklist(MEAL_PLAN_VARIANTS)),
   /** The "Go easy on" setting. */
   sensitiveAreas: v.optional(v.array(v.picklist(BODY_AREAS)), () => []),
 });

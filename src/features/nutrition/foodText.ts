@@ -6,7 +6,7 @@ import { type Nutrient, sumNutrients } from '@/domain/nutrition/nutrients';
 import type { Nutrients } from '@/domain/records/customFood';
 import { joinPhrases } from '@/localization/formatters';
 
-export type FoodText = { name: string; serving: string };
+export type FoodText = { name: string; serving: string; servingGrams?: number };
 
 export const UNIT_BY_NUTRIENT = { kcal: 'kcal', proteinG: 'grams', fiberG: 'grams' } as const;
 
@@ -28,13 +28,10 @@ export function getFoodName(food: Food, t: TFunction): string {
 }
 
 export function getFoodText(food: Food, t: TFunction): FoodText {
-  const serving = food.custom
-    ? food.servingLabel || t('nutrition.serving.default')
-    : t('nutrition.serving.withGrams', {
-        serving: translateCatalogKey(food.servingLabel, t),
-        grams: food.grams,
-      });
-  return { name: getFoodName(food, t), serving };
+  const name = getFoodName(food, t);
+  return food.custom
+    ? { name, serving: food.servingLabel || t('nutrition.serving.default') }
+    : { name, serving: translateCatalogKey(food.servingLabel, t), servingGrams: food.grams };
 }
 
 /** The entry's snapshot takes precedence over `food`, which may have been renamed or deleted. */
@@ -50,15 +47,18 @@ export function getEntryText(
   };
 }
 
-/** Such as "2 × 1 slice (36 g) · 182 kcal". */
+/** Such as "2 × 1 slice · 72 g · 182 kcal". */
 export function formatPortion(
-  serving: string,
+  { serving, servingGrams }: FoodText,
   perServing: Nutrients,
   servings: number,
   t: TFunction,
 ): string {
   return joinPhrases(
     servings === 1 ? serving : t('nutrition.serving.multiple', { servings, serving }),
+    servingGrams
+      ? t('nutrition.grams.amount', { amount: Math.round(servingGrams * servings) })
+      : '',
     formatCalories(sumNutrients([{ ...perServing, servings }]), t),
   );
 }

@@ -43,6 +43,7 @@ export function EditEntrySheet({ entry, onClose }: EditEntrySheetProps): ReactEl
         options={MEALS.map((value) => ({ value, label: t(`nutrition.meals.${value}`) }))}
         value={meal}
         onChange={setMeal}
+        maxColumnCount={2}
       />
     </PortionSheet>
   );

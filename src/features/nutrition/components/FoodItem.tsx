@@ -25,19 +25,22 @@ type FoodItemProps = {
 export function FoodItem({ portion, isLogged, onSelect, onQuickAdd }: FoodItemProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { name, serving } = getFoodText(portion.food, t);
+  const foodText = getFoodText(portion.food, t);
+  const { name } = foodText;
 
   return (
     <>
       <ListItem
         title={name}
-        detail={formatPortion(serving, portion.food, portion.servings, t)}
+        detail={formatPortion(foodText, portion.food, portion.servings, t)}
         onPress={() => onSelect(portion)}
         action={
           <View>
             <IconButton
               icon={Plus}
-              label={t('nutrition.search.quickAdd', { name })}
+              label={t(isLogged ? 'nutrition.search.quickAddAgain' : 'nutrition.search.quickAdd', {
+                name,
+              })}
               onPress={() => onQuickAdd(portion)}
             />
             {isLogged && (

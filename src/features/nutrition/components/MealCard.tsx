@@ -8,6 +8,7 @@ import { ListItem } from '@/components/ui/ListItem';
 import type { MealSlot } from '@/domain/nutrition/mealEntryDraft';
 import { sumNutrients } from '@/domain/nutrition/nutrients';
 import type { MealEntry } from '@/domain/records/mealEntry';
+import { useTheme } from '@/theme/useTheme';
 
 import { MealHeader } from './MealHeader';
 import { RepeatMealItem } from './RepeatMealItem';
@@ -31,6 +32,7 @@ export function MealCard({
   onEditEntry,
 }: MealCardProps): ReactElement {
   const { t } = useTranslation();
+  const { isCompact } = useTheme();
   const { findFood } = useFoods();
   const isEmpty = entries.length === 0;
 
@@ -49,12 +51,13 @@ export function MealCard({
         }
       />
       {entries.map((entry) => {
-        const { name, serving } = getEntryText(entry, findFood(entry.foodId), t);
+        const foodText = getEntryText(entry, findFood(entry.foodId), t);
         return (
           <ListItem
             key={entry.id}
-            title={name}
-            detail={formatPortion(serving, entry, entry.servings, t)}
+            title={foodText.name}
+            trailing={isCompact ? null : undefined}
+            detail={formatPortion(foodText, entry, entry.servings, t)}
             onPress={() => onEditEntry(entry)}
           />
         );

@@ -45,12 +45,12 @@ export function PlannedMealCard({ planDay, meal }: PlannedMealCardProps): ReactE
       <View style={styles.dish}>
         <Heading level={3}>{t(`mealPlan.dishes.${planDay.dishIds[meal]}`)}</Heading>
         {portions.map(({ food, servings }) => {
-          const { name, serving } = getFoodText(food, t);
+          const foodText = getFoodText(food, t);
           return (
             <View key={food.id} accessible>
-              <Text>{name}</Text>
+              <Text>{foodText.name}</Text>
               <Text variant="caption" color="secondaryText">
-                {formatPortion(serving, food, servings, t)}
+                {formatPortion(foodText, food, servings, t)}
               </Text>
             </View>
           );

@@ -64,7 +64,7 @@ export function PortionSheet({
         </ButtonRow>
       }
     >
-      <Text color="secondaryText">{formatPortion(foodText.serving, perServing, 1, t)}</Text>
+      <Text color="secondaryText">{formatPortion(foodText, perServing, 1, t)}</Text>
       <PickerField
         label={t('nutrition.portion.servings')}
         options={SERVING_OPTIONS.map((value) => ({ value, label: formatNumber(value, 1) }))}

@@ -18,6 +18,7 @@ import {
   NUTRIENT_RANGES,
 } from '@/domain/records/customFood';
 import type { Formatters } from '@/localization/formatters';
+import { getNumberErrorMessage } from '@/localization/numberErrorMessage';
 import { useFormatters } from '@/localization/useFormatters';
 
 const MAX_FRACTION_DIGITS = 10;
@@ -49,8 +50,7 @@ function getErrorMessage(
       ? t('nutrition.customFood.errors.tooLong', { max: MAX_LENGTH_BY_FIELD[field] })
       : t('nutrition.customFood.errors.nameRequired');
   }
-  const messageName = error === 'ambiguous' ? 'ambiguousNumber' : 'numberRange';
-  return t(`nutrition.customFood.errors.${messageName}`, NUTRIENT_RANGES[field]);
+  return getNumberErrorMessage(error, NUTRIENT_RANGES[field], t);
 }
 
 function formatFormValues(

@@ -28,7 +28,7 @@ export function CustomFoodListScreen(): ReactElement {
     return (
       <ListItem
         title={food.name}
-        detail={formatPortion(getFoodText(food, t).serving, food, 1, t)}
+        detail={formatPortion(getFoodText(food, t), food, 1, t)}
         onPress={() =>
           router.navigate({ pathname: '/nutrition/custom-food', params: { id: food.id } })
         }

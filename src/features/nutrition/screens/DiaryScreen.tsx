@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TabScreen } from '@/components/navigation/TabScreen';
 import { IconBadge } from '@/components/ui/IconBadge';
+import { IconButton } from '@/components/ui/IconButton';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListItem } from '@/components/ui/ListItem';
 import { Text } from '@/components/ui/Text';
@@ -21,6 +22,10 @@ import { EditEntrySheet } from '../components/EditEntrySheet';
 import { MealCard } from '../components/MealCard';
 import { useMealEntries } from '../hooks/useMealEntries';
 
+function openMealPlan(): void {
+  router.navigate('/nutrition/meal-plan');
+}
+
 export function DiaryScreen(): ReactElement {
   const { t } = useTranslation();
   const { isCompact } = useTheme();
@@ -34,7 +39,14 @@ export function DiaryScreen(): ReactElement {
   const { entries: previousEntries } = useMealEntries(previousDate, previousDate);
 
   return (
-    <TabScreen title={t('common.tabs.nutrition')}>
+    <TabScreen
+      title={t('common.tabs.nutrition')}
+      actions={
+        !isCompact && (
+          <IconButton icon={ChefHat} label={t('mealPlan.title')} onPress={openMealPlan} />
+        )
+      }
+    >
       <DateSwitcher
         date={date}
         today={today}
@@ -58,7 +70,7 @@ export function DiaryScreen(): ReactElement {
           title={t('mealPlan.title')}
           detail={t('nutrition.diary.mealPlanDetail')}
           leading={!isCompact && <IconBadge icon={ChefHat} />}
-          onPress={() => router.navigate('/nutrition/meal-plan')}
+          onPress={openMealPlan}
         />
         <ListItem
           title={t('nutrition.customFoods.title')}

@@ -5,17 +5,13 @@ import { StackScreen } from '@/components/navigation/StackScreen';
 import { Card } from '@/components/ui/Card';
 import { Heading } from '@/components/ui/Heading';
 import { SegmentedButtons } from '@/components/ui/SegmentedButtons';
-import {
-  listPlannedPortions,
-  MEAL_PLAN,
-  MEAL_PLAN_VARIANTS,
-  type MealPlanVariant,
-} from '@/data/mealPlan/mealPlan';
+import { listPlannedPortions, MEAL_PLAN } from '@/data/mealPlan/mealPlan';
 import { sumPortions } from '@/domain/nutrition/nutrients';
 import { MEALS } from '@/domain/records/mealEntry';
+import { MEAL_PLAN_VARIANTS } from '@/domain/records/profile';
 import { getWeekdayIndex } from '@/domain/time/localDate';
-import { useFormatters } from '@/localization/useFormatters';
-import { useAppSelector } from '@/state/hooks';
+import { useAppDispatch, useAppSelector } from '@/state/hooks';
+import { selectProfile, updateProfile } from '@/state/profile';
 import { selectToday } from '@/state/today';
 
 import { NutrientTotals } from '../components/NutrientTotals';
@@ -23,9 +19,9 @@ import { PlannedMealCard } from '../components/PlannedMealCard';
 
 export function MealPlanScreen(): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
+  const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
-  const [variant, setVariant] = useState<MealPlanVariant>('standard');
+  const variant = useAppSelector(selectProfile).mealPlanVariant ?? 'standard';
   // Day 1 is Monday, so the plan opens on a different day each day of the week.
   const [selectedDay, setSelectedDay] = useState(getWeekdayIndex(today) + 1);
   const planDays = MEAL_PLAN.filter((planDay) => planDay.variant === variant);
@@ -40,18 +36,19 @@ export function MealPlanScreen(): ReactElement {
           label: t(`mealPlan.variants.${value}`),
         }))}
         value={variant}
-        onChange={setVariant}
+        onChange={(mealPlanVariant) => dispatch(updateProfile({ mealPlanVariant }))}
       />
       <SegmentedButtons
         label={t('mealPlan.daySelector')}
-        options={planDays.map(({ day }) => ({ value: day, label: formatNumber(day) }))}
+        options={planDays.map(({ day }) => ({ value: day, label: t('mealPlan.day', { day }) }))}
         value={selectedDay}
         onChange={setSelectedDay}
+        maxColumnCount={4}
       />
       {planDay && (
         <>
           <Card variant="hero">
-            <Heading variant="heading">{t('mealPlan.day', { day: planDay.day })}</Heading>
+            <Heading>{t('mealPlan.dayTotal', { day: planDay.day })}</Heading>
             <NutrientTotals totals={sumPortions(listPlannedPortions(planDay, MEALS))} />
           </Card>
           {MEALS.map((meal) => (
