@@ -13,17 +13,14 @@ import type movesWalking from './locales/en/movesWalking.json';
 import type movesWall from './locales/en/movesWall.json';
 import type movesYoga from './locales/en/movesYoga.json';
 import type nutrition from './locales/en/nutrition.json';
+import type player from './locales/en/player.json';
 import type preferences from './locales/en/preferences.json';
 import type progress from './locales/en/progress.json';
 import type seasons from './locales/en/seasons.json';
 import type servings from './locales/en/servings.json';
 import type today from './locales/en/today.json';
 import type onboarding from './locales/en/onboarding.json';
-import type preferences from './locales/en/preferences.json';
-import type progress from './locales/en/progress.json';
 import type reminders from './locales/en/reminders.json';
-import type seasons from './locales/en/seasons.json';
-import type servings from './locales/en/servings.json';
 import type storage from './locales/en/storage.json';
 
 /** Each locale file is a top-level key of the single namespace. English defines the keys. */
@@ -46,10 +43,10 @@ type Translations = {
   movesYoga: typeof movesYoga;
   nutrition: typeof nutrition;
   onboarding: typeof onboarding;
+  player: typeof player;
   preferences: typeof preferences;
   progress: typeof progress;
   reminders: typeof reminders;
-  seasons: typeof seasons;
   servings: typeof servings;
   storage: typeof storage;
 };

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 
 import type { YearMonth } from '@/domain/time/localDate';
 import { findDocuments, getPageName, type PagedCollection } from '@/storage/documents';
@@ -7,10 +7,12 @@ import { findDocuments, getPageName, type PagedCollection } from '@/storage/docu
 import type { LoadStatus } from './persistence/documentsSlice';
 import { loadDocuments } from './persistence/loadDocuments';
 import { selectLoadStatus } from './persistence/selectors';
+import type { AppStore } from './store';
 import type { AppDispatch, RootState } from './types';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();
+export const useAppStore = useStore.withTypes<AppStore>();
 
 function useLoadedDocuments(names: readonly string[]): LoadStatus {
   const dispatch = useAppDispatch();

@@ -1,0 +1,96 @@
+import { type CoachLine, COUNTDOWN_SEC, createCountLines, createTimedLine } from './coachLine';
+import { estimateSpeechSec } from './speechDuration';
+import type { Language } from '../language';
+import type { MoveSchedule, ScheduledCue } from '../movement/moveSchedule';
+import { getDisplayedSide, type Side, SIDES } from '../movement/moveTiming';
+
+/** A cue that would be visible for less time after a spoken line is not captioned. */
+const MIN_CAPTION_SEC = 1;
+
+export type MoveScriptInput = {
+  schedule: MoveSchedule;
+  language: Language;
+  mirrored: boolean;
+  /** How often each cue is spoken on each side before the coach falls silent. */
+  maxCueRepeatCount: number;
+  name: string;
+  halfwayText: string;
+  sideChangeText: string;
+  countWords: readonly string[];
+  getCueText: (cueIndex: number, side: Side) => string;
+};
+
+/** A cue is current from `startSec` until the next cue starts at `endSec`. */
+export type ScriptCue = ScheduledCue & { text: string; endSec: number; speechSec: number };
+
+export type CoachScript = { lines: readonly CoachLine[]; cues: readonly ScriptCue[] };
+
+function createScriptCues({
+  schedule,
+  language,
+  mirrored,
+  getCueText,
+}: MoveScriptInput): ScriptCue[] {
+  return schedule.cues.map((cue, index) => ({
+    ...cue,
+    text: getCueText(cue.cueIndex, getDisplayedSide(cue.side, mirrored)),
+    endSec: schedule.cues[index + 1]?.startSec ?? schedule.durationSec,
+    // The longer side counts, so that mirroring changes the words and never the timing.
+    speechSec: Math.max(
+      ...SIDES.map((side) => estimateSpeechSec(getCueText(cue.cueIndex, side), language)),
+    ),
+  }));
+}
+
+function isSameCue(first: ScriptCue, second: ScriptCue): boolean {
+  return first.cueIndex === second.cueIndex && first.side === second.side;
+}
+
+/** Cues take turns, which spreads them over later repetitions when one is too short for all. */
+function isLeastSpoken(cue: ScriptCue, cues: ScriptCue[], spokenCues: ScriptCue[]): boolean {
+  const countSpoken = ({ cueIndex }: ScriptCue): number =>
+    spokenCues.filter((spokenCue) => spokenCue.cueIndex === cueIndex).length;
+  return countSpoken(cue) === Math.min(...cues.map(countSpoken));
+}
+
+/** A cue starts in the first half of its motion, or anywhere in it if it does not come again. */
+function getLatestStartSec(cue: ScriptCue, cues: ScriptCue[]): number {
+  const isLastOccurrence = cues.findLast((other) => isSameCue(other, cue)) === cue;
+  return isLastOccurrence ? cue.endSec : (cue.startSec + cue.endSec) / 2;
+}
+
+/** Decides what the coach says during one move. By their estimates, no two lines overlap. */
+export function createMoveScript(input: MoveScriptInput): CoachScript {
+  const { durationSec, sideChangeSec } = input.schedule;
+  const halfwaySec = durationSec / 2;
+  const cues = createScriptCues(input);
+  const spokenCues: ScriptCue[] = [];
+  const lines: CoachLine[] = [];
+
+  function getStartSec(earliestSec: number): number {
+    return Math.max(earliestSec, lines.at(-1)?.endSec ?? 0);
+  }
+
+  function addAnnouncement(kind: CoachLine['kind'], text: string, earliestSec: number): void {
+    const speechSec = estimateSpeechSec(text, input.language);
+    lines.push(createTimedLine(kind, text, getStartSec(earliestSec), speechSec));
+  }
+
+  function addCueIfDue(cue: ScriptCue): void {
+    const repeatCount = spokenCues.filter((spokenCue) => isSameCue(spokenCue, cue)).length;
+    if (repeatCount >= input.maxCueRepeatCount || !isLeastSpoken(cue, cues, spokenCues)) return;
+    const line = createTimedLine('cue', cue.text, getStartSec(cue.startSec), cue.speechSec);
+    const isLate = line.startSec >= getLatestStartSec(cue, cues);
+    if (isLate || line.endSec > durationSec - COUNTDOWN_SEC) return;
+    lines.push(line);
+    spokenCues.push(cue);
+  }
+
+  addAnnouncement('name', input.name, 0);
+  cues.filter((cue) => cue.startSec <= halfwaySec).forEach(addCueIfDue);
+  if (sideChangeSec === null) addAnnouncement('halfway', input.halfwayText, halfwaySec);
+  else addAnnouncement('sideChange', input.sideChangeText, sideChangeSec);
+  cues.filter((cue) => cue.startSec > halfwaySec).forEach(addCueIfDue);
+
+  return { lines: [...lines, ...createCountLines(input.countWords, durationSec)], cues };
+}

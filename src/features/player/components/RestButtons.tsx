@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { MIN_TARGET_SIZE, SPACING } from '@/theme/metrics';
+
+import { usePlayer } from '../hooks/usePlayer';
+import { usePlayerLayout } from '../hooks/usePlayerLayout';
+
+export function RestButtons(): ReactElement {
+  const { t } = useTranslation();
+  const player = usePlayer();
+  const style = [styles.button, usePlayerLayout().size === 'small' && styles.smallButton];
+  return (
+    <ButtonRow>
+      <Button
+        label={t('player.extendRest')}
+        variant="secondary"
+        style={style}
+        onPress={() => player.sendCommand('extendRest')}
+      />
+      <Button
+        label={t('player.beginNow')}
+        variant="secondary"
+        style={style}
+        onPress={() => player.sendCommand('endRest')}
+      />
+    </ButtonRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { paddingHorizontal: SPACING.xs },
+  smallButton: { minHeight: MIN_TARGET_SIZE },
+});

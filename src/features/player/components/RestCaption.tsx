@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Caption } from './Caption';
+import { useCurrentStep } from '../hooks/usePlayer';
+
+export function RestCaption(): ReactElement {
+  const { t } = useTranslation();
+  const { move, version } = useCurrentStep();
+  const setup = t(move.versions[version].setupKey);
+  return <Caption texts={[setup]}>{setup}</Caption>;
+}

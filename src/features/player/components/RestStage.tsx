@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { TeacherStill } from '@/components/teacher/TeacherStill';
+import { isLeadIn } from '@/domain/player/timeline';
+import { useAppSelector } from '@/state/hooks';
+import { selectProfile } from '@/state/profile';
+import { SPACING } from '@/theme/metrics';
+
+import { FittedText } from './FittedText';
+import { Stage } from './Stage';
+import { TeacherFrame } from './TeacherFrame';
+import { useCurrentStep, usePlayerSelector } from '../hooks/usePlayer';
+import { usePlayerLayout } from '../hooks/usePlayerLayout';
+import { listSafetyInstructions } from '../model/phaseScript';
+
+/** Previews the next move. The lead-in adds how to set up safely, which a small stage shows alone. */
+export function RestStage(): ReactElement {
+  const { t } = useTranslation();
+  const { size, nameFontSize } = usePlayerLayout();
+  const { teacherView } = useAppSelector(selectProfile);
+  const { move, version } = useCurrentStep();
+  const mirrored = usePlayerSelector(({ run }) => run.mirrored);
+  const steps = usePlayerSelector(({ run }) => run.steps);
+  const showsSafety = usePlayerSelector(({ run }) => isLeadIn(run));
+  const showsTeacher = !showsSafety || size !== 'small';
+  const safetyText = listSafetyInstructions(steps, t).join('\n');
+
+  return (
+    <Stage>
+      {showsTeacher && (
+        <TeacherFrame move={move}>
+          <TeacherStill move={move} version={version} view={teacherView} mirrored={mirrored} />
+        </TeacherFrame>
+      )}
+      {showsSafety && (
+        <FittedText
+          variant="bodyStrong"
+          align="center"
+          texts={[safetyText]}
+          maxFontSize={nameFontSize}
+          boxStyle={showsTeacher ? styles.safetyBelowTeacher : styles.safety}
+        >
+          {safetyText}
+        </FittedText>
+      )}
+    </Stage>
+  );
+}
+
+const styles = StyleSheet.create({
+  safety: { flex: 1 },
+  safetyBelowTeacher: { flex: 0.7, marginHorizontal: SPACING.sm },
+});
