@@ -1,0 +1,95 @@
+import { defineMove } from '../defineMove';
+import { createSidedCue } from '../moveDefinition';
+import { shortenStep } from '../vocabulary/adjustments';
+import { BALL_BOTTOM, BALL_TOP, HANG, placeHand } from '../vocabulary/hands';
+import { HEEL_ONLY, HOME, placeFoot, SOFT, T_STEP } from '../vocabulary/stances';
+
+const TEXT = 'movesStanding.fairLady';
+
+const DIAGONAL_BOW = { ...HOME, left: placeFoot(0.17, 0.17, 35) };
+
+export const FAIR_LADY = defineMove({
+  id: 'fair-lady',
+  text: TEXT,
+  traditionalName: { chinese: '玉女穿梭', pinyin: 'yù nǚ chuān suō' },
+  position: 'standing',
+  pattern: 'alternating',
+  bestAngle: 'front',
+  defaultSec: 72,
+  loads: ['knees', 'hips', 'shoulders', 'balance'],
+  poses: [
+    {
+      seconds: 1.5,
+      breath: 'exhale',
+      stance: T_STEP,
+      weight: [0, 100],
+      waist: -20,
+      leftHand: BALL_BOTTOM,
+      rightHand: BALL_TOP,
+      gaze: 'rightHand',
+    },
+    {
+      seconds: 2.5,
+      breath: 'inhale',
+      cue: createSidedCue(`${TEXT}.cues.step`),
+      stance: DIAGONAL_BOW,
+      leftFoot: HEEL_ONLY,
+      weight: [5, 95],
+      waist: 10,
+      leftHand: placeHand('shoulder', 'midCenter', 'back', {
+        offset: { x: 0.03, y: -0.02 },
+        elbow: ['down', 'outward'],
+      }),
+      rightHand: placeHand('ribs', 'near', ['front', 'down']),
+      gaze: { turn: 30 },
+      easier: { leftHand: placeHand('chest', 'midCenter', 'back') },
+    },
+    {
+      seconds: 3,
+      breath: 'exhale',
+      cue: createSidedCue(`${TEXT}.cues.push`),
+      isStill: true,
+      stance: DIAGONAL_BOW,
+      weight: [70, 30],
+      waist: 40,
+      leftHand: placeHand('brow', 'near', ['front', 'front', 'up'], {
+        offset: { x: -0.03, y: 0.05, z: -0.02 },
+        fingers: ['inward', 'inward', 'up'],
+        elbow: ['outward', 'outward', 'down'],
+      }),
+      rightHand: placeHand('shoulder', 'farCenter', 'front', { offset: { x: -0.04, y: -0.02 } }),
+      gaze: { turn: 40 },
+      easier: {
+        leftHand: placeHand('face', 'mid', ['front', 'down'], {
+          offset: { y: -0.02, z: -0.03 },
+          elbow: ['outward', 'down'],
+        }),
+        rightHand: placeHand('chest', 'farCenter', 'front', { offset: { z: -0.03 } }),
+      },
+    },
+    {
+      seconds: 2.5,
+      breath: 'inhale',
+      cue: `${TEXT}.cues.sitBack`,
+      stance: DIAGONAL_BOW,
+      leftFoot: HEEL_ONLY,
+      weight: [15, 85],
+      waist: 25,
+      leftHand: placeHand('shoulder', 'mid', 'down', { offset: { y: -0.02 } }),
+      rightHand: placeHand('belly', 'mid', 'up', { offset: { x: -0.04, y: 0.03, z: -0.03 } }),
+      gaze: 'leftHand',
+    },
+    {
+      seconds: 2.5,
+      breath: 'exhale',
+      cue: `${TEXT}.cues.gather`,
+      stance: HOME,
+      waist: 20,
+      leftHand: BALL_TOP,
+      rightHand: BALL_BOTTOM,
+      gaze: 'leftHand',
+    },
+  ],
+  neutralPose: { stance: HOME, sink: SOFT, leftHand: HANG },
+  easier: { adjustPose: shortenStep },
+});

@@ -1,0 +1,93 @@
+import { defineMove } from '../defineMove';
+import { createSidedCue } from '../moveDefinition';
+import { shortenStep } from '../vocabulary/adjustments';
+import { BALL_BOTTOM, BALL_TOP, BESIDE_HIP, HANG, placeHand } from '../vocabulary/hands';
+import { BOW, HEEL, HOME, SOFT } from '../vocabulary/stances';
+
+const TEXT = 'movesStanding.graspSparrowTail';
+
+export const GRASP_SPARROW_TAIL = defineMove({
+  id: 'grasp-sparrow-tail',
+  text: TEXT,
+  traditionalName: { chinese: '揽雀尾', pinyin: 'lǎn què wěi' },
+  position: 'standing',
+  pattern: 'sided',
+  bestAngle: 'side',
+  defaultSec: 72,
+  loads: ['knees', 'hips', 'shoulders', 'wrists', 'balance'],
+  poses: [
+    {
+      seconds: 2.5,
+      breath: 'inhale',
+      stance: HEEL,
+      weight: [15, 85],
+      waist: -25,
+      leftHand: BALL_BOTTOM,
+      rightHand: BALL_TOP,
+      gaze: 'rightHand',
+    },
+    {
+      seconds: 2.5,
+      breath: 'exhale',
+      cue: createSidedCue(`${TEXT}.cues.wardOff`),
+      isStill: true,
+      stance: BOW,
+      weight: [70, 30],
+      leftHand: placeHand('shoulder', 'midCenter', 'back', {
+        offset: { y: -0.02, z: 0.03 },
+        elbow: ['outward', 'outward', 'down'],
+      }),
+      rightHand: BESIDE_HIP,
+    },
+    {
+      seconds: 1.3,
+      breath: 'exhale',
+      cue: `${TEXT}.cues.rollBack`,
+      stance: BOW,
+      weight: [70, 30],
+      waist: 10,
+      leftHand: placeHand('shoulder', 'far', 'down', { offset: { x: -0.03 } }),
+      rightHand: placeHand('chest', 'midCenter', 'up', { offset: { y: -0.03, z: -0.02 } }),
+      gaze: 'leftHand',
+    },
+    {
+      seconds: 2.3,
+      breath: 'inhale',
+      stance: BOW,
+      weight: [25, 75],
+      waist: -40,
+      leftHand: placeHand('ribs', 'nearCenter', ['down', 'back']),
+      rightHand: placeHand('ribs', 'diagonal', 'up', { offset: { z: -0.06 } }),
+      gaze: 'rightHand',
+    },
+    {
+      seconds: 2.4,
+      breath: 'exhale',
+      cue: `${TEXT}.cues.press`,
+      stance: BOW,
+      weight: [70, 30],
+      leftHand: placeHand('chest', 'farCenter', 'back', {
+        offset: { x: -0.02, y: 0.04, z: -0.03 },
+        elbow: ['outward', 'down'],
+      }),
+      rightHand: placeHand('chest', 'midCenter', 'front', { offset: { x: -0.03, y: 0.04 } }),
+    },
+    {
+      seconds: 2.3,
+      breath: 'inhale',
+      cue: `${TEXT}.cues.push`,
+      stance: HEEL,
+      weight: [15, 85],
+      leftHand: placeHand('ribs', 'near', ['down', 'down', 'front'], { offset: { y: -0.03 } }),
+    },
+    {
+      seconds: 2.3,
+      breath: 'exhale',
+      stance: BOW,
+      weight: [70, 30],
+      leftHand: placeHand('shoulder', 'far', 'front', { offset: { z: -0.03 } }),
+    },
+  ],
+  neutralPose: { stance: HOME, sink: SOFT, leftHand: HANG },
+  easier: { adjustPose: shortenStep },
+});

@@ -1,0 +1,77 @@
+import { defineMove } from '../defineMove';
+import { createSidedCue } from '../moveDefinition';
+import { BALL_BOTTOM, BALL_TOP, FLOAT, HANG, placeHand } from '../vocabulary/hands';
+import { HOME, SOFT, SOLE_FLAT, T_STEP, TOE_EMPTY } from '../vocabulary/stances';
+
+const TEXT = 'movesStanding.whiteCrane';
+
+export const WHITE_CRANE = defineMove({
+  id: 'white-crane',
+  text: TEXT,
+  traditionalName: { chinese: '白鹤亮翅', pinyin: 'bái hè liàng chì' },
+  position: 'standing',
+  pattern: 'sided',
+  bestAngle: 'front',
+  defaultSec: 48,
+  loads: ['knees', 'shoulders', 'balance'],
+  poses: [
+    {
+      seconds: 2.5,
+      breath: 'exhale',
+      stance: T_STEP,
+      weight: [0, 100],
+      waist: 15,
+      leftHand: BALL_TOP,
+      rightHand: BALL_BOTTOM,
+      gaze: 'leftHand',
+    },
+    {
+      seconds: 2.5,
+      breath: 'inhale',
+      cue: createSidedCue(`${TEXT}.cues.lift`),
+      stance: T_STEP,
+      weight: [0, 100],
+      waist: -25,
+      leftHand: placeHand('chest', 'nearAcross', 'down', { offset: { x: 0.03 } }),
+      rightHand: placeHand('face', 'mid', 'back'),
+      gaze: 'rightHand',
+      easier: { rightHand: placeHand('chest', 'mid', 'back', { offset: { y: 0.03 } }) },
+    },
+    {
+      seconds: 3,
+      breath: 'inhale',
+      cue: createSidedCue(`${TEXT}.cues.spread`),
+      isStill: true,
+      stance: TOE_EMPTY,
+      leftFoot: { pitch: -32 },
+      weight: [10, 90],
+      leftHand: FLOAT,
+      rightHand: placeHand('brow', 'side', ['inward', 'front'], {
+        offset: { x: 0.02, y: 0.03, z: 0.07 },
+        fingers: 'up',
+        elbow: ['down', 'outward'],
+      }),
+      easier: {
+        leftFoot: SOLE_FLAT,
+        weight: [25, 75],
+        rightHand: placeHand('shoulder', 'diagonal', ['inward', 'front'], {
+          offset: { x: -0.05, z: -0.06 },
+          fingers: 'up',
+        }),
+      },
+    },
+    {
+      seconds: 2.5,
+      breath: 'exhale',
+      cue: `${TEXT}.cues.gather`,
+      stance: TOE_EMPTY,
+      weight: [10, 90],
+      waist: 10,
+      leftHand: placeHand('chest', 'mid', 'down', { offset: { x: 0.06 } }),
+      rightHand: placeHand('ribs', 'mid', 'up', { offset: { x: 0.06 } }),
+      easier: { leftFoot: SOLE_FLAT },
+    },
+  ],
+  neutralPose: { stance: HOME, sink: SOFT, leftHand: HANG },
+  easier: { adjustPose: () => ({ sink: SOFT }) },
+});
