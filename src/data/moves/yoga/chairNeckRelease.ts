@@ -1,0 +1,55 @@
+import { defineMove } from '../defineMove';
+import { createSidedCue } from '../moveDefinition';
+import { LAP, placeHand } from '../vocabulary/hands';
+import { SEATED } from '../vocabulary/stances';
+
+const TEXT = 'movesYoga.chairNeckRelease';
+const BESIDE_THIGH = placeHand('hip', 'side', ['inward', 'down'], { offset: { z: 0.05 } });
+
+export const CHAIR_NECK_RELEASE = defineMove({
+  id: 'chair-neck-release',
+  text: TEXT,
+  position: 'chair',
+  pattern: 'alternating',
+  bestAngle: 'front',
+  defaultSec: 40,
+  loads: ['neck'],
+  framing: 'upperBody',
+  poses: [
+    { seconds: 2, breath: 'inhale', stance: SEATED, leftHand: LAP },
+    {
+      seconds: 3,
+      breath: 'exhale',
+      cue: createSidedCue(`${TEXT}.cues.tilt`),
+      stance: SEATED,
+      leftHand: LAP,
+      rightHand: BESIDE_THIGH,
+      gaze: { tilt: 22 },
+      easier: { gaze: { tilt: 11 } },
+    },
+    {
+      seconds: 2.5,
+      breath: 'exhale',
+      cue: createSidedCue(`${TEXT}.cues.reach`),
+      isStill: true,
+      stance: SEATED,
+      shoulderLift: -0.006,
+      leftHand: LAP,
+      rightHand: placeHand('thigh', 'side', 'inward', {
+        shape: 'flat',
+        offset: { x: 0.03, y: -0.02, z: -0.04 },
+      }),
+      gaze: { tilt: 26 },
+      easier: { cue: `${TEXT}.cues.soften`, gaze: { tilt: 13 } },
+    },
+    {
+      seconds: 2.5,
+      breath: 'inhale',
+      cue: `${TEXT}.cues.center`,
+      stance: SEATED,
+      leftHand: LAP,
+      rightHand: BESIDE_THIGH,
+    },
+  ],
+  easier: { adjustPose: () => ({ rightHand: LAP }) },
+});
