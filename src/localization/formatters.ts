@@ -27,6 +27,8 @@ export type DateFormat = keyof typeof DATE_FORMATS;
 
 export type Formatters = {
   formatNumber(value: number, maximumFractionDigits?: number): string;
+  /** Keeps trailing zeros. */
+  formatFixedNumber(value: number, fractionDigits: number): string;
   /** Without grouping, as the initial text of a field. */
   formatNumberInput(value: number, maximumFractionDigits?: number): string;
   formatPercent(ratio: number): string;
@@ -72,6 +74,11 @@ function createFormatters(language: Language): Formatters {
   return {
     formatNumber: (value, maximumFractionDigits = 0) =>
       getNumberFormat({ maximumFractionDigits }).format(value),
+    formatFixedNumber: (value, fractionDigits) =>
+      getNumberFormat({
+        minimumFractionDigits: fractionDigits,
+        maximumFractionDigits: fractionDigits,
+      }).format(value),
     formatNumberInput: (value, maximumFractionDigits = 0) =>
       getNumberFormat({ maximumFractionDigits, useGrouping: false }).format(value),
     formatPercent: (ratio) => getNumberFormat({ style: 'percent' }).format(ratio),

@@ -1,5 +1,6 @@
 import type articles from './locales/en/articles.json';
 import type backup from './locales/en/backup.json';
+import type calendar from './locales/en/calendar.json';
 import type catalog from './locales/en/catalog.json';
 import type common from './locales/en/common.json';
 import type foods from './locales/en/foods.json';
@@ -26,6 +27,7 @@ import type storage from './locales/en/storage.json';
 /** Each locale file is a top-level key of the single namespace. English defines the keys. */
 type Translations = {
   backup: typeof backup;
+  calendar: typeof calendar;
   catalog: typeof catalog;
   common: typeof common;
   articles: typeof articles;

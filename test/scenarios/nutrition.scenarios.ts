@@ -41,10 +41,8 @@ export const scenarios: Scenario[] = [
     path: '/nutrition',
     data: { mealEntries: [buildEntry('2027-01-06', 'breakfast', 'paella', 5)] },
     async prepare(page, t) {
-      await page
-        .getByRole('button', { name: t('nutrition.diary.previousDay'), exact: true })
-        .dblclick();
-      await page.getByRole('button', { name: t('nutrition.diary.showToday') }).waitFor();
+      await page.getByRole('button', { name: t('calendar.previousDay'), exact: true }).dblclick();
+      await page.getByRole('button', { name: t('calendar.showToday') }).waitFor();
     },
   },
   {

@@ -3,6 +3,8 @@ import type { MealEntry } from '@/domain/records/mealEntry';
 import type { PlayerState } from '@/domain/records/playerState';
 import type { PracticeLog } from '@/domain/records/practiceLog';
 import type { SeasonEnrollment } from '@/domain/records/seasonEnrollment';
+import type { StepEntry } from '@/domain/records/stepEntry';
+import type { WeightEntry } from '@/domain/records/weightEntry';
 
 /** The date of the test clock. */
 export const TODAY = '2027-01-08';
@@ -53,6 +55,14 @@ export function buildPracticeLog(fields: Partial<PracticeLog> = {}): PracticeLog
     status: 'completed',
     ...fields,
   };
+}
+
+export function buildStepEntry(date: string, steps: number): StepEntry {
+  return { id: `steps-${date}-${steps}`, date, steps, createdAt: `${date}T08:30:00.000Z` };
+}
+
+export function buildWeightEntry(date: string, weightKg: number): WeightEntry {
+  return { id: `weight-${date}`, date, weightKg };
 }
 
 export function buildEnrollment(fields: Partial<SeasonEnrollment> = {}): SeasonEnrollment {

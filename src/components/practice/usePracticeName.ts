@@ -1,15 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { MOVE_IDS_BY_SESSION, type SessionId } from '@/data/sessions/sessionMoves';
+import { findSession } from '@/data/sessions/sessions';
 import type { PracticeSource } from '@/domain/records/practiceLog';
 import { useAppSelector } from '@/state/hooks';
 import { selectRoutines } from '@/state/routines';
 
 type NamedPracticeSource = PracticeSource & { sourceName?: string };
-
-function isSessionId(id: string): id is SessionId {
-  return Object.hasOwn(MOVE_IDS_BY_SESSION, id);
-}
 
 /** Returns a function that names a session or routine, even one that no longer exists. */
 export function usePracticeName(): (source: NamedPracticeSource) => string {
@@ -18,7 +14,8 @@ export function usePracticeName(): (source: NamedPracticeSource) => string {
 
   function findCurrentName({ sourceType, sourceId }: PracticeSource): string | undefined {
     if (sourceType === 'routine') return routines.find(({ id }) => id === sourceId)?.name;
-    return isSessionId(sourceId) ? t(`catalog.sessions.${sourceId}.name`) : undefined;
+    const session = findSession(sourceId);
+    return session && t(session.nameKey);
   }
 
   return (source) =>

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactElement, useRef, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { PickerField } from '@/components/ui/PickerField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useSubmitOnce } from '@/components/ui/useSubmitOnce';
 import { sumNutrients } from '@/domain/nutrition/nutrients';
 import type { Nutrients } from '@/domain/records/customFood';
 import { SERVING_OPTIONS } from '@/domain/records/mealEntry';
@@ -37,15 +38,7 @@ export function PortionSheet({
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const [servings, setServings] = useState(initialServings);
-  const isSubmittedRef = useRef(false);
-
-  // Both presses of a double tap can arrive before the sheet unmounts.
-  function submitOnce(action: () => void): void {
-    if (isSubmittedRef.current) return;
-    isSubmittedRef.current = true;
-    action();
-    onClose();
-  }
+  const submitOnce = useSubmitOnce(onClose);
 
   return (
     <Sheet

@@ -16,7 +16,7 @@ import { useAppSelector } from '@/state/hooks';
 import { selectToday } from '@/state/today';
 import { useTheme } from '@/theme/useTheme';
 
-import { DateSwitcher } from '../components/DateSwitcher';
+import { DateSwitcher } from '@/components/calendar/DateSwitcher';
 import { DaySummaryCard } from '../components/DaySummaryCard';
 import { EditEntrySheet } from '../components/EditEntrySheet';
 import { MealCard } from '../components/MealCard';

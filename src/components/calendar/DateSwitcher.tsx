@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
+import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
 import { addCalendarDays, countCalendarDays, type LocalDate } from '@/domain/time/localDate';
 import { useFormatters } from '@/localization/useFormatters';
 import { SPACING } from '@/theme/metrics';
@@ -17,7 +17,7 @@ export function DateSwitcher({ date, today, onChange }: DateSwitcherProps): Reac
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const daysAgo = countCalendarDays(date, today);
-  const relativeDayNames = [t('nutrition.diary.today'), t('nutrition.diary.yesterday')];
+  const relativeDayNames = [t('calendar.today'), t('calendar.yesterday')];
   const dayName = relativeDayNames[daysAgo] ?? formatDate(date, 'weekdayName');
   const fullDate = formatDate(date, 'long');
 
@@ -26,7 +26,7 @@ export function DateSwitcher({ date, today, onChange }: DateSwitcherProps): Reac
       <View style={styles.row}>
         <IconButton
           icon={ChevronLeft}
-          label={t('nutrition.diary.previousDay')}
+          label={t('calendar.previousDay')}
           onPress={() => onChange(addCalendarDays(date, -1))}
         />
         <View accessible aria-live="polite" style={styles.date}>
@@ -39,17 +39,13 @@ export function DateSwitcher({ date, today, onChange }: DateSwitcherProps): Reac
         </View>
         <IconButton
           icon={ChevronRight}
-          label={t('nutrition.diary.nextDay')}
+          label={t('calendar.nextDay')}
           disabled={daysAgo <= 0}
           onPress={() => onChange(addCalendarDays(date, 1))}
         />
       </View>
       {daysAgo > 1 && (
-        <Button
-          label={t('nutrition.diary.showToday')}
-          variant="plain"
-          onPress={() => onChange(today)}
-        />
+        <Button label={t('calendar.showToday')} variant="plain" onPress={() => onChange(today)} />
       )}
     </View>
   );

@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Calendar from 'react-native-calendars/src/calendar';
+
+import { getYearMonth, listWeekDates, type YearMonth } from '@/domain/time/localDate';
+import { useFormatters } from '@/localization/useFormatters';
+import { SPACING } from '@/theme/metrics';
+
+import { CalendarDay, CalendarDayContext, type CalendarDayOptions } from './CalendarDay';
+import { MAX_GRID_TEXT_SCALE, MIN_GRID_WIDTH } from './calendarLayout';
+import { MonthHeader } from './MonthHeader';
+import { Text } from '../ui/Text';
+
+const MONDAY = 1;
+
+// The library reads its theme only at mount, so the theme holds nothing that can change.
+const GRID_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
+
+type MonthCalendarProps = CalendarDayOptions & {
+  month: YearMonth;
+  onChangeMonth: (month: YearMonth) => void;
+};
+
+function EmptyHeader(): null {
+  return null;
+}
+
+export function MonthCalendar({
+  month,
+  onChangeMonth,
+  ...dayOptions
+}: MonthCalendarProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { width: windowWidth } = useWindowDimensions();
+  // Where its parent is too narrow, the grid extends into the parent's padding.
+  const minWidth = Math.min(MIN_GRID_WIDTH, windowWidth - SPACING.xs);
+
+  return (
+    <View style={styles.calendar}>
+      <MonthHeader
+        month={month}
+        maxMonth={getYearMonth(dayOptions.today)}
+        onChange={onChangeMonth}
+      />
+      <View
+        role="radiogroup"
+        aria-label={t('calendar.chooseDate')}
+        style={[styles.grid, { minWidth }]}
+      >
+        <View aria-hidden style={styles.weekdays}>
+          {listWeekDates(dayOptions.today).map((date) => (
+            <Text
+              key={date}
+              variant="captionStrong"
+              color="secondaryText"
+              align="center"
+              maxScale={MAX_GRID_TEXT_SCALE}
+              style={styles.weekday}
+            >
+              {formatDate(date, 'weekdayInitial')}
+            </Text>
+          ))}
+        </View>
+        <CalendarDayContext value={dayOptions}>
+          {/* Remounting by key avoids the library's own month announcement, which is in English. */}
+          <Calendar
+            key={month}
+            current={`${month}-01`}
+            customHeader={EmptyHeader}
+            dayComponent={CalendarDay}
+            firstDay={MONDAY}
+            hideExtraDays
+            style={styles.weeks}
+            theme={GRID_THEME}
+          />
+        </CalendarDayContext>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  calendar: { gap: SPACING.md },
+  grid: { alignSelf: 'center', gap: SPACING.xs, width: '100%' },
+  weekdays: { flexDirection: 'row' },
+  weekday: { flex: 1 },
+  weeks: { paddingLeft: 0, paddingRight: 0 },
+});
