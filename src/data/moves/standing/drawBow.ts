@@ -37,13 +37,17 @@ export const DRAW_BOW = defineMove({
         shape: 'point',
       }),
       rightHand: placeHand('shoulder', 'near', 'back', {
-        offset: { x: 0.02, y: -0.01, z: -0.04 },
+        offset: { x: -0.01, z: -0.04 },
         elbow: 'outward',
         shape: 'fist',
       }),
       gaze: { turn: 45 },
       easier: {
-        leftHand: placeHand('ribs', 'wide', ['outward', 'down'], { shape: 'point' }),
+        leftHand: placeHand('chest', 'wide', 'outward', {
+          offset: { x: -0.05 },
+          fingers: 'up',
+          shape: 'point',
+        }),
         rightHand: placeHand('chest', 'near', 'back', {
           offset: { y: -0.02, z: -0.03 },
           elbow: ['outward', 'down'],
@@ -57,9 +61,9 @@ export const DRAW_BOW = defineMove({
       cue: `${TEXT}.cues.release`,
       stance: HORSE,
       weight: [40, 60],
-      leftHand: placeHand('shoulder', 'wide', ['front', 'down']),
+      leftHand: placeHand('shoulder', 'wide', 'front'),
       gaze: 'rightHand',
-      easier: { leftHand: placeHand('ribs', 'wide', ['front', 'down']), gaze: { turn: -20 } },
+      easier: { leftHand: placeHand('ribs', 'wide', 'front'), gaze: { turn: -20 } },
     },
     {
       seconds: 2.5,
@@ -67,7 +71,10 @@ export const DRAW_BOW = defineMove({
       cue: `${TEXT}.cues.gather`,
       stance: HORSE,
       sink: SOFT,
-      leftHand: placeHand('belly', 'near', 'up', { offset: { x: -0.02, y: -0.03, z: -0.02 } }),
+      leftHand: placeHand('belly', 'near', 'up', {
+        offset: { x: -0.02, y: -0.02, z: -0.02 },
+        elbow: ['outward', 'down'],
+      }),
     },
   ],
   neutralPose: { stance: HORSE, sink: SOFT, leftHand: HANG },

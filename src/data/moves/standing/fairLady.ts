@@ -51,20 +51,22 @@ export const FAIR_LADY = defineMove({
       isStill: true,
       stance: DIAGONAL_BOW,
       weight: [70, 30],
-      waist: 40,
+      waist: 30,
       leftHand: placeHand('brow', 'near', ['front', 'front', 'up'], {
-        offset: { x: -0.03, y: 0.05, z: -0.02 },
+        offset: { x: -0.02, y: 0.08, z: -0.03 },
         fingers: ['inward', 'inward', 'up'],
         elbow: ['outward', 'outward', 'down'],
       }),
-      rightHand: placeHand('shoulder', 'farCenter', 'front', { offset: { x: -0.04, y: -0.02 } }),
-      gaze: { turn: 40 },
+      rightHand: placeHand('shoulder', 'farCenter', 'front', { offset: { x: -0.08, y: -0.02 } }),
+      gaze: { turn: 35 },
       easier: {
-        leftHand: placeHand('face', 'mid', ['front', 'down'], {
-          offset: { y: -0.02, z: -0.03 },
+        leftHand: placeHand('face', 'mid', ['front', 'front', 'down'], {
+          offset: { x: 0.03, z: -0.05 },
           elbow: ['outward', 'down'],
         }),
-        rightHand: placeHand('chest', 'farCenter', 'front', { offset: { z: -0.03 } }),
+        rightHand: placeHand('ribs', 'farCenter', 'front', {
+          offset: { x: -0.05, y: 0.03, z: -0.03 },
+        }),
       },
     },
     {

@@ -17,7 +17,7 @@ export const GRASP_SPARROW_TAIL = defineMove({
   loads: ['knees', 'hips', 'shoulders', 'wrists', 'balance'],
   poses: [
     {
-      seconds: 2.5,
+      seconds: 2,
       breath: 'inhale',
       stance: HEEL,
       weight: [15, 85],
@@ -51,7 +51,7 @@ export const GRASP_SPARROW_TAIL = defineMove({
       gaze: 'leftHand',
     },
     {
-      seconds: 2.3,
+      seconds: 2.2,
       breath: 'inhale',
       stance: BOW,
       weight: [25, 75],
@@ -61,27 +61,36 @@ export const GRASP_SPARROW_TAIL = defineMove({
       gaze: 'rightHand',
     },
     {
-      seconds: 2.4,
+      seconds: 2.2,
       breath: 'exhale',
       cue: `${TEXT}.cues.press`,
       stance: BOW,
       weight: [70, 30],
       leftHand: placeHand('chest', 'farCenter', 'back', {
-        offset: { x: -0.02, y: 0.04, z: -0.03 },
+        offset: { x: -0.03, y: 0.04, z: -0.01 },
         elbow: ['outward', 'down'],
       }),
-      rightHand: placeHand('chest', 'midCenter', 'front', { offset: { x: -0.03, y: 0.04 } }),
+      rightHand: placeHand('chest', 'midCenter', 'front', {
+        offset: { x: -0.03, y: 0.05, z: 0.02 },
+      }),
     },
     {
-      seconds: 2.3,
+      seconds: 1.1,
       breath: 'inhale',
       cue: `${TEXT}.cues.push`,
+      stance: BOW,
+      weight: [60, 40],
+      leftHand: placeHand('shoulder', 'far', 'down', { offset: { y: -0.02, z: -0.02 } }),
+    },
+    {
+      seconds: 1.7,
+      breath: 'inhale',
       stance: HEEL,
       weight: [15, 85],
       leftHand: placeHand('ribs', 'near', ['down', 'down', 'front'], { offset: { y: -0.03 } }),
     },
     {
-      seconds: 2.3,
+      seconds: 2,
       breath: 'exhale',
       stance: BOW,
       weight: [70, 30],

@@ -23,7 +23,7 @@ export const HOLD_UP_SKY = defineMove({
         offset: { x: 0.035, y: -0.02, z: -0.03 },
         fingers: 'inward',
       }),
-      easier: { sink: SOFT, leftHand: placeHand('belly', 'near', 'up') },
+      easier: { sink: SOFT, leftHand: placeHand('belly', 'near', 'up', { fingers: 'inward' }) },
     },
     {
       seconds: 2,
@@ -36,36 +36,52 @@ export const HOLD_UP_SKY = defineMove({
         fingers: 'inward',
         elbow: ['outward', 'down'],
       }),
-      easier: { cue: `${TEXT}.cues.lift`, leftHand: placeHand('chest', 'mid', 'up') },
+      easier: {
+        cue: `${TEXT}.cues.lift`,
+        leftHand: placeHand('chest', 'near', 'up', {
+          fingers: 'inward',
+          elbow: ['outward', 'down'],
+        }),
+      },
     },
     {
-      seconds: 1.6,
+      seconds: 1.8,
       breath: 'inhale',
       cue: `${TEXT}.cues.press`,
       stance: PARALLEL,
       leftHand: placeHand('brow', 'nearCenter', 'front', {
-        offset: { x: 0.035, y: 0.03 },
+        offset: { x: 0.035, y: 0.065, z: -0.02 },
         fingers: 'inward',
         elbow: 'outward',
       }),
       gaze: { nod: -10 },
-      easier: { leftHand: placeHand('face', 'near', 'inward', { offset: { x: 0.03 } }), gaze: {} },
+      easier: {
+        leftHand: placeHand('face', 'near', ['front', 'down'], {
+          offset: { x: 0.04 },
+          elbow: ['outward', 'down'],
+        }),
+        gaze: {},
+      },
     },
     {
-      seconds: 1.4,
+      seconds: 1.2,
       breath: 'inhale',
       isStill: true,
       stance: PARALLEL,
       shoulderLift: 0.008,
       leftHand: placeHand('overhead', 'nearCenter', 'up', {
-        offset: { x: 0.035, y: 0.01, z: -0.13 },
+        offset: { x: 0.035, y: -0.005, z: -0.13 },
         fingers: 'inward',
         elbow: 'outward',
       }),
       gaze: { nod: -10 },
       easier: {
         shoulderLift: 0,
-        leftHand: placeHand('brow', 'near', ['front', 'up'], { offset: { x: 0.05 } }),
+        leftHand: placeHand('brow', 'near', ['front', 'up', 'up'], {
+          offset: { x: 0.05, y: 0.02 },
+          fingers: 'inward',
+          elbow: ['outward', 'down'],
+        }),
         gaze: {},
       },
     },

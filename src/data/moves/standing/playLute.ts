@@ -38,11 +38,11 @@ export const PLAY_LUTE = defineMove({
       breath: 'inhale',
       cue: createSidedCue(`${TEXT}.cues.hold`),
       isStill: true,
-      stance: HEEL_EMPTY,
+      stance: { ...HEEL_EMPTY, left: { ...HEEL_EMPTY.left, z: 0.21 } },
       weight: [10, 90],
       waist: -10,
       leftHand: placeHand('face', 'far', 'inward', {
-        offset: { x: -0.02, y: -0.03, z: -0.02 },
+        offset: { y: -0.02 },
         fingers: ['up', 'front'],
       }),
       rightHand: placeHand('chest', 'nearCenter', 'inward', {
@@ -50,7 +50,7 @@ export const PLAY_LUTE = defineMove({
         fingers: ['up', 'front'],
       }),
       gaze: 'leftHand',
-      easier: { leftFoot: SOLE_FLAT, weight: [30, 70] },
+      easier: { stance: HEEL_EMPTY, leftFoot: SOLE_FLAT, weight: [30, 70] },
     },
     {
       seconds: 2.5,

@@ -7,9 +7,10 @@ const TEXT = 'movesStanding.singleWhip';
 
 const TOGETHER = { ...EASY, sink: SUNK };
 const SIDE_BOW = { ...TOGETHER, left: placeFoot(0.22, 0.04, 70) };
+const SHORT_SIDE_BOW = { ...TOGETHER, left: placeFoot(0.15, 0.03, 55) };
 
 const HOOK = { shape: 'hook', fingers: 'down' } as const;
-const HOOK_PALM = ['inward', 'back', 'down'] as const;
+
 const LOW_WIDE_HAND = placeHand('ribs', 'wide', 'down', { offset: { z: -0.04 } });
 
 export const SINGLE_WHIP = defineMove({
@@ -32,7 +33,7 @@ export const SINGLE_WHIP = defineMove({
       leftHand: placeHand('belly', 'nearCenter', 'back'),
       rightHand: placeHand('face', 'mid', 'back', { offset: { y: -0.04 } }),
       gaze: 'rightHand',
-      easier: { rightHand: placeHand('chest', 'mid', 'back') },
+      easier: { rightHand: placeHand('chest', 'midCenter', 'back') },
     },
     {
       seconds: 2.5,
@@ -43,7 +44,10 @@ export const SINGLE_WHIP = defineMove({
       weight: [0, 100],
       waist: -30,
       leftHand: placeHand('shoulder', 'nearAcross', 'back', { offset: { y: -0.03 } }),
-      rightHand: placeHand('shoulder', 'diagonal', HOOK_PALM, { ...HOOK, offset: { z: 0.03 } }),
+      rightHand: placeHand('shoulder', 'diagonal', ['inward', 'back', 'down'], {
+        ...HOOK,
+        offset: { y: 0.04, z: 0.03 },
+      }),
       gaze: 'rightHand',
       easier: {
         cue: createSidedCue(`${TEXT}.cues.reach`),
@@ -62,10 +66,14 @@ export const SINGLE_WHIP = defineMove({
       leftHand: placeHand('face', 'mid', 'back', { offset: { y: -0.04 } }),
       rightHand: placeHand('shoulder', 'wide', ['inward', 'down'], {
         ...HOOK,
-        offset: { y: 0.01 },
+        offset: { y: 0.04 },
       }),
       gaze: 'leftHand',
-      easier: { leftHand: placeHand('chest', 'mid', 'back'), rightHand: LOW_WIDE_HAND },
+      easier: {
+        stance: SHORT_SIDE_BOW,
+        leftHand: placeHand('chest', 'midCenter', 'back'),
+        rightHand: LOW_WIDE_HAND,
+      },
     },
     {
       seconds: 3,
@@ -81,11 +89,12 @@ export const SINGLE_WHIP = defineMove({
       }),
       rightHand: placeHand('shoulder', 'wide', ['inward', 'down'], {
         ...HOOK,
-        offset: { x: 0.02, y: 0.02, z: -0.1 },
+        offset: { x: 0.02, y: 0.05, z: -0.1 },
       }),
       gaze: { turn: 65 },
       easier: {
-        leftHand: placeHand('chest', 'diagonal', ['front', 'outward', 'down']),
+        stance: SHORT_SIDE_BOW,
+        leftHand: placeHand('chest', 'diagonal', ['front', 'outward'], { fingers: 'up' }),
         rightHand: LOW_WIDE_HAND,
       },
     },
@@ -97,14 +106,10 @@ export const SINGLE_WHIP = defineMove({
       leftFoot: HEEL_ONLY,
       weight: [15, 85],
       leftHand: placeHand('belly', 'diagonal', 'down', { offset: { x: -0.06, z: -0.04 } }),
-      rightHand: placeHand('chest', 'wide', 'down'),
-      easier: { rightHand: placeHand('belly', 'diagonal', 'down') },
+      rightHand: placeHand('shoulder', 'diagonal', 'down', { offset: { x: 0.04, z: -0.03 } }),
+      easier: { stance: SHORT_SIDE_BOW, rightHand: placeHand('ribs', 'diagonal', 'down') },
     },
   ],
   neutralPose: { stance: TOGETHER, sink: SOFT, leftHand: HANG },
-  easier: {
-    adjustPose: ({ stance }) => ({
-      stance: { ...stance, left: { ...stance.left, x: Math.min(stance.left.x, 0.15) }, sink: SOFT },
-    }),
-  },
+  easier: { adjustPose: () => ({ sink: SOFT }) },
 });

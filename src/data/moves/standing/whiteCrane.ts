@@ -1,9 +1,12 @@
 import { defineMove } from '../defineMove';
 import { createSidedCue } from '../moveDefinition';
 import { BALL_BOTTOM, BALL_TOP, FLOAT, HANG, placeHand } from '../vocabulary/hands';
-import { HOME, SOFT, SOLE_FLAT, T_STEP, TOE_EMPTY } from '../vocabulary/stances';
+import { HOME, placeFoot, SOFT, SOLE_FLAT, T_STEP } from '../vocabulary/stances';
 
 const TEXT = 'movesStanding.whiteCrane';
+
+/** A step straight ahead would be invisible at the `front` angle. */
+const DIAGONAL_TOE_EMPTY = { ...HOME, left: { ...placeFoot(0.11, 0.14, 25), pitch: -30 } };
 
 export const WHITE_CRANE = defineMove({
   id: 'white-crane',
@@ -42,15 +45,16 @@ export const WHITE_CRANE = defineMove({
       breath: 'inhale',
       cue: createSidedCue(`${TEXT}.cues.spread`),
       isStill: true,
-      stance: TOE_EMPTY,
-      leftFoot: { pitch: -32 },
+      stance: DIAGONAL_TOE_EMPTY,
       weight: [10, 90],
+      waist: 12,
       leftHand: FLOAT,
       rightHand: placeHand('brow', 'side', ['inward', 'front'], {
-        offset: { x: 0.02, y: 0.03, z: 0.07 },
-        fingers: 'up',
-        elbow: ['down', 'outward'],
+        offset: { x: 0.04, y: 0.08, z: 0.07 },
+        fingers: ['up', 'up', 'inward'],
+        elbow: ['down', 'outward', 'outward'],
       }),
+      gaze: { turn: 12 },
       easier: {
         leftFoot: SOLE_FLAT,
         weight: [25, 75],
@@ -64,11 +68,11 @@ export const WHITE_CRANE = defineMove({
       seconds: 2.5,
       breath: 'exhale',
       cue: `${TEXT}.cues.gather`,
-      stance: TOE_EMPTY,
+      stance: DIAGONAL_TOE_EMPTY,
       weight: [10, 90],
       waist: 10,
-      leftHand: placeHand('chest', 'mid', 'down', { offset: { x: 0.06 } }),
-      rightHand: placeHand('ribs', 'mid', 'up', { offset: { x: 0.06 } }),
+      leftHand: placeHand('chest', 'diagonal', 'down', { offset: { x: -0.04, z: -0.04 } }),
+      rightHand: placeHand('ribs', 'diagonal', ['up', 'inward']),
       easier: { leftFoot: SOLE_FLAT },
     },
   ],

@@ -1,7 +1,7 @@
 import { defineMove } from '../defineMove';
 import { createSidedCue } from '../moveDefinition';
-import { ON_SIDE_COUNTER, placeHand } from '../vocabulary/hands';
-import { BACK, BALL_ONLY, HOME, SOFT, SOLE_FLAT, T_STEP } from '../vocabulary/stances';
+import { HANG, ON_SIDE_COUNTER, placeHand } from '../vocabulary/hands';
+import { BACK, BALL_ONLY, HOME, SOFT, T_STEP } from '../vocabulary/stances';
 
 const TEXT = 'movesWalking.walkBackward';
 
@@ -34,33 +34,38 @@ export const WALK_BACKWARD = defineMove({
       breath: 'exhale',
       cue: `${TEXT}.cues.sitBack`,
       stance: BACK,
-      rightFoot: BALL_ONLY,
       weight: [90, 10],
       waist: 10,
       leftHand: HAND_AHEAD,
       easier: {
-        cue: `${TEXT}.cues.tap`,
-        leftFoot: BALL_ONLY,
-        rightFoot: SOLE_FLAT,
-        weight: [10, 90],
+        cue: `${TEXT}.cues.lift`,
+        leftFoot: { ...BALL_ONLY, z: -0.1, lift: 0.015 },
+        weight: [0, 100],
         waist: 0,
       },
     },
     {
       seconds: 2.3,
       breath: 'inhale',
-      cue: `${TEXT}.cues.return`,
+      cue: `${TEXT}.cues.shift`,
       stance: BACK,
       leftFoot: BALL_ONLY,
       weight: [5, 95],
       leftHand: HAND_AHEAD,
+      easier: { cue: `${TEXT}.cues.tap` },
     },
-    { seconds: 2, breath: 'exhale', stance: HOME, leftHand: HAND_AHEAD },
+    {
+      seconds: 2,
+      breath: 'exhale',
+      cue: `${TEXT}.cues.return`,
+      stance: HOME,
+      leftHand: HAND_AHEAD,
+    },
   ],
   neutralPose: { stance: HOME, leftHand: HAND_AHEAD },
   easier: {
     prop: { kind: 'counter', placement: 'left' },
     setupKey: `${TEXT}.easierSetup`,
-    adjustPose: () => ({ sink: SOFT, leftHand: ON_SIDE_COUNTER, rightHand: HAND_AHEAD }),
+    adjustPose: () => ({ sink: SOFT, leftHand: ON_SIDE_COUNTER, rightHand: HANG }),
   },
 });

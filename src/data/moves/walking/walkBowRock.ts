@@ -1,7 +1,7 @@
 import { defineMove } from '../defineMove';
 import { createSidedCue } from '../moveDefinition';
 import { shortenStep } from '../vocabulary/adjustments';
-import { HANG, placeHand } from '../vocabulary/hands';
+import { placeHand } from '../vocabulary/hands';
 import { BOW, HEEL, HOME, SOFT, SOLE_FLAT } from '../vocabulary/stances';
 
 const TEXT = 'movesWalking.walkBowRock';
@@ -47,6 +47,6 @@ export const WALK_BOW_ROCK = defineMove({
       easier: { cue: `${TEXT}.cues.sitBack` },
     },
   ],
-  neutralPose: { stance: HOME, sink: SOFT, leftHand: HANG },
+  neutralPose: { stance: HOME, sink: SOFT, leftHand: placeHand('belly', 'near', 'down') },
   easier: { adjustPose: (pose) => ({ ...shortenStep(pose), leftFoot: SOLE_FLAT }) },
 });

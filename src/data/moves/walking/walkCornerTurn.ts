@@ -21,9 +21,9 @@ const LEFT_HALF_TURNED_OUT = { ...FACING_FRONT, left: pivotOnHeel(EASY.left, 27)
 const HALF_FACING_CORNER = { ...LEFT_HALF_TURNED_OUT, right: placeFoot(0.04, 0.042, -17) };
 
 /** Hands carried ahead of the chest show which way it faces. */
-const BESIDE_BALL = placeHand('ribs', 'mid', 'inward', {
-  offset: { y: -0.02, z: -0.02 },
-  elbow: ['down', 'outward'],
+const AROUND_BALL = placeHand('ribs', 'mid', 'back', {
+  offset: { x: -0.01, y: 0.04, z: -0.02 },
+  elbow: ['down', 'outward', 'outward'],
 });
 
 export const WALK_CORNER_TURN = defineMove({
@@ -35,7 +35,7 @@ export const WALK_CORNER_TURN = defineMove({
   defaultSec: 48,
   loads: ['hips', 'knees', 'balance'],
   poses: [
-    { seconds: 1.2, breath: 'exhale', stance: FACING_FRONT, leftHand: BESIDE_BALL },
+    { seconds: 1.2, breath: 'exhale', stance: FACING_FRONT, leftHand: AROUND_BALL },
     {
       seconds: 2.5,
       breath: 'inhale',
@@ -45,7 +45,7 @@ export const WALK_CORNER_TURN = defineMove({
       leftFoot: HEEL_ONLY,
       weight: [5, 95],
       waist: 25,
-      leftHand: BESIDE_BALL,
+      leftHand: AROUND_BALL,
       gaze: { turn: 45 },
       easier: { stance: LEFT_HALF_TURNED_OUT },
     },
@@ -57,7 +57,7 @@ export const WALK_CORNER_TURN = defineMove({
       rightFoot: BALL_ONLY,
       weight: [100, 0],
       waist: 35,
-      leftHand: BESIDE_BALL,
+      leftHand: AROUND_BALL,
       gaze: { turn: 45 },
       easier: { stance: LEFT_HALF_TURNED_OUT },
     },
@@ -67,7 +67,7 @@ export const WALK_CORNER_TURN = defineMove({
       stance: FACING_CORNER,
       waist: 45,
       pelvisTurn: 45,
-      leftHand: BESIDE_BALL,
+      leftHand: AROUND_BALL,
       gaze: { turn: 45 },
       easier: { stance: HALF_FACING_CORNER, pelvisTurn: 22 },
     },
@@ -78,7 +78,7 @@ export const WALK_CORNER_TURN = defineMove({
       stance: LEFT_TURNED_OUT,
       weight: [80, 20],
       waist: 25,
-      leftHand: BESIDE_BALL,
+      leftHand: AROUND_BALL,
       gaze: { turn: 10 },
       easier: { stance: LEFT_HALF_TURNED_OUT },
     },
@@ -89,7 +89,7 @@ export const WALK_CORNER_TURN = defineMove({
       stance: FACING_FRONT,
       leftFoot: HEEL_ONLY,
       weight: [5, 95],
-      leftHand: BESIDE_BALL,
+      leftHand: AROUND_BALL,
     },
   ],
   easier: { adjustPose: (pose) => ({ ...halveTurn(pose), sink: SOFT }) },

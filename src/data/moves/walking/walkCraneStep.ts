@@ -24,7 +24,9 @@ export const WALK_CRANE_STEP = defineMove({
       isStill: true,
       stance: ONE_LEG,
       weight: [0, 100],
-      leftHand: placeHand('chest', 'wide', ['down', 'down', 'inward'], { offset: { y: 0.03 } }),
+      leftHand: placeHand('chest', 'wide', ['down', 'down', 'inward'], {
+        offset: { x: 0.02, y: 0.06, z: -0.11 },
+      }),
       easier: {
         cue: createSidedCue(`${TEXT}.cues.skim`),
         leftFoot: { z: 0.06, pitch: -10, lift: 0.015 },
@@ -36,7 +38,7 @@ export const WALK_CRANE_STEP = defineMove({
       cue: `${TEXT}.cues.land`,
       stance: HEEL,
       weight: [5, 95],
-      leftHand: placeHand('ribs', 'wide', 'down'),
+      leftHand: placeHand('ribs', 'wide', 'down', { offset: { z: -0.09 } }),
     },
     { seconds: 1.8, breath: 'exhale', stance: BOW, weight: [70, 30], leftHand: FLOAT },
     {

@@ -30,7 +30,7 @@ export const WALK_EMPTY_STEP = defineMove({
       breath: 'inhale',
       cue: createSidedCue(`${TEXT}.cues.touch`),
       isStill: true,
-      stance: HEEL_EMPTY,
+      stance: { ...HEEL_EMPTY, left: { ...HEEL_EMPTY.left, z: 0.22 } },
       weight: [0, 100],
       leftHand: ON_HIP,
     },
