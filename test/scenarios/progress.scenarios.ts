@@ -109,9 +109,10 @@ export const scenarios: Scenario[] = [
   {
     name: 'progress-height-form-error',
     path: WEIGHT_PATH,
-    data: { weightEntries, profile: { units: 'imperial', heightCm: 170 } },
+    data: { weightEntries, profile: { units: 'imperial', heightCm: 167.64 } },
     prepare: async (page, t) => {
-      await openDialog(page, t('progress.weight.bmi'), t('measures.height.title'));
+      const height = t('measures.height.imperial', { feet: 5, inches: 6 });
+      await openDialog(page, height, t('measures.height.title'));
       await submitText(page, '9', t('common.save'));
       await page.getByRole('alert').waitFor();
     },

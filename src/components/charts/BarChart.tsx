@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
 import { type DimensionValue, View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
 
 import { createStylesHook } from '@/theme/createStylesHook';
 import { RADIUS, SPACING } from '@/theme/metrics';
+import { useTheme } from '@/theme/useTheme';
 
 import { ChartLabel } from './ChartLabel';
 
 const ROW_HEIGHT = 36;
 const BAR_THICKNESS = 18;
 const GOAL_LINE_WIDTH = 2;
+const LEGEND_LINE_HEIGHT = 21;
 
 type Bar = { key: string; label: string; value: number; valueLabel: string; isEmphasized: boolean };
 
@@ -19,6 +22,24 @@ type BarChartProps = {
   /** Describes the chart in words. */
   description: string;
 };
+
+function GoalLine({ height }: { height: number }): ReactElement {
+  const { colors } = useTheme();
+  const x = GOAL_LINE_WIDTH / 2;
+  return (
+    <Svg width={GOAL_LINE_WIDTH} height={height}>
+      <Line
+        x1={x}
+        x2={x}
+        y1={0}
+        y2={height}
+        stroke={colors.text}
+        strokeDasharray={[5, 3]}
+        strokeWidth={GOAL_LINE_WIDTH}
+      />
+    </Svg>
+  );
+}
 
 /** The bars are horizontal because five-digit values do not fit above seven columns on a phone. */
 export function BarChart({ bars, goal, goalLabel, description }: BarChartProps): ReactElement {
@@ -54,7 +75,9 @@ export function BarChart({ bars, goal, goalLabel, description }: BarChartProps):
               </View>
             </View>
           ))}
-          <View style={[styles.goalMark, styles.goalLine, { left: convertToPercentage(goal) }]} />
+          <View style={[styles.goalLine, { left: convertToPercentage(goal) }]}>
+            <GoalLine height={bars.length * ROW_HEIGHT} />
+          </View>
         </View>
         <View>
           {bars.map(({ key, valueLabel, isEmphasized }) => (
@@ -67,7 +90,7 @@ export function BarChart({ bars, goal, goalLabel, description }: BarChartProps):
         </View>
       </View>
       <View style={styles.legend}>
-        <View style={[styles.goalMark, styles.legendMark]} />
+        <GoalLine height={LEGEND_LINE_HEIGHT} />
         <ChartLabel style={styles.legendLabel}>{goalLabel}</ChartLabel>
       </View>
     </View>
@@ -82,9 +105,7 @@ const useStyles = createStylesHook((colors) => ({
   track: { overflow: 'hidden', borderRadius: RADIUS.full, backgroundColor: colors.inset },
   bar: { height: BAR_THICKNESS, borderRadius: RADIUS.full, backgroundColor: colors.accent },
   mutedBar: { opacity: 0.65 },
-  goalMark: { width: GOAL_LINE_WIDTH, borderRadius: RADIUS.full, backgroundColor: colors.text },
-  goalLine: { position: 'absolute', top: 0, bottom: 0, marginLeft: -GOAL_LINE_WIDTH / 2 },
+  goalLine: { position: 'absolute', top: 0, marginLeft: -GOAL_LINE_WIDTH / 2 },
   legend: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
-  legendMark: { height: BAR_THICKNESS },
   legendLabel: { flexShrink: 1 },
 }));

@@ -90,6 +90,6 @@ const styles = StyleSheet.create({
   yAxis: { justifyContent: 'space-between' },
   tick: { justifyContent: 'center', height: 2 * PLOT_INSET },
   plot: { flex: 1 },
-  xAxis: { flexDirection: 'row', gap: SPACING.lg },
-  xLabel: { flex: 1 },
+  xAxis: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.md },
+  xLabel: { flexShrink: 1 },
 });

@@ -1,4 +1,4 @@
-import { roundToDigits } from '../numbers/arithmetic';
+import { removeFloatingPointError, roundToDigits } from '../numbers/arithmetic';
 import { parseDecimal, parseInteger } from '../numbers/parseNumber';
 import type { NumberRange } from '../records/fields';
 import { HEIGHT_CM_RANGE } from '../records/profile';
@@ -44,6 +44,7 @@ export function parseImperialHeight(feetText: string, inchesText: string): numbe
   if (!feet.success || !inches.success) return null;
   if (feet.value > 0 && inches.value >= INCHES_PER_FOOT) return null;
 
-  const heightCm = (feet.value * INCHES_PER_FOOT + inches.value) * CM_PER_INCH;
+  const totalInches = feet.value * INCHES_PER_FOOT + inches.value;
+  const heightCm = removeFloatingPointError(totalInches * CM_PER_INCH);
   return heightCm >= HEIGHT_CM_RANGE.min && heightCm <= HEIGHT_CM_RANGE.max ? heightCm : null;
 }

@@ -1,12 +1,12 @@
 import type { WeightEntry } from '../records/weightEntry';
-import { addCalendarDays, DAYS_PER_WEEK, type LocalDate } from '../time/localDate';
+import { addCalendarDays, type LocalDate } from '../time/localDate';
 
-export const WEIGHT_PERIODS = ['week', 'month', 'year', 'all'] as const;
+export const WEIGHT_PERIODS = ['month', 'year', 'all'] as const;
 export const MIN_CHART_ENTRY_COUNT = 2;
 
 export type WeightPeriod = (typeof WEIGHT_PERIODS)[number];
 
-const DAY_COUNT_BY_PERIOD = { week: DAYS_PER_WEEK, month: 31, year: 365 };
+const DAY_COUNT_BY_PERIOD = { month: 31, year: 365 };
 
 export function filterByPeriod(
   entries: readonly WeightEntry[],
@@ -18,12 +18,12 @@ export function filterByPeriod(
   return entries.filter(({ date }) => date >= startDate);
 }
 
-/** A month, or the shortest longer period that has enough entries for a chart. */
+/** The shortest period that has enough entries for a chart. */
 export function getDefaultPeriod(entries: readonly WeightEntry[], today: LocalDate): WeightPeriod {
-  const boundedPeriod = (['month', 'year'] as const).find(
+  const shortestPeriod = WEIGHT_PERIODS.find(
     (period) => filterByPeriod(entries, period, today).length >= MIN_CHART_ENTRY_COUNT,
   );
-  return boundedPeriod ?? 'all';
+  return shortestPeriod ?? 'month';
 }
 
 /**

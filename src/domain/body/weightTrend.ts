@@ -1,4 +1,4 @@
-import { roundToDigits } from '../numbers/arithmetic';
+import { removeFloatingPointError } from '../numbers/arithmetic';
 import type { WeightEntry } from '../records/weightEntry';
 import { addCalendarDays, DAYS_PER_WEEK } from '../time/localDate';
 
@@ -20,8 +20,7 @@ export function getWeightTrend(entries: readonly WeightEntry[]): WeightTrend | n
 
   const meanKg =
     priorEntries.reduce((sum, { weightKg }) => sum + weightKg, 0) / priorEntries.length;
-  // Rounding removes floating-point error, by which 70.4 - 70.1 exceeds 0.3.
-  const differenceKg = roundToDigits(latestEntry.weightKg - meanKg, 6);
+  const differenceKg = removeFloatingPointError(latestEntry.weightKg - meanKg);
   if (Math.abs(differenceKg) <= STEADY_TOLERANCE_KG) return 'steady';
   return differenceKg > 0 ? 'up' : 'down';
 }

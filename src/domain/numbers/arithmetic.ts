@@ -8,3 +8,8 @@ export function roundToDigits(value: number, fractionDigits: number): number {
 export function clampToRange(value: number, { min, max }: NumberRange): number {
   return Math.min(Math.max(value, min), max);
 }
+
+/** Removes the error by which, for example, `70.4 - 70.1` exceeds 0.3. */
+export function removeFloatingPointError(value: number): number {
+  return roundToDigits(value, 9);
+}

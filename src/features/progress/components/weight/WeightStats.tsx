@@ -1,27 +1,27 @@
 import type { LucideIcon } from 'lucide-react-native';
-import ArrowDownRight from 'lucide-react-native/icons/arrow-down-right';
-import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Equal from 'lucide-react-native/icons/equal';
+import MoveRight from 'lucide-react-native/icons/move-right';
 import Ruler from 'lucide-react-native/icons/ruler';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HeightSheet } from '@/components/forms/HeightSheet';
 import { useMeasureFormatters } from '@/components/forms/useMeasureFormatters';
-import { Button } from '@/components/ui/Button';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListItem, type ListItemProps } from '@/components/ui/ListItem';
 import { BMI_FRACTION_DIGITS, calculateBmi } from '@/domain/body/bmi';
 import type { WeightTrend } from '@/domain/body/weightTrend';
 import { useFormatters } from '@/localization/useFormatters';
 import { useAppSelector } from '@/state/hooks';
 import { selectProfile } from '@/state/profile';
-
-import { StatCard, StatCardRow } from './StatCard';
+import { useTheme } from '@/theme/useTheme';
 
 const ICON_BY_TREND: Record<WeightTrend, LucideIcon> = {
-  steady: Equal,
-  up: ArrowUpRight,
-  down: ArrowDownRight,
+  steady: MoveRight,
+  up: TrendingUp,
+  down: TrendingDown,
 };
 
 type WeightStatsProps = { weightKg: number; trend: WeightTrend | null };
@@ -30,41 +30,35 @@ export function WeightStats({ weightKg, trend }: WeightStatsProps): ReactElement
   const { t } = useTranslation();
   const { formatFixedNumber } = useFormatters();
   const { formatHeight } = useMeasureFormatters();
+  const { isCompact } = useTheme();
   const { heightCm } = useAppSelector(selectProfile);
   const [isEditingHeight, setIsEditingHeight] = useState(false);
-  const hasHeight = heightCm !== null;
+
+  function describeBmi(): Pick<ListItemProps, 'title' | 'detail'> {
+    if (heightCm === null) return { title: t('progress.weight.addHeight') };
+    const bmi = formatFixedNumber(calculateBmi(weightKg, heightCm), BMI_FRACTION_DIGITS);
+    return {
+      title: t('progress.weight.bmi', { bmi }),
+      detail: t('progress.weight.heightDetail', { height: formatHeight(heightCm) }),
+    };
+  }
 
   return (
     <>
-      {(hasHeight || trend) && (
-        <StatCardRow>
-          {hasHeight && (
-            <StatCard
-              label={t('progress.weight.bmi')}
-              value={formatFixedNumber(calculateBmi(weightKg, heightCm), BMI_FRACTION_DIGITS)}
-              detail={t('progress.weight.heightDetail', { height: formatHeight(heightCm) })}
-              icon={ChevronRight}
-              onPress={() => setIsEditingHeight(true)}
-            />
-          )}
-          {trend && (
-            <StatCard
-              label={t('progress.weight.trend.title')}
-              value={t(`progress.weight.trend.${trend}`)}
-              detail={t('progress.weight.trend.detail')}
-              icon={ICON_BY_TREND[trend]}
-            />
-          )}
-        </StatCardRow>
-      )}
-      {!hasHeight && (
-        <Button
-          label={t('progress.weight.addHeight')}
-          icon={Ruler}
-          variant="secondary"
+      <ListCard>
+        <ListItem
+          {...describeBmi()}
+          leading={!isCompact && <IconBadge icon={Ruler} />}
           onPress={() => setIsEditingHeight(true)}
         />
-      )}
+        {trend && (
+          <ListItem
+            title={t(`progress.weight.trend.${trend}`)}
+            detail={t('progress.weight.trend.detail')}
+            leading={!isCompact && <IconBadge icon={ICON_BY_TREND[trend]} />}
+          />
+        )}
+      </ListCard>
       {isEditingHeight && <HeightSheet onClose={() => setIsEditingHeight(false)} />}
     </>
   );
