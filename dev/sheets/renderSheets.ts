@@ -3,17 +3,16 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { chromium } from '@playwright/test';
-import * as v from 'valibot';
-import which from 'which';
-
 import { getMove, MOVES } from '@/data/moves/catalog';
 import type { Move } from '@/data/moves/move';
 import { MOVE_IDS } from '@/data/moves/moveIds';
 import { MOVE_VERSIONS, SIDES } from '@/domain/movement/moveTiming';
 import { TEACHER_VIEWS } from '@/domain/records/profile';
+import { chromium } from '@playwright/test';
+import * as v from 'valibot';
 
 import { renderSheetHtml, SHEET_WIDTH, type SheetOptions, type Strip } from './sheetHtml';
+import { getChromiumLaunchOptions } from '../chromium';
 
 const CountSchema = v.pipe(v.string(), v.transform(Number), v.integer(), v.minValue(1));
 
@@ -68,7 +67,7 @@ async function renderSheets(): Promise<void> {
   );
   await mkdir(values.output, { recursive: true });
 
-  const browser = await chromium.launch({ executablePath: await which('chromium') });
+  const browser = await chromium.launch(getChromiumLaunchOptions());
   try {
     const page = await browser.newPage({ viewport: { width: SHEET_WIDTH, height: 200 } });
     for (const { name, moves } of sheets) {

@@ -1,5 +1,7 @@
-import { createLoopSchedule } from '@/domain/movement/moveSchedule';
-import { type MoveTiming, type Side, SIDES } from '@/domain/movement/moveTiming';
+import { getStepSec } from '@/domain/movement/fitRepetitions';
+import { getKeyframe } from '@/domain/movement/movePhase';
+import { createMoveSchedule } from '@/domain/movement/moveSchedule';
+import type { MoveTiming, Side } from '@/domain/movement/moveTiming';
 import type { TeacherView } from '@/domain/records/profile';
 
 import { drawSkeleton } from './drawing/drawSkeleton';
@@ -10,6 +12,7 @@ import type { Choreography } from './pose';
 import { type Skeleton, solveSkeleton } from './skeleton/skeleton';
 import { createCamera } from './stage/camera';
 import { fitStage, type Stage } from './stage/stage';
+import { lerp } from './vector';
 
 const STILL_BREATH_LEVEL = 0.5;
 const STAGE_SAMPLE_FRACTIONS = [0, 1 / 3, 2 / 3];
@@ -25,15 +28,20 @@ export interface StillScene {
   shapes: Shape[];
 }
 
-function sampleLoop(motion: Motion, timing: MoveTiming, side: Side): Skeleton[] {
-  const schedule = createLoopSchedule(timing, side);
-  return schedule.keyframes.flatMap(({ timeSec }, index) => {
-    const next = schedule.keyframes[index + 1];
-    if (!next) return [];
-    return STAGE_SAMPLE_FRACTIONS.map((fraction) =>
-      sampleSkeleton(motion, schedule, timeSec + fraction * (next.timeSec - timeSec)),
+/** Samples each distinct transition once. A step of two cycles contains all of them. */
+function sampleTransitions(motion: Motion, timing: MoveTiming): Skeleton[] {
+  const schedule = createMoveSchedule(timing, getStepSec(timing, 2), 'normal');
+  const timesByTransition = new Map<string, number[]>();
+  schedule.keyframes.forEach((from, index) => {
+    const to = getKeyframe(schedule, index + 1);
+    timesByTransition.set(
+      [from.poseSide, from.poseIndex, to.poseSide, to.poseIndex].join(),
+      STAGE_SAMPLE_FRACTIONS.map((fraction) => lerp(from.timeSec, to.timeSec, fraction)),
     );
   });
+  return [...timesByTransition.values()]
+    .flat()
+    .map((timeSec) => sampleSkeleton(motion, schedule, timeSec));
 }
 
 /** Fits the stage to the whole move, on both sides, so that the camera never moves. */
@@ -44,11 +52,7 @@ export function createAnimatedScene(
 ): AnimatedScene {
   const { prop, framing } = choreography;
   const motion = createMotion(choreography);
-  const loopSides: readonly Side[] = timing.pattern === 'sided' ? SIDES : ['left'];
-  const skeletons = [
-    solveSkeleton(motion.neutral, STILL_BREATH_LEVEL),
-    ...loopSides.flatMap((side) => sampleLoop(motion, timing, side)),
-  ];
+  const skeletons = sampleTransitions(motion, timing);
   return { motion, stage: fitStage(skeletons, createCamera(view, choreography), prop, framing) };
 }
 

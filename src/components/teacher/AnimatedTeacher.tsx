@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { type DerivedValue, type SharedValue, useDerivedValue } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
@@ -39,9 +39,10 @@ export function AnimatedTeacher({
   elapsedSec,
 }: AnimatedTeacherProps): ReactElement {
   const palette = TEACHER_PALETTES[useTheme().colorScheme];
-  const { motion, stage } = useMemo(
-    () => createAnimatedScene(move.versions[version].choreography, move.timing, view),
-    [move, version, view],
+  const { motion, stage } = createAnimatedScene(
+    move.versions[version].choreography,
+    move.timing,
+    view,
   );
   const { camera } = stage;
   const frame = useDerivedValue(() => drawFrame(motion, camera, schedule, elapsedSec.get()));

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 
 import type { Move } from '@/data/moves/move';
 import type { MoveVersion, Side } from '@/domain/movement/moveTiming';
@@ -30,10 +30,7 @@ export function TeacherStill({
   const { choreography } = move.versions[version];
   const shownPoseIndex = poseIndex ?? move.stillPoseIndex;
   const poseSide = move.timing.pattern === 'symmetric' ? 'left' : side;
-  const { stage, shapes } = useMemo(
-    () => createStillScene(choreography, shownPoseIndex, poseSide, view),
-    [choreography, shownPoseIndex, poseSide, view],
-  );
+  const { stage, shapes } = createStillScene(choreography, shownPoseIndex, poseSide, view);
 
   return (
     <TeacherContainer mirrored={mirrored} testID="teacher-still">

@@ -22,11 +22,23 @@ export interface RepetitionFit extends Tempo {
   cycleCount: number;
 }
 
+function getSideCount({ pattern }: MoveTiming): number {
+  return pattern === 'symmetric' ? 1 : 2;
+}
+
+function getEntrySec({ pattern }: MoveTiming): number {
+  return pattern === 'sided' ? SIDE_ENTRY_SEC : 0;
+}
+
+/** The duration of a step that holds exactly `cycleCount` cycles at normal tempo. */
+export function getStepSec(timing: MoveTiming, cycleCount: number): number {
+  const repetitionSec = getMovingSec(timing) + getHoldSec(timing);
+  return getSideCount(timing) * (getEntrySec(timing) + cycleCount * repetitionSec);
+}
+
 /** Fits whole repetitions, equal on both sides and at least one, into `durationSec`. */
 export function fitRepetitions(timing: MoveTiming, durationSec: number, pace: Pace): RepetitionFit {
-  const sideCount = timing.pattern === 'symmetric' ? 1 : 2;
-  const entrySec = timing.pattern === 'sided' ? SIDE_ENTRY_SEC : 0;
-  const availableSec = durationSec / sideCount - entrySec;
+  const availableSec = durationSec / getSideCount(timing) - getEntrySec(timing);
   const movingSec = getMovingSec(timing);
   const holdSec = getHoldSec(timing);
 

@@ -78,7 +78,7 @@ export function drawArm(skeleton: Skeleton, camera: Camera, sideSign: SideSign):
     cuff: drawHull(
       [createDisc(cuffStart, 0.0245, forearmAxis), createDisc(cuffEnd, 0.021, forearmAxis)],
       forearmAxis,
-      12,
+      8,
     ),
     hand: drawHand(hand, arm.fingers, lerpVector(elbow, hand.origin, 0.98)),
     palm: drawPalm(hand, arm.fingers),

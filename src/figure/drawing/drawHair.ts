@@ -115,7 +115,7 @@ export function drawHair(head: Transform): HairDrawing {
   const isBunInFront = bunCenter.z > horizon + 0.02;
   const farSide =
     drawEllipse(transformPoint(scalp, 0, -0.008, -0.011), FAR_SIDE_RADIUS, FAR_SIDE_RADIUS) +
-    drawEllipse(transformPoint(scalp, 0, 0.006, 0.012), FAR_SIDE_RADIUS, FAR_SIDE_RADIUS);
+    drawEllipse(transformPoint(scalp, 0, 0.012, 0.006), FAR_SIDE_RADIUS, FAR_SIDE_RADIUS);
   const pinTip = transformPoint(scalp, 0.04, 0.046, -0.072);
   const pinHead = transformPoint(scalp, -0.039, 0.07, -0.034);
   return {

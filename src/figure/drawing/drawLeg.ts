@@ -6,10 +6,12 @@ import { type Camera, project } from '../stage/camera';
 import { addScaled, lerpVector, subtract } from '../vector';
 
 const ANKLE_RADIUS = 0.0225;
-const THIGH_FULLNESS = 0.005;
+/** Narrower than the thigh, so that the hip stays inside the jacket. */
+const HIP_RADIUS = 0.047;
+const THIGH_FULLNESS = 0.009;
 const CALF_RADIUS = 0.036;
 const CALF_FULLNESS = 0.008;
-const FULL_GLOW_RADIUS = 0.125;
+const FULL_GLOW_RADIUS = 0.12;
 /** The height of a circle on the floor as a fraction of its width. */
 const FLOOR_ASPECT = 0.3;
 
@@ -20,8 +22,8 @@ export function drawTrouserLeg(leg: Leg, camera: Camera): string {
   const ankle = project(camera, leg.ankle);
   const calf = lerpVector(knee, ankle, 0.55);
   return (
-    drawEllipse(hip, BODY.thighRadius, BODY.thighRadius) +
-    drawOpenCapsule(hip, BODY.thighRadius, knee, BODY.kneeRadius, THIGH_FULLNESS) +
+    drawEllipse(hip, HIP_RADIUS, BODY.thighRadius) +
+    drawOpenCapsule(hip, HIP_RADIUS, knee, BODY.kneeRadius, THIGH_FULLNESS) +
     drawEllipse(knee, BODY.kneeRadius, BODY.kneeRadius) +
     drawOpenCapsule(knee, BODY.kneeRadius, calf, CALF_RADIUS) +
     drawOpenCapsule(calf, CALF_RADIUS, lerpVector(knee, ankle, 0.93), ANKLE_RADIUS, CALF_FULLNESS)

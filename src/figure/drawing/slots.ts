@@ -1,7 +1,8 @@
 export type TeacherColor =
   | 'glow'
   | 'trail'
-  | 'shoe'
+  | 'farShoe'
+  | 'nearShoe'
   | 'farTrouser'
   | 'nearTrouser'
   | 'jacket'
@@ -51,9 +52,9 @@ export const SLOTS = [
   { name: 'backHands', paint: HAND_OUTLINE },
   { name: 'backHands', paint: HAND },
   { name: 'backPalms', paint: { fill: 'palm' } },
-  { name: 'farShoe', paint: { fill: 'shoe' } },
+  { name: 'farShoe', paint: { fill: 'farShoe' } },
   { name: 'farLeg', paint: { fill: 'farTrouser' } },
-  { name: 'nearShoe', paint: { fill: 'shoe' } },
+  { name: 'nearShoe', paint: { fill: 'nearShoe' } },
   { name: 'nearLeg', paint: { fill: 'nearTrouser' } },
   { name: 'neck', paint: { fill: 'skinShade' } },
   { name: 'jacket', paint: { fill: 'jacket', stroke: 'jacketLine', strokeWidth: LINE_WIDTH } },

@@ -86,7 +86,7 @@ export function solveBody(trunk: TrunkRig, feet: FeetRig, breathLevel: number): 
     chest,
     leftShoulder: transformPoint(chest, BODY.shoulderHalfWidth, shoulderLift, shoulderForward),
     rightShoulder: transformPoint(chest, -BODY.shoulderHalfWidth, shoulderLift, shoulderForward),
-    leftLeg: solveLeg(pelvis, leftFoot, 1),
-    rightLeg: solveLeg(pelvis, rightFoot, -1),
+    leftLeg: solveLeg(pelvis, leftFoot, 1, feet.oneLegged * (1 - feet.leftWeight)),
+    rightLeg: solveLeg(pelvis, rightFoot, -1, feet.oneLegged * feet.leftWeight),
   };
 }

@@ -3,7 +3,14 @@ import { solveTwoBone } from './twoBone';
 import { BODY } from '../dimensions';
 import type { FootPlacement } from '../pose';
 import { type Transform, transformPoint } from '../transform';
-import { addScaled, clamp, RADIANS_PER_DEGREE, sumScaled, type Vector } from '../vector';
+import {
+  addScaled,
+  clamp,
+  lerpVector,
+  RADIANS_PER_DEGREE,
+  sumScaled,
+  type Vector,
+} from '../vector';
 
 const UP: Vector = { x: 0, y: 1, z: 0 };
 
@@ -57,11 +64,17 @@ export function solveFoot(placement: FootPlacement, sideSign: SideSign): Foot {
   };
 }
 
-export function solveLeg(pelvis: Transform, foot: Foot, sideSign: SideSign): Leg {
+/** The knee follows the toes, except that a `suspended` (0 to 1) foot turns at the ankle alone. */
+export function solveLeg(
+  pelvis: Transform,
+  foot: Foot,
+  sideSign: SideSign,
+  suspended: number,
+): Leg {
   'worklet';
   const hip = transformPoint(pelvis, BODY.hipHalfWidth * sideSign, 0, 0);
-  // The knee follows the toes. The upward part keeps the pole valid for a horizontal leg.
-  const pole = { x: foot.heading.x, y: 0.6, z: foot.heading.z };
+  // The upward part keeps the pole valid for a horizontal leg.
+  const pole = addScaled(lerpVector(foot.heading, pelvis.forward, suspended), UP, 0.6);
   const { joint, end } = solveTwoBone(hip, foot.ankle, pole, BODY.thigh, BODY.shin);
   return { hip, knee: joint, ankle: end, foot };
 }

@@ -12,7 +12,7 @@ const UP: Vector = { x: 0, y: 1, z: 0 };
 
 /** Degrees by which the teacher is turned toward the left of the screen. */
 const VIEW_YAWS: Record<TeacherView, Record<ViewAngle, number>> = {
-  facing: { front: 0, threeQuarter: 42, side: 62, profile: 77 },
+  facing: { front: 0, threeQuarter: 42, side: 67, profile: 78 },
   side: { front: 84, threeQuarter: 84, side: 86, profile: 88 },
   behind: { front: 0, threeQuarter: 30, side: 56, profile: 56 },
 };

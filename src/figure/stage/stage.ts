@@ -8,7 +8,8 @@ import { transformPoint } from '../transform';
 import type { Vector } from '../vector';
 
 /** Covers the thickness of a limb around its landmarks, and leaves some air. */
-const STAGE_MARGIN = 0.05 * PICTURE_SCALE;
+const STAGE_MARGIN = 0.042 * PICTURE_SCALE;
+const EDGE_PADDING = 0.012 * PICTURE_SCALE;
 const FLOOR_MARGIN_X = 0.11 * PICTURE_SCALE;
 const FLOOR_MARGIN_Y = 0.036 * PICTURE_SCALE;
 
@@ -107,7 +108,9 @@ export function fitStage(
 
   return {
     camera,
-    bounds: showsFloor ? getBounds([subject, floor].flatMap(getCorners), 0, 0) : subject,
+    bounds: showsFloor
+      ? getBounds([subject, floor].flatMap(getCorners), EDGE_PADDING, EDGE_PADDING)
+      : subject,
     background: [
       { path: floorPath, paint: { fill: 'floor' } },
       ...drawPropParts(

@@ -1,8 +1,8 @@
 import type { Move } from '@/data/moves/move';
-import { SIDE_ENTRY_SEC } from '@/domain/movement/fitRepetitions';
+import { getStepSec } from '@/domain/movement/fitRepetitions';
 import { getKeyframe, getMovePhase } from '@/domain/movement/movePhase';
 import { createLoopSchedule, createMoveSchedule } from '@/domain/movement/moveSchedule';
-import { getHoldSec, getMovingSec, type MoveVersion } from '@/domain/movement/moveTiming';
+import type { MoveVersion } from '@/domain/movement/moveTiming';
 import { NEUTRAL_POSE_INDEX, type PoseReference } from '@/domain/movement/segments';
 import { createMotion, sampleSkeleton } from '@/figure/motion/motion';
 import type { Prop } from '@/figure/pose';
@@ -26,11 +26,9 @@ function describePose({ poseIndex, poseSide }: PoseReference) {
 export function sampleMove({ id, timing, versions }: Move, version: MoveVersion): Sample[] {
   const { choreography } = versions[version];
   const motion = createMotion(choreography);
-  const entrySec = timing.pattern === 'sided' ? SIDE_ENTRY_SEC : 0;
-  const sideCount = timing.pattern === 'symmetric' ? 1 : 2;
-  const stepSec = sideCount * (entrySec + getMovingSec(timing) + getHoldSec(timing));
+
   const schedules = [
-    createMoveSchedule(timing, stepSec, 'normal'),
+    createMoveSchedule(timing, getStepSec(timing, 1), 'normal'),
     createLoopSchedule(timing, 'right'),
   ];
 

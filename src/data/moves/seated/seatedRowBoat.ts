@@ -34,7 +34,7 @@ export const SEATED_ROW_BOAT = defineMove({
       isStill: true,
       stance: SEATED,
       arch: 3,
-      leftHand: placeHand('brow', 'near', 'front', { offset: { x: 0.1, y: 0.06 } }),
+      leftHand: placeHand('brow', 'near', 'front', { offset: { x: 0.14, y: 0.06, z: -0.02 } }),
       easier: { leftHand: placeHand('chest', 'near', ['front', 'down'], { offset: { x: 0.06 } }) },
     },
     {

@@ -4,11 +4,17 @@ import { SOFT } from './stances';
 
 // Common values for an easier version's `adjustPose`.
 
-/** Halves the length of a standing pose's stance, and sinks less. */
+const SHORT_STEP_SCALE = 0.6;
+
+/** Shortens a standing pose's stance, and sinks less. */
 export function shortenStep({ stance }: Pose): Partial<Pose> {
   const { left, right } = stance;
   return {
-    stance: { left: { ...left, z: left.z / 2 }, right: { ...right, z: right.z / 2 }, sink: SOFT },
+    stance: {
+      left: { ...left, z: left.z * SHORT_STEP_SCALE },
+      right: { ...right, z: right.z * SHORT_STEP_SCALE },
+      sink: SOFT,
+    },
   };
 }
 

@@ -1,6 +1,7 @@
 import { BODY } from '@/figure/dimensions';
 import type { FootPlacement, Stance } from '@/figure/pose';
-import { RADIANS_PER_DEGREE } from '@/figure/vector';
+import { solveFoot } from '@/figure/skeleton/leg';
+import { RADIANS_PER_DEGREE, subtract, type Vector } from '@/figure/vector';
 
 // Values for a pose's `sink`.
 export const UPRIGHT = 0.003;
@@ -27,6 +28,13 @@ export function pivotOnHeel(foot: FootPlacement, turnOut: number): FootPlacement
     z: foot.z + BODY.ankleToHeel * (Math.cos(to) - Math.cos(from)),
     turnOut,
   };
+}
+
+/** A foot in the air, turned about an ankle that stays at `ankle`. */
+export function suspendFoot(ankle: Vector, pitch: number, turnOut: number): FootPlacement {
+  const offset = solveFoot({ ...placeFoot(0, 0, turnOut), pitch }, 1).ankle;
+  const { x, y, z } = subtract(ankle, offset);
+  return { x, z, turnOut, pitch, lift: y };
 }
 
 export function createEvenStance(foot: FootPlacement, sink: number): Stance {
