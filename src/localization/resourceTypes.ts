@@ -22,19 +22,21 @@ import type servings from './locales/en/servings.json';
 import type today from './locales/en/today.json';
 import type onboarding from './locales/en/onboarding.json';
 import type reminders from './locales/en/reminders.json';
+import type seasons from './locales/en/seasons.json';
+import type servings from './locales/en/servings.json';
+import type settings from './locales/en/settings.json';
 import type storage from './locales/en/storage.json';
+import type today from './locales/en/today.json';
 
 /** Each locale file is a top-level key of the single namespace. English defines the keys. */
 type Translations = {
+  articles: typeof articles;
   backup: typeof backup;
   calendar: typeof calendar;
   catalog: typeof catalog;
   common: typeof common;
-  articles: typeof articles;
-  guides: typeof guides;
-  today: typeof today;
-  seasons: typeof seasons;
   foods: typeof foods;
+  guides: typeof guides;
   mealPlan: typeof mealPlan;
   measures: typeof measures;
   movesMorning: typeof movesMorning;
@@ -50,7 +52,9 @@ type Translations = {
   progress: typeof progress;
   reminders: typeof reminders;
   servings: typeof servings;
+  settings: typeof settings;
   storage: typeof storage;
+  today: typeof today;
 };
 
 declare module 'i18next' {

@@ -50,7 +50,7 @@ export function ReplaceDataDialog({
         <>
           {hasFailed && <ErrorMessage message={t(`backup.${operation}.failed`)} />}
           <Button
-            label={isPending ? t('backup.pending') : t(`backup.${operation}.confirm`)}
+            label={isPending ? t('common.pending') : t(`backup.${operation}.confirm`)}
             variant="destructive"
             aria-busy={isPending}
             onPress={replaceData}

@@ -4,7 +4,7 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconParagraph } from './IconParagraph';
+import { IconParagraph } from '../ui/IconParagraph';
 import { ListCard } from '../ui/ListCard';
 
 const PARAGRAPHS = [

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
-import { Heading } from '../ui/Heading';
-import { IconBadge } from '../ui/IconBadge';
-import { Text } from '../ui/Text';
+import { Heading } from './Heading';
+import { IconBadge } from './IconBadge';
+import { Text } from './Text';
 
 type IconParagraphProps = { icon: LucideIcon; title: string; body: string };
 

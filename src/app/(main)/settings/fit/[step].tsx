@@ -1,0 +1,1 @@
+export { SettingsFitScreen as default } from '@/features/settings/screens/SettingsFitScreen';

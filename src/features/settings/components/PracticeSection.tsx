@@ -1,0 +1,48 @@
+import Compass from 'lucide-react-native/icons/compass';
+import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SensitiveAreasSheet } from '@/components/preferences/SensitiveAreasSheet';
+import { ListCard } from '@/components/ui/ListCard';
+import { Section } from '@/components/ui/Section';
+import { joinPhrases } from '@/localization/formatters';
+import { useAppSelector } from '@/state/hooks';
+import { selectProfile } from '@/state/profile';
+
+import { LinkItem } from './LinkItem';
+import { ModalItem } from './ModalItem';
+import { ProfileSwitch } from './ProfileSwitch';
+
+export function PracticeSection(): ReactElement {
+  const { t } = useTranslation();
+  const { comfort, energy, sensitiveAreas } = useAppSelector(selectProfile);
+  const energyName = energy ? t(`preferences.energy.${energy}.name`) : '';
+  const areaNames = sensitiveAreas.map((area) => t(`preferences.bodyAreas.${area}`));
+
+  return (
+    <Section title={t('settings.practice.title')}>
+      <ListCard>
+        <LinkItem
+          href="/settings/fit/comfort"
+          icon={Compass}
+          title={t('preferences.findYourFit')}
+          detail={joinPhrases(t(`preferences.comfort.${comfort}.name`), energyName)}
+        />
+        <ModalItem
+          icon={HeartHandshake}
+          title={t('preferences.sensitiveAreas.title')}
+          detail={joinPhrases(...areaNames) || t('preferences.sensitiveAreas.none')}
+          renderModal={(onClose) => <SensitiveAreasSheet onClose={onClose} />}
+        />
+        <ProfileSwitch
+          field="mirrorDefault"
+          icon={FlipHorizontal2}
+          title={t('settings.practice.mirror')}
+          detail={t('settings.practice.mirrorDetail')}
+        />
+      </ListCard>
+    </Section>
+  );
+}
