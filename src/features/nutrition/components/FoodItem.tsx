@@ -14,26 +14,31 @@ import { RADIUS, SPACING } from '@/theme/metrics';
 
 import { formatPortion, getFoodText } from '../foodText';
 
-type FoodItemProps = {
-  portion: Portion;
+type FoodItemProps = Portion & {
   /** Whether the meal already has this food. */
   isLogged: boolean;
   onSelect: (portion: Portion) => void;
   onQuickAdd: (portion: Portion) => void;
 };
 
-export function FoodItem({ portion, isLogged, onSelect, onQuickAdd }: FoodItemProps): ReactElement {
+export function FoodItem({
+  food,
+  servings,
+  isLogged,
+  onSelect,
+  onQuickAdd,
+}: FoodItemProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const foodText = getFoodText(portion.food, t);
+  const foodText = getFoodText(food, t);
   const { name } = foodText;
 
   return (
     <>
       <ListItem
         title={name}
-        detail={formatPortion(foodText, portion.food, portion.servings, t)}
-        onPress={() => onSelect(portion)}
+        detail={formatPortion(foodText, food, servings, t)}
+        onPress={() => onSelect({ food, servings })}
         action={
           <View>
             <IconButton
@@ -41,7 +46,7 @@ export function FoodItem({ portion, isLogged, onSelect, onQuickAdd }: FoodItemPr
               label={t(isLogged ? 'nutrition.search.quickAddAgain' : 'nutrition.search.quickAdd', {
                 name,
               })}
-              onPress={() => onQuickAdd(portion)}
+              onPress={() => onQuickAdd({ food, servings })}
             />
             {isLogged && (
               <View style={styles.loggedBadge}>

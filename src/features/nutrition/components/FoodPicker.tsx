@@ -23,6 +23,9 @@ import { useFoodSearch } from '../hooks/useFoodSearch';
 import { useFoods } from '../hooks/useFoods';
 import { useLogPortion } from '../hooks/useLogEntries';
 
+/** Below the default, because each keystroke renders every row within this distance again. */
+const DRAW_DISTANCE = 100;
+
 type FoodPickerProps = {
   slot: MealSlot;
   /** Read once, so that logging a food does not move the rows under the user's finger. */
@@ -69,7 +72,8 @@ export function FoodPicker({
       </Heading>
     ) : (
       <FoodItem
-        portion={item}
+        food={item.food}
+        servings={item.servings}
         isLogged={slotEntries.some(({ foodId }) => foodId === item.food.id)}
         onSelect={selectPortion}
         onQuickAdd={logPortion}
@@ -96,6 +100,7 @@ export function FoodPicker({
       <ScreenList
         ref={listRef}
         data={rows}
+        drawDistance={DRAW_DISTANCE}
         renderItem={renderRow}
         keyExtractor={(row) => (typeof row === 'string' ? `section:${row}` : row.food.id)}
         getItemType={(row) => typeof row}
