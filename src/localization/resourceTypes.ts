@@ -18,6 +18,8 @@ import type player from './locales/en/player.json';
 import type preferences from './locales/en/preferences.json';
 import type progress from './locales/en/progress.json';
 import type seasons from './locales/en/seasons.json';
+import type programs from './locales/en/programs.json';
+import type routines from './locales/en/routines.json';
 import type servings from './locales/en/servings.json';
 import type today from './locales/en/today.json';
 import type onboarding from './locales/en/onboarding.json';
@@ -51,6 +53,9 @@ type Translations = {
   preferences: typeof preferences;
   progress: typeof progress;
   reminders: typeof reminders;
+  nutrition: typeof nutrition;
+  programs: typeof programs;
+  routines: typeof routines;
   servings: typeof servings;
   settings: typeof settings;
   storage: typeof storage;

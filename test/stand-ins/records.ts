@@ -2,6 +2,7 @@ import type { CustomFood } from '@/domain/records/customFood';
 import type { MealEntry } from '@/domain/records/mealEntry';
 import type { PlayerState } from '@/domain/records/playerState';
 import type { PracticeLog } from '@/domain/records/practiceLog';
+import type { Routine } from '@/domain/records/routine';
 import type { SeasonEnrollment } from '@/domain/records/seasonEnrollment';
 import type { StepEntry } from '@/domain/records/stepEntry';
 import type { WeightEntry } from '@/domain/records/weightEntry';
@@ -91,6 +92,19 @@ export function buildSnapshot(fields: Partial<PlayerState> = {}): PlayerState {
     completedStepIndexes: [0, 1],
     practicedSec: 145.4,
     mirrored: false,
+    ...fields,
+  };
+}
+
+export function buildRoutine(fields: Partial<Routine> = {}): Routine {
+  return {
+    id: 'routine',
+    name: 'Evening calm',
+    moveIds: ['opening', 'cloud-hands', 'closing'],
+    workSec: 45,
+    restSec: 15,
+    createdAt: '2027-01-01T10:00:00.000Z',
+    updatedAt: '2027-01-01T10:00:00.000Z',
     ...fields,
   };
 }

@@ -11,8 +11,8 @@ import { TeacherStill } from '../teacher/TeacherStill';
 import { Icon } from '../ui/Icon';
 
 type MoveThumbnailProps = {
-  /** An id that is not in the catalog shows a placeholder. */
-  moveId: string;
+  /** A missing or unknown id shows a placeholder. */
+  moveId: string | undefined;
   version?: MoveVersion;
   width?: DimensionValue;
   height: number;
@@ -26,7 +26,7 @@ export function MoveThumbnail({
   height,
 }: MoveThumbnailProps): ReactElement {
   const styles = useStyles();
-  const move = findMove(moveId);
+  const move = moveId === undefined ? undefined : findMove(moveId);
   return (
     <View style={[styles.tile, { width, height }]}>
       <View style={styles.picture}>

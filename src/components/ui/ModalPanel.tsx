@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '@/theme/createStylesHook';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { MAX_SHEET_WIDTH, RADIUS, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
 type ModalPanelProps = PropsWithChildren<{
@@ -77,7 +77,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.card,
   },
   bottomPanel: {
-    maxWidth: 560,
+    maxWidth: MAX_SHEET_WIDTH,
     borderBottomWidth: 0,
     borderBottomLeftRadius: 0,
     borderBottomRightRadius: 0,

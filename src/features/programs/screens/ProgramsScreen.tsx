@@ -1,9 +1,39 @@
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TabScreen } from '@/components/navigation/TabScreen';
+import { SegmentedButtons } from '@/components/ui/SegmentedButtons';
+import { useTheme } from '@/theme/useTheme';
+
+import { MovesPanel } from '../components/MovesPanel';
+import { ProgramsPanel } from '../components/ProgramsPanel';
+import { RoutinesPanel } from '../components/RoutinesPanel';
+
+const SECTIONS = ['programs', 'moves', 'routines'] as const;
+const PANEL_BY_SECTION = { programs: ProgramsPanel, moves: MovesPanel, routines: RoutinesPanel };
 
 export function ProgramsScreen(): ReactElement {
   const { t } = useTranslation();
-  return <TabScreen title={t('common.tabs.programs')} />;
+  const { isCompact } = useTheme();
+  const params = useLocalSearchParams<{ section?: string }>();
+  const section = SECTIONS.find((candidate) => candidate === params.section) ?? 'programs';
+  const Panel = PANEL_BY_SECTION[section];
+
+  const sectionButtons = (
+    <SegmentedButtons
+      label={t('programs.sections.label')}
+      options={SECTIONS.map((value) => ({ value, label: t(`programs.sections.${value}`) }))}
+      value={section}
+      onChange={(value) => router.setParams({ section: value })}
+    />
+  );
+
+  // In a compact layout the buttons wrap to several rows, so they scroll with the panel.
+  return (
+    <TabScreen title={t('common.tabs.programs')} scrollable={false}>
+      {!isCompact && sectionButtons}
+      <Panel header={isCompact && sectionButtons} />
+    </TabScreen>
+  );
 }
