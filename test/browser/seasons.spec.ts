@@ -13,7 +13,7 @@ const data = {
 test('a missed day shows the plan and no warning', { tag: '@acceptance' }, async ({ page }) => {
   await launchApp(page, { data });
 
-  await expect(getVisibleText(page, 'Day 5 of 28 · 2 days practiced')).toBeVisible();
+  await expect(getVisibleText(page, 'Day 5 of 28 2 days practiced')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Quiet Start' })).toBeVisible();
   await expect(page.getByRole('main')).not.toContainText(/miss|streak|behind/i);
   await expect(page.getByRole('alert')).toHaveCount(0);

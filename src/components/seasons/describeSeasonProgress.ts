@@ -3,9 +3,8 @@ import type { TFunction } from 'i18next';
 import { getSeasonDayNumber } from '@/domain/enrollments';
 import { SEASON_LENGTH_DAYS, type SeasonEnrollment } from '@/domain/records/seasonEnrollment';
 import type { LocalDate } from '@/domain/time/localDate';
-import { joinPhrases } from '@/localization/formatters';
 
-/** Such as "Day 11 of 28 · 6 days practiced". A count of zero is omitted. */
+/** Such as "Day 11 of 28" above "6 days practiced". A count of zero is omitted. */
 export function describeSeasonProgress(
   enrollment: SeasonEnrollment,
   today: LocalDate,
@@ -13,8 +12,6 @@ export function describeSeasonProgress(
 ): string {
   const day = getSeasonDayNumber(enrollment, today);
   const count = enrollment.practicedDates.length;
-  return joinPhrases(
-    t('seasons.dayOfSeason', { day, length: SEASON_LENGTH_DAYS }),
-    count > 0 ? t('seasons.daysPracticed', { count }) : '',
-  );
+  const dayLine = t('seasons.dayOfSeason', { day, length: SEASON_LENGTH_DAYS });
+  return count > 0 ? `${dayLine}\n${t('seasons.daysPracticed', { count })}` : dayLine;
 }

@@ -18,16 +18,24 @@ export function placeFoot(x: number, z: number, turnOut = 0): FootPlacement {
   return { x, z, turnOut, pitch: 0, lift: 0 };
 }
 
-/** Turns `foot` to `turnOut` degrees while its heel stays in position. */
-export function pivotOnHeel(foot: FootPlacement, turnOut: number): FootPlacement {
+/** Turns `foot` to `turnOut` degrees about the point `pivotOffset` ahead of its ankle. */
+function pivotFoot(foot: FootPlacement, turnOut: number, pivotOffset: number): FootPlacement {
   const from = foot.turnOut * RADIANS_PER_DEGREE;
   const to = turnOut * RADIANS_PER_DEGREE;
   return {
     ...foot,
-    x: foot.x + BODY.ankleToHeel * (Math.sin(to) - Math.sin(from)),
-    z: foot.z + BODY.ankleToHeel * (Math.cos(to) - Math.cos(from)),
+    x: foot.x - pivotOffset * (Math.sin(to) - Math.sin(from)),
+    z: foot.z - pivotOffset * (Math.cos(to) - Math.cos(from)),
     turnOut,
   };
+}
+
+export function pivotOnHeel(foot: FootPlacement, turnOut: number): FootPlacement {
+  return pivotFoot(foot, turnOut, -BODY.ankleToHeel);
+}
+
+export function pivotOnBall(foot: FootPlacement, turnOut: number): FootPlacement {
+  return pivotFoot(foot, turnOut, BODY.ankleToBall);
 }
 
 /** A foot in the air, turned about an ankle that stays at `ankle`. */
@@ -63,6 +71,3 @@ export const ONE_LEG: Stance = {
 };
 
 export const SEATED: Stance = { ...createEvenStance(placeFoot(0.07, 0.245, 6), 0), isSeated: true };
-
-/** The `z` of a wall that touches the back when `pelvisForward` is 0 and the feet are at z 0. */
-export const BACK_WALL_Z = -0.05;

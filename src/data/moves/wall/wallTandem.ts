@@ -1,12 +1,9 @@
+import { FINGERTIPS_ON_WALL, FRONT_WALL, PALM_ON_WALL } from './wallPoses';
 import { defineMove } from '../defineMove';
 import { createSidedCue } from '../moveDefinition';
-import { placeFingertipsOnWall, placeHandOnWall } from '../vocabulary/hands';
 import { HEEL_ONLY, NARROW, placeFoot, SOFT } from '../vocabulary/stances';
 
 const TEXT = 'movesWall.wallTandem';
-const WALL_Z = 0.31;
-const HAND_HEIGHT = 0.76;
-const PALM = placeHandOnWall(WALL_Z, HAND_HEIGHT);
 const TANDEM = { ...NARROW, left: placeFoot(-NARROW.right.x, 0.15), sink: SOFT };
 const HALF_TANDEM = { ...TANDEM, left: placeFoot(0.025, 0.075) };
 
@@ -18,14 +15,14 @@ export const WALL_TANDEM = defineMove({
   bestAngle: 'profile',
   defaultSec: 64,
   loads: ['balance', 'hips'],
-  prop: { kind: 'wall', z: WALL_Z },
+  prop: FRONT_WALL,
   poses: [
     {
       seconds: 2.5,
       breath: 'exhale',
       cue: `${TEXT}.cues.stepBack`,
       stance: NARROW,
-      leftHand: PALM,
+      leftHand: PALM_ON_WALL,
     },
     {
       seconds: 2.5,
@@ -34,7 +31,7 @@ export const WALL_TANDEM = defineMove({
       stance: TANDEM,
       leftFoot: HEEL_ONLY,
       weight: [5, 95],
-      leftHand: PALM,
+      leftHand: PALM_ON_WALL,
       easier: { cue: createSidedCue(`${TEXT}.cues.halfStep`), stance: HALF_TANDEM },
     },
     {
@@ -44,8 +41,8 @@ export const WALL_TANDEM = defineMove({
       cue: `${TEXT}.cues.settle`,
       isStill: true,
       stance: TANDEM,
-      leftHand: placeFingertipsOnWall(WALL_Z, HAND_HEIGHT),
-      easier: { stance: HALF_TANDEM, leftHand: PALM },
+      leftHand: FINGERTIPS_ON_WALL,
+      easier: { stance: HALF_TANDEM, leftHand: PALM_ON_WALL },
     },
   ],
 });

@@ -37,8 +37,8 @@ export function TodayScreen(): ReactElement {
       }
     >
       <PracticeDoneCard today={today} />
-      <SeasonSummaryCard />
       {sessionId ? <SessionCard sessionId={sessionId} /> : <RestDayCard />}
+      <SeasonSummaryCard />
       <WeekCard today={today} />
       <DailySummaries today={today} />
       <GuideCard today={today} />

@@ -1,0 +1,42 @@
+import { defineMove } from '../defineMove';
+import { ON_FRONT_COUNTER, placeHandOnThigh } from '../vocabulary/hands';
+import { EASY, SOFT } from '../vocabulary/stances';
+
+const TEXT = 'movesMorning.morningHipHinge';
+
+export const MORNING_HIP_HINGE = defineMove({
+  id: 'morning-hip-hinge',
+  text: TEXT,
+  position: 'standing',
+  pattern: 'symmetric',
+  bestAngle: 'side',
+  defaultSec: 48,
+  loads: ['hips', 'back'],
+  poses: [
+    {
+      seconds: 4,
+      breath: 'exhale',
+      cue: `${TEXT}.cues.rise`,
+      stance: EASY,
+      leftHand: placeHandOnThigh(0.15),
+    },
+    {
+      seconds: 4,
+      breath: 'inhale',
+      cue: `${TEXT}.cues.bow`,
+      isStill: true,
+      stance: EASY,
+      sink: SOFT,
+      pelvisForward: -0.065,
+      hinge: 30,
+      leftHand: placeHandOnThigh(0.42),
+      gaze: { nod: 25 },
+      easier: { pelvisForward: -0.03, hinge: 12, gaze: { nod: 10 } },
+    },
+  ],
+  easier: {
+    prop: { kind: 'counter', placement: 'front' },
+    setupKey: `${TEXT}.easierSetup`,
+    adjustPose: () => ({ leftHand: ON_FRONT_COUNTER }),
+  },
+});
