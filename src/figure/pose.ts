@@ -88,7 +88,7 @@ export type Prop =
   | { kind: 'counter'; placement: 'front' | 'left' };
 
 export type ViewAngle = 'front' | 'threeQuarter' | 'side' | 'profile';
-export type Framing = 'wholeBody' | 'upperBody';
+export type Framing = 'wholeBody' | 'upperBody' | 'lowerBody';
 
 export interface Choreography {
   poses: readonly Pose[];

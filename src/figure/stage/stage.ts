@@ -61,9 +61,9 @@ export function getLandmarks(skeleton: Skeleton, framing: Framing): Vector[] {
       transformPoint(hand, 0, 0.09, 0),
     ]),
   ];
-  if (framing === 'upperBody') return upperBody;
   const legs = [body.leftLeg, body.rightLeg];
-  return [...upperBody, ...legs.flatMap(({ knee, foot }) => [knee, foot.heel, foot.toe])];
+  const lowerBody = legs.flatMap(({ hip, knee, foot }) => [hip, knee, foot.heel, foot.toe]);
+  return { upperBody, lowerBody, wholeBody: [...upperBody, ...lowerBody] }[framing];
 }
 
 function drawPropParts(parts: readonly PropPart[], camera: Camera): Shape[] {

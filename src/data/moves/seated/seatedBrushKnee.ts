@@ -4,7 +4,9 @@ import { BESIDE_EAR, LAP, placeHand } from '../vocabulary/hands';
 import { HEEL_ONLY, SEATED } from '../vocabulary/stances';
 
 const TEXT = 'movesSeated.seatedBrushKnee';
-const FOOT_FORWARD = { z: 0.34 };
+/** Far enough back that the hand does not hide the face at this angle. */
+const BEHIND_CHEEK = { ...BESIDE_EAR, position: { x: 0.2, y: 0.88, z: 0.05 } };
+const FOOT_FORWARD = { z: 0.37 };
 
 export const SEATED_BRUSH_KNEE = defineMove({
   id: 'seated-brush-knee',
@@ -12,7 +14,7 @@ export const SEATED_BRUSH_KNEE = defineMove({
   traditionalName: { chinese: '搂膝拗步', pinyin: 'lōu xī ào bù' },
   position: 'chair',
   pattern: 'alternating',
-  bestAngle: 'threeQuarter',
+  bestAngle: 'side',
   defaultSec: 64,
   loads: ['shoulders', 'back', 'wrists'],
   poses: [
@@ -24,7 +26,7 @@ export const SEATED_BRUSH_KNEE = defineMove({
       waist: -25,
       leftHand: placeHand('chest', 'nearAcross', 'down'),
       rightHand: placeHand('face', 'wide', 'up', { offset: { x: -0.04, y: -0.03 } }),
-      gaze: 'rightHand',
+      gaze: { turn: -38 },
     },
     {
       seconds: 2,
@@ -35,7 +37,7 @@ export const SEATED_BRUSH_KNEE = defineMove({
       weight: [45, 55],
       waist: -10,
       leftHand: placeHand('belly', 'midCenter', 'down', { offset: { y: 0.03 } }),
-      rightHand: BESIDE_EAR,
+      rightHand: BEHIND_CHEEK,
       easier: { cue: createSidedCue(`${TEXT}.cues.handToEar`) },
     },
     {
@@ -46,15 +48,18 @@ export const SEATED_BRUSH_KNEE = defineMove({
       stance: SEATED,
       leftFoot: FOOT_FORWARD,
       weight: [55, 45],
-      waist: 8,
-      leftHand: placeHand('belly', 'side', 'down', {
+      waist: 5,
+      leftHand: placeHand('hip', 'side', 'down', {
         fingers: 'front',
-        offset: { y: -0.02, z: 0.1 },
+        offset: { x: -0.02, y: 0.025, z: 0.1 },
       }),
-      rightHand: placeHand('shoulder', 'far', 'front', { offset: { y: -0.02 } }),
+      rightHand: placeHand('shoulder', 'far', 'front', {
+        fingers: 'up',
+        offset: { x: -0.04, z: -0.01 },
+      }),
       easier: {
         rightHand: placeHand('ribs', 'far', ['front', 'front', 'down'], {
-          offset: { y: 0.03, z: -0.04 },
+          offset: { x: -0.04, y: 0.06, z: -0.04 },
         }),
       },
     },
@@ -66,7 +71,7 @@ export const SEATED_BRUSH_KNEE = defineMove({
       waist: 15,
       leftHand: placeHand('ribs', 'wide', 'up', { offset: { x: -0.06 } }),
       rightHand: placeHand('chest', 'midCenter', 'inward', { offset: { y: 0.04 } }),
-      gaze: 'leftHand',
+      gaze: { turn: 22 },
     },
   ],
   neutralPose: { stance: SEATED, leftHand: LAP },

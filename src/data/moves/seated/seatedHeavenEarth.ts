@@ -7,7 +7,7 @@ const TEXT = 'movesSeated.seatedHeavenEarth';
 const ABOVE_LAP = { elbow: ['down', 'outward'], offset: { x: -0.035, y: 0.03, z: -0.02 } } as const;
 const PASSING_FACE = placeHand('face', 'near', ['back', 'inward'], {
   elbow: ['down', 'outward'],
-  offset: { y: -0.03, z: 0.02 },
+  offset: { x: -0.02, y: -0.03, z: 0.02 },
 });
 const PASSING_CHEST = placeHand('chest', 'near', ['back', 'inward'], {
   offset: { y: 0.04, z: 0.02 },
@@ -50,7 +50,7 @@ export const SEATED_HEAVEN_EARTH = defineMove({
         fingers: 'inward',
         elbow: 'outward',
         shape: 'flat',
-        offset: { x: -0.09, z: -0.03 },
+        offset: { x: -0.1, z: -0.03 },
       }),
       rightHand: placeHand('hip', 'side', 'down', {
         fingers: ['front', 'front', 'outward'],
@@ -58,8 +58,12 @@ export const SEATED_HEAVEN_EARTH = defineMove({
         offset: { x: 0.04, y: -0.02 },
       }),
       easier: {
-        leftHand: placeHand('brow', 'near', ['front', 'inward'], { offset: { x: 0.06 } }),
-        rightHand: placeHand('hip', 'side', ['down', 'back'], { offset: { x: 0.04, z: 0.04 } }),
+        leftHand: placeHand('brow', 'near', ['front', 'inward'], {
+          offset: { x: 0.05, y: -0.03, z: 0.02 },
+        }),
+        rightHand: placeHand('hip', 'side', ['down', 'down', 'back'], {
+          offset: { x: 0.03, y: 0.01, z: 0.08 },
+        }),
       },
     },
     {

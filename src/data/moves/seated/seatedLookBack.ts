@@ -5,7 +5,7 @@ import { FLOAT, placeHand } from '../vocabulary/hands';
 import { SEATED } from '../vocabulary/stances';
 
 const TEXT = 'movesSeated.seatedLookBack';
-const HALF_OPEN = { offset: { x: -0.11, y: -0.02, z: -0.06 } };
+const HALF_OPEN = { offset: { x: -0.14, y: -0.03, z: -0.06 } };
 
 export const SEATED_LOOK_BACK = defineMove({
   id: 'seated-look-back',
@@ -16,6 +16,7 @@ export const SEATED_LOOK_BACK = defineMove({
   bestAngle: 'front',
   defaultSec: 48,
   loads: ['neck', 'shoulders'],
+  framing: 'upperBody',
   poses: [
     { seconds: 2, breath: 'exhale', stance: SEATED, leftHand: FLOAT },
     {
@@ -24,7 +25,7 @@ export const SEATED_LOOK_BACK = defineMove({
       cue: `${TEXT}.cues.roll`,
       stance: SEATED,
       leftHand: placeHand('hip', 'wide', 'front', HALF_OPEN),
-      gaze: { turn: 20 },
+      gaze: { turn: 15 },
     },
     {
       seconds: 2,
@@ -32,14 +33,15 @@ export const SEATED_LOOK_BACK = defineMove({
       cue: createSidedCue(`${TEXT}.cues.look`),
       isStill: true,
       stance: SEATED,
+      waist: 8,
       arch: 4,
       shoulderForward: -0.012,
       leftHand: placeHand('hip', 'wide', ['outward', 'up', 'front'], {
         elbow: ['inward', 'down', 'back'],
         shape: 'spread',
-        offset: { x: -0.06, y: 0.01, z: -0.13 },
+        offset: { x: -0.11, y: -0.02, z: -0.12 },
       }),
-      gaze: { turn: 45 },
+      gaze: { turn: 53 },
     },
     {
       seconds: 2,
@@ -47,7 +49,7 @@ export const SEATED_LOOK_BACK = defineMove({
       cue: `${TEXT}.cues.center`,
       stance: SEATED,
       leftHand: placeHand('hip', 'wide', ['inward', 'front'], HALF_OPEN),
-      gaze: { turn: 20 },
+      gaze: { turn: 15 },
     },
   ],
   easier: { adjustPose: halveTurn },

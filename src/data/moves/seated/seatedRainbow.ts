@@ -30,7 +30,7 @@ export const SEATED_RAINBOW = defineMove({
       stance: SEATED,
       weight: [45, 55],
       waist: 5,
-      sideBend: 6,
+      sideBend: 9,
       leftHand: placeHand('brow', 'wide', ['up', 'inward'], { offset: { x: -0.07, y: 0.04 } }),
       rightHand: placeHand('overhead', 'side', ['inward', 'inward', 'down'], {
         elbow: 'outward',
@@ -49,12 +49,12 @@ export const SEATED_RAINBOW = defineMove({
       stance: SEATED,
       weight: [40, 60],
       waist: 10,
-      sideBend: 12,
-      leftHand: placeHand('shoulder', 'wide', 'up', { offset: { x: 0.02, y: 0.07 } }),
+      sideBend: 18,
+      leftHand: placeHand('shoulder', 'wide', 'up', { offset: { x: -0.02, y: 0.1 } }),
       rightHand: placeHand('overhead', 'side', 'down', {
         fingers: 'inward',
         elbow: 'outward',
-        offset: { x: -0.15, y: -0.05, z: -0.03 },
+        offset: { x: -0.14, y: -0.035, z: -0.01 },
       }),
       gaze: 'leftHand',
       easier: {

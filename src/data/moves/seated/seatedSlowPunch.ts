@@ -9,7 +9,7 @@ const TEXT = 'movesSeated.seatedSlowPunch';
 const FIST_AT_WAIST = placeHand('belly', 'side', 'inward', {
   shape: 'fist',
   elbow: ['back', 'back', 'outward'],
-  offset: { x: -0.065, y: 0.035, z: 0.02 },
+  offset: { x: -0.07, y: 0.04, z: -0.01 },
 });
 
 function loosenFist(hand: HandTarget): HandTarget {
@@ -22,7 +22,7 @@ export const SEATED_SLOW_PUNCH = defineMove({
   traditionalName: { chinese: '攒拳怒目增气力', pinyin: 'cuán quán nù mù zēng qì lì' },
   position: 'chair',
   pattern: 'alternating',
-  bestAngle: 'threeQuarter',
+  bestAngle: 'side',
   defaultSec: 48,
   loads: ['shoulders', 'wrists'],
   poses: [

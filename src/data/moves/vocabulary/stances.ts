@@ -13,6 +13,9 @@ export const BALL_ONLY = { pitch: -22 };
 export const HEEL_ONLY = { pitch: 22 };
 export const SOLE_FLAT = { pitch: 0 };
 
+/** With this `lift` at both ends of a transition, a foot slides along the floor instead of stepping. */
+export const SLIDE_LIFT = 0.001;
+
 /** A flat foot whose ankle is `x` outward from the midline and `z` ahead. */
 export function placeFoot(x: number, z: number, turnOut = 0): FootPlacement {
   return { x, z, turnOut, pitch: 0, lift: 0 };

@@ -1,9 +1,11 @@
 import { defineMove } from '../defineMove';
 import { createSidedCue } from '../moveDefinition';
 import { SEAT_EDGE } from '../vocabulary/hands';
-import { SEATED, SOLE_FLAT } from '../vocabulary/stances';
+import { SEATED, SLIDE_LIFT } from '../vocabulary/stances';
 
 const TEXT = 'movesYoga.chairAnklePump';
+/** Keeps the working foot clear of the other one in profile. */
+const SLIGHTLY_FORWARD = { z: 0.28 };
 
 // The heel slides as the foot rocks, so the ankle and the knee stay still.
 export const CHAIR_ANKLE_PUMP = defineMove({
@@ -14,14 +16,15 @@ export const CHAIR_ANKLE_PUMP = defineMove({
   bestAngle: 'profile',
   defaultSec: 48,
   loads: ['knees'],
+  framing: 'lowerBody',
   poses: [
     {
       seconds: 1.5,
       breath: 'inhale',
       stance: SEATED,
-      leftFoot: { lift: 0.001, z: 0.435, pitch: 38 },
+      leftFoot: { lift: SLIDE_LIFT, z: 0.435, pitch: 38 },
       leftHand: SEAT_EDGE,
-      easier: { leftFoot: SOLE_FLAT },
+      easier: { leftFoot: SLIGHTLY_FORWARD },
     },
     {
       seconds: 1.5,
@@ -29,18 +32,18 @@ export const CHAIR_ANKLE_PUMP = defineMove({
       cue: createSidedCue(`${TEXT}.cues.flex`),
       isStill: true,
       stance: SEATED,
-      leftFoot: { lift: 0.001, z: 0.458, pitch: 68 },
+      leftFoot: { lift: SLIDE_LIFT, z: 0.458, pitch: 68 },
       leftHand: SEAT_EDGE,
-      easier: { leftFoot: { pitch: 25 } },
+      easier: { leftFoot: { ...SLIGHTLY_FORWARD, pitch: 28 } },
     },
     {
       seconds: 3,
       breath: 'exhale',
       cue: `${TEXT}.cues.point`,
       stance: SEATED,
-      leftFoot: { lift: 0.001, z: 0.41, pitch: 8 },
+      leftFoot: { lift: SLIDE_LIFT, z: 0.41, pitch: 8 },
       leftHand: SEAT_EDGE,
-      easier: { cue: `${TEXT}.cues.liftHeel`, leftFoot: { pitch: -35 } },
+      easier: { cue: `${TEXT}.cues.liftHeel`, leftFoot: { ...SLIGHTLY_FORWARD, pitch: -32 } },
     },
   ],
   neutralPose: { stance: SEATED, leftHand: SEAT_EDGE },

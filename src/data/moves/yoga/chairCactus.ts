@@ -30,7 +30,7 @@ export const CHAIR_CACTUS = defineMove({
       breath: 'exhale',
       stance: SEATED,
       shoulderForward: 0.008,
-      leftHand: anchorHand('chest', { x: 0.105, y: 0.92, z: 0.185 }, 'inward', {
+      leftHand: anchorHand('chest', { x: 0.115, y: 0.91, z: 0.18 }, 'inward', {
         fingers: 'up',
         elbow: ['down', 'front'],
       }),

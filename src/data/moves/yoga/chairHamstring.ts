@@ -8,11 +8,11 @@ const TEXT = 'movesYoga.chairHamstring';
 const LEG_EXTENDED = {
   stance: SEATED,
   leftFoot: { z: 0.455, pitch: 58 },
-  leftHand: anchorHand('room', { x: -0.035, y: 0.362, z: 0.16 }, 'down', {
+  leftHand: anchorHand('room', { x: -0.04, y: 0.35, z: 0.2 }, 'down', {
     fingers: ['front', 'inward'],
-    elbow: ['outward', 'front'],
+    elbow: ['outward', 'down'],
   }),
-  rightHand: placeHandOnThigh(0.55),
+  rightHand: placeHandOnThigh(0.6),
 };
 
 export const CHAIR_HAMSTRING = defineMove({
@@ -36,6 +36,7 @@ export const CHAIR_HAMSTRING = defineMove({
       ...LEG_EXTENDED,
       hinge: 22,
       arch: 2,
+      gaze: { nod: -8 },
       easier: { cue: `${TEXT}.cues.sitTall`, hinge: 0 },
     },
     { seconds: 3, breath: 'inhale', cue: `${TEXT}.cues.release`, ...LEG_EXTENDED },

@@ -14,9 +14,9 @@ const SITTING_BACK = {
 /** One palm on the belly and one on the breastbone, carried forward by `expansion`. */
 function placeHandsOnTrunk(expansion: number): Pick<Pose, 'leftHand' | 'rightHand'> {
   return {
-    leftHand: anchorHand('chest', { x: 0.02, y: 0.615, z: 0.08 + expansion }, 'back', {
+    leftHand: anchorHand('chest', { x: 0.03, y: 0.61, z: 0.082 + expansion }, 'back', {
       fingers: 'inward',
-      elbow: 'outward',
+      elbow: ['outward', 'outward', 'back'],
     }),
     rightHand: anchorHand('chest', { x: 0.01, y: 0.735, z: 0.08 + expansion }, 'back', {
       fingers: ['inward', 'inward', 'up'],
@@ -35,24 +35,24 @@ export const CHAIR_MOUNTAIN = defineMove({
   loads: [],
   framing: 'upperBody',
   poses: [
-    { seconds: 2, breath: 'exhale', stance: SEATED, ...placeHandsOnTrunk(0) },
+    { seconds: 2, breath: 'exhale', stance: SEATED, ...placeHandsOnTrunk(0), gaze: { nod: 5 } },
     {
       seconds: 4,
       breath: 'inhale',
       cue: `${TEXT}.cues.inhale`,
       isStill: true,
       stance: SEATED,
-      arch: 6,
-      shoulderLift: 0.005,
+      arch: 8,
+      shoulderLift: 0.008,
+      shoulderForward: -0.005,
       ...placeHandsOnTrunk(0.01),
-      gaze: { nod: 2 },
     },
     {
       seconds: 4,
       breath: 'exhale',
       cue: `${TEXT}.cues.exhale`,
       stance: SEATED,
-      arch: -2,
+      arch: -3,
       shoulderLift: -0.006,
       ...placeHandsOnTrunk(0),
       gaze: { nod: 10 },

@@ -24,8 +24,8 @@ export const CHAIR_NECK_RELEASE = defineMove({
       stance: SEATED,
       leftHand: LAP,
       rightHand: BESIDE_THIGH,
-      gaze: { tilt: 22 },
-      easier: { gaze: { tilt: 11 } },
+      gaze: { tilt: 25 },
+      easier: { gaze: { tilt: 12 } },
     },
     {
       seconds: 2.5,
@@ -35,12 +35,12 @@ export const CHAIR_NECK_RELEASE = defineMove({
       stance: SEATED,
       shoulderLift: -0.006,
       leftHand: LAP,
-      rightHand: placeHand('thigh', 'side', 'inward', {
-        shape: 'flat',
-        offset: { x: 0.03, y: -0.02, z: -0.04 },
+      rightHand: placeHand('thigh', 'side', ['inward', 'back'], {
+        shape: 'spread',
+        offset: { x: 0.03, y: -0.02, z: -0.02 },
       }),
-      gaze: { tilt: 26 },
-      easier: { cue: `${TEXT}.cues.soften`, gaze: { tilt: 13 } },
+      gaze: { tilt: 30 },
+      easier: { cue: `${TEXT}.cues.soften`, gaze: { tilt: 15 } },
     },
     {
       seconds: 2.5,

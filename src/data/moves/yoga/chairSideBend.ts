@@ -4,17 +4,16 @@ import { anchorHand, placeHand, SEAT_EDGE } from '../vocabulary/hands';
 import { SEATED } from '../vocabulary/stances';
 
 const TEXT = 'movesYoga.chairSideBend';
-const ABOVE_SHOULDER = { x: 0.15, y: 0.865, z: 0.035 };
+
 const ELBOW_LOW = anchorHand('chest', { x: 0.14, y: 0.81, z: 0.075 }, ['back', 'down', 'inward'], {
   fingers: ['inward', 'back', 'up'],
   elbow: ['down', 'down', 'outward'],
   shape: 'cupped',
 });
-const ELBOW_OUT = anchorHand('chest', ABOVE_SHOULDER, 'down', {
+const ELBOW_OUT = anchorHand('chest', { x: 0.16, y: 0.85, z: 0.035 }, 'down', {
   fingers: 'inward',
   elbow: ['outward', 'down'],
   shape: 'cupped',
-  offset: { x: 0.01, y: -0.015 },
 });
 
 export const CHAIR_SIDE_BEND = defineMove({
@@ -32,7 +31,7 @@ export const CHAIR_SIDE_BEND = defineMove({
       breath: 'inhale',
       cue: createSidedCue(`${TEXT}.cues.lift`),
       stance: SEATED,
-      leftHand: placeHand('shoulder', 'wide', 'up', { offset: { x: 0.03, z: -0.04 } }),
+      leftHand: placeHand('shoulder', 'wide', 'up', { offset: { z: -0.02 } }),
       rightHand: SEAT_EDGE,
       easier: { cue: createSidedCue(`${TEXT}.cues.handToShoulder`), leftHand: ELBOW_LOW },
     },
@@ -42,20 +41,20 @@ export const CHAIR_SIDE_BEND = defineMove({
       cue: createSidedCue(`${TEXT}.cues.lean`),
       isStill: true,
       stance: SEATED,
-      sideBend: -18,
-      leftHand: placeHand('overhead', 'side', 'inward', {
+      sideBend: -22,
+      leftHand: placeHand('overhead', 'side', ['inward', 'inward', 'down'], {
         elbow: 'outward',
-        offset: { x: -0.13, y: 0.03, z: -0.03 },
+        offset: { x: -0.12, y: 0.015, z: -0.02 },
       }),
       rightHand: SEAT_EDGE,
-      easier: { leftHand: ELBOW_OUT },
+      easier: { sideBend: -14, leftHand: ELBOW_OUT },
     },
     {
       seconds: 2,
       breath: 'exhale',
       cue: `${TEXT}.cues.lower`,
       stance: SEATED,
-      leftHand: placeHand('shoulder', 'wide', 'down', { offset: { x: 0.03, z: -0.04 } }),
+      leftHand: placeHand('shoulder', 'wide', 'down', { offset: { z: -0.02 } }),
       rightHand: SEAT_EDGE,
       easier: { leftHand: ELBOW_LOW },
     },

@@ -34,9 +34,9 @@ export const CHAIR_TWIST = defineMove({
       breath: 'exhale',
       cue: createSidedCue(`${TEXT}.cues.turn`),
       stance: SEATED,
-      waist: 20,
+      waist: 22,
       ...ARMS_CROSSED,
-      gaze: { turn: 22 },
+      gaze: { turn: 27 },
     },
     {
       seconds: 2.5,
@@ -44,9 +44,9 @@ export const CHAIR_TWIST = defineMove({
       cue: `${TEXT}.cues.knees`,
       isStill: true,
       stance: SEATED,
-      waist: 32,
+      waist: 38,
       ...ARMS_CROSSED,
-      gaze: { turn: 45 },
+      gaze: { turn: 55 },
     },
   ],
   easier: {

@@ -34,7 +34,8 @@ export const CHAIR_WARRIOR = defineMove({
       isStill: true,
       stance: KNEE_OPEN,
       weight: [55, 45],
-      arch: 3,
+      arch: 4,
+      shoulderForward: -0.008,
       leftHand: placeHand('shoulder', 'wide', 'down', {
         shape: 'flat',
         elbow: ['back', 'back', 'down'],
