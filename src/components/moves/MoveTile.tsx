@@ -40,8 +40,10 @@ export function MoveTile({
       style={[styles.tile, touchableProps['aria-checked'] && styles.checkedTile]}
       {...touchableProps}
     >
-      <MoveThumbnail moveId={move.id} version={version} height={PICTURE_HEIGHT} />
-      {badge && <View style={styles.badge}>{badge}</View>}
+      <View>
+        <MoveThumbnail moveId={move.id} version={version} height={PICTURE_HEIGHT} />
+        {badge && <View style={styles.badge}>{badge}</View>}
+      </View>
       <View style={styles.text}>
         <Text variant="captionStrong">{t(move.nameKey)}</Text>
         {children}
@@ -62,6 +64,6 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.card,
   },
   checkedTile: { padding: SPACING.xs - 2, borderWidth: 3, borderColor: colors.accent },
-  badge: { position: 'absolute', top: SPACING.md, left: SPACING.md },
+  badge: { position: 'absolute', bottom: SPACING.sm, left: SPACING.sm },
   text: { gap: 2, paddingHorizontal: 6, paddingVertical: SPACING.sm },
 }));

@@ -22,14 +22,14 @@ const PROGRAM_DEFINITIONS: readonly ProgramDefinition[] = [
     position: 'standing',
     sessionIds: ['flow-1', 'flow-2', 'flow-3', 'flow-4'],
     restSec: 10,
-    coverMoveId: 'part-horse-mane',
+    coverMoveId: 'single-whip',
   },
   {
     id: 'seated',
     position: 'chair',
     sessionIds: ['seated-1', 'seated-2', 'seated-3', 'seated-4'],
     restSec: 10,
-    coverMoveId: 'seated-push-palm',
+    coverMoveId: 'seated-cloud-hands',
   },
   {
     id: 'walking',
@@ -57,7 +57,7 @@ const PROGRAM_DEFINITIONS: readonly ProgramDefinition[] = [
     position: 'wall',
     sessionIds: ['wall-1', 'wall-2', 'wall-3', 'wall-4'],
     restSec: 15,
-    coverMoveId: 'wall-push-up',
+    coverMoveId: 'wall-one-leg',
   },
 ];
 

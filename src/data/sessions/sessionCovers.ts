@@ -20,7 +20,7 @@ export const COVER_MOVE_ID_BY_SESSION: Record<SessionId, MoveId> = {
   'yoga-3': 'chair-march',
   'yoga-4': 'chair-warrior',
   'morning-1': 'morning-reach',
-  'morning-2': 'morning-hip-circle',
+  'morning-2': 'morning-ankle-circle',
   'morning-3': 'morning-march',
   'morning-4': 'hold-up-sky',
   'wall-1': 'wall-push-up',

@@ -10,12 +10,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ControlButton } from '@/components/ui/ControlButton';
 import { useAppSelector } from '@/state/hooks';
 import { selectProfile } from '@/state/profile';
 import { SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
-import { ControlButton } from './ControlButton';
 import { usePlayer, usePlayerSelector } from '../hooks/usePlayer';
 import { usePlayerLayout } from '../hooks/usePlayerLayout';
 import { estimateWidthEm, MIN_FONT_SIZE } from '../model/fitFontSize';
@@ -26,7 +26,8 @@ const LABEL_NAMES = ['mirror', 'previous', 'pause', 'play', 'skip', 'voice'] as 
 export function PlayerControls(): ReactElement {
   const { t } = useTranslation();
   const { textScale } = useTheme();
-  const { panelWidth } = usePlayerLayout();
+  const { panelWidth, controlSize, playControlSize } = usePlayerLayout();
+  const sizes = { primary: playControlSize, secondary: controlSize };
   const player = usePlayer();
   const isPlaying = usePlayerSelector(({ status }) => status === 'playing');
   const mirrored = usePlayerSelector(({ run }) => run.mirrored);
@@ -46,18 +47,21 @@ export function PlayerControls(): ReactElement {
   return (
     <View style={[styles.row, hidesLabel && styles.spacedRow]}>
       <ControlButton
+        sizes={sizes}
         icon={ArrowLeftRight}
         label={t('player.controls.mirror')}
         checked={mirrored}
         onPress={toggleMirror}
       />
       <ControlButton
+        sizes={sizes}
         icon={SkipBack}
         label={t('player.controls.previous')}
         hidesLabel={hidesLabel}
         onPress={() => player.sendCommand('previous')}
       />
       <ControlButton
+        sizes={sizes}
         isPrimary
         icon={isPlaying ? Pause : Play}
         label={t(isPlaying ? 'player.controls.pause' : 'player.controls.play')}
@@ -65,12 +69,14 @@ export function PlayerControls(): ReactElement {
         onPress={() => player.sendCommand(isPlaying ? 'pause' : 'play')}
       />
       <ControlButton
+        sizes={sizes}
         icon={SkipForward}
         label={t('player.controls.skip')}
         hidesLabel={hidesLabel}
         onPress={() => player.sendCommand('skip')}
       />
       <ControlButton
+        sizes={sizes}
         icon={voiceOn ? Volume2 : VolumeX}
         label={t('player.controls.voice')}
         checked={voiceOn}

@@ -15,7 +15,7 @@ export function AdviceItem({ icon, title, advice }: AdviceItemProps): ReactEleme
     <View style={styles.item}>
       <View style={styles.header}>
         <IconBadge icon={icon} size={36} />
-        <Heading variant="bodyStrong" style={styles.title}>
+        <Heading level={3} variant="bodyStrong" style={styles.title}>
           {title}
         </Heading>
       </View>

@@ -3,21 +3,16 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MoveThumbnail } from '@/components/moves/MoveThumbnail';
+import { PracticeCover } from '@/components/practice/PracticeCover';
 import { describeLength } from '@/components/practice/describePractice';
 import { startPractice } from '@/components/practice/startPractice';
 import { usePracticeName } from '@/components/practice/usePracticeName';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListItem } from '@/components/ui/ListItem';
-import { findSession } from '@/data/sessions/sessions';
 import type { PracticePlan } from '@/domain/practice/practicePlan';
 import { useTheme } from '@/theme/useTheme';
 
 const PATHNAME_BY_SOURCE_TYPE = { session: '/sessions/[id]', routine: '/routines/[id]' } as const;
-
-function findCoverMoveId({ sourceType, sourceId, steps }: PracticePlan): string | undefined {
-  return sourceType === 'session' ? findSession(sourceId)?.coverMoveId : steps[0]?.moveId;
-}
 
 /** A row that opens a session or routine, with a button that starts it at once. */
 export function PracticeItem({ plan }: { plan: PracticePlan }): ReactElement {
@@ -31,9 +26,7 @@ export function PracticeItem({ plan }: { plan: PracticePlan }): ReactElement {
     <ListItem
       title={name}
       detail={describeLength(plan, t)}
-      leading={
-        !isCompact && <MoveThumbnail moveId={findCoverMoveId(plan)} width={64} height={76} />
-      }
+      leading={!isCompact && <PracticeCover plan={plan} width={64} height={76} />}
       action={
         <IconButton
           icon={Play}

@@ -28,20 +28,6 @@ export function ProgramScreen(): ReactElement {
       <Card variant="hero">
         <Text>{t(`catalog.programs.${program.id}.introduction`)}</Text>
       </Card>
-      {program.position === 'walking' && (
-        <ListCard>
-          <AdviceItem
-            icon={House}
-            title={t('programs.walking.indoors.title')}
-            advice={t('programs.walking.indoors.advice')}
-          />
-          <AdviceItem
-            icon={Trees}
-            title={t('programs.walking.outdoors.title')}
-            advice={t('programs.walking.outdoors.advice')}
-          />
-        </ListCard>
-      )}
       <Section title={t('programs.sessions')}>
         {program.sessionIds.map(getSession).map((session) => (
           <CoverCard
@@ -54,6 +40,22 @@ export function ProgramScreen(): ReactElement {
           />
         ))}
       </Section>
+      {program.position === 'walking' && (
+        <Section title={t('programs.walking.title')}>
+          <ListCard>
+            <AdviceItem
+              icon={House}
+              title={t('programs.walking.indoors.title')}
+              advice={t('programs.walking.indoors.advice')}
+            />
+            <AdviceItem
+              icon={Trees}
+              title={t('programs.walking.outdoors.title')}
+              advice={t('programs.walking.outdoors.advice')}
+            />
+          </ListCard>
+        </Section>
+      )}
     </StackScreen>
   );
 }

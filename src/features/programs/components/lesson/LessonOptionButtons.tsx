@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { SegmentedButtons } from '@/components/ui/SegmentedButtons';
 import { MOVE_VERSIONS, type SidePattern, SIDES } from '@/domain/movement/moveTiming';
 import { TEACHER_VIEWS } from '@/domain/records/profile';
+import { SPACING } from '@/theme/metrics';
 
 import { LESSON_PACES, type LessonOptions } from './lessonOptions';
 
@@ -19,9 +21,9 @@ export function LessonOptionButtons({
   onChange,
 }: LessonOptionButtonsProps): ReactElement {
   const { t } = useTranslation();
-  const sideKey = pattern === 'alternating' ? 'firstSide' : 'side';
+  const sideKeyPrefix = pattern === 'alternating' ? 'programs.move.firstSide' : 'player.side';
   return (
-    <>
+    <View style={styles.options}>
       <SegmentedButtons
         label={t('catalog.view.label')}
         options={TEACHER_VIEWS.map((value) => ({ value, label: t(`catalog.view.${value}`) }))}
@@ -43,11 +45,15 @@ export function LessonOptionButtons({
       {pattern !== 'symmetric' && (
         <SegmentedButtons
           label={t('programs.move.sideLabel')}
-          options={SIDES.map((value) => ({ value, label: t(`programs.move.${sideKey}.${value}`) }))}
+          options={SIDES.map((value) => ({ value, label: t(`${sideKeyPrefix}.${value}`) }))}
           value={options.side}
           onChange={(side) => onChange({ ...options, side })}
         />
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  options: { gap: SPACING.sm },
+});

@@ -34,7 +34,7 @@ export function MoveDemonstration({ move, options }: MoveDemonstrationProps): Re
       <View
         accessible
         role="img"
-        aria-label={t('programs.move.picture', { name: t(move.nameKey) })}
+        aria-label={t('player.teacherDescription', { name: t(move.nameKey) })}
         style={[{ height: stageHeight }, isLandscape && styles.column]}
       >
         <AnimatedTeacher

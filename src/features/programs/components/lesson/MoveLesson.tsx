@@ -1,8 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { Move } from '@/data/moves/move';
-import { SPACING } from '@/theme/metrics';
 
 import { LessonOptionButtons } from './LessonOptionButtons';
 import { MoveDemonstration } from './MoveDemonstration';
@@ -16,18 +14,8 @@ export function MoveLesson({ move, initialOptions }: MoveLessonProps): ReactElem
   return (
     <>
       <MoveDemonstration move={move} options={options} />
-      <View style={styles.options}>
-        <LessonOptionButtons
-          pattern={move.timing.pattern}
-          options={options}
-          onChange={setOptions}
-        />
-      </View>
+      <LessonOptionButtons pattern={move.timing.pattern} options={options} onChange={setOptions} />
       <MoveInstructions move={move} version={options.version} side={options.side} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  options: { gap: SPACING.sm },
-});

@@ -1,44 +1,57 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import StepBack from 'lucide-react-native/icons/step-back';
-import StepForward from 'lucide-react-native/icons/step-forward';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/ui/IconButton';
-import { CONTROL_HEIGHT, SPACING } from '@/theme/metrics';
+import { ControlButton } from '@/components/ui/ControlButton';
+import { SPACING } from '@/theme/metrics';
+import { useTheme } from '@/theme/useTheme';
 
 import type { LoopPlayback } from '../../hooks/useLoopPlayback';
 
+const CONTROL_SIZES = { primary: 60, secondary: 52 };
+
 export function PlaybackButtons({ playback }: { playback: LoopPlayback }): ReactElement {
   const { t } = useTranslation();
+  const { isCompact } = useTheme();
   const { isPlaying, togglePlayback, stepPose } = playback;
+  const sharedProps = { sizes: CONTROL_SIZES, hidesLabel: isCompact };
+
   return (
-    <View style={styles.row}>
-      <IconButton
-        icon={StepBack}
+    <View style={[styles.row, isCompact && styles.spacedRow]}>
+      <ControlButton
+        icon={ChevronLeft}
         label={t('programs.move.previousPose')}
-        size={CONTROL_HEIGHT}
         onPress={() => stepPose('previous')}
+        {...sharedProps}
       />
-      <IconButton
+      <ControlButton
+        isPrimary
         icon={isPlaying ? Pause : Play}
-        label={t(isPlaying ? 'programs.move.pause' : 'programs.move.play')}
-        variant="primary"
-        size={64}
+        label={t(isPlaying ? 'player.controls.pause' : 'player.controls.play')}
         onPress={togglePlayback}
+        {...sharedProps}
       />
-      <IconButton
-        icon={StepForward}
+      <ControlButton
+        icon={ChevronRight}
         label={t('programs.move.nextPose')}
-        size={CONTROL_HEIGHT}
         onPress={() => stepPose('next')}
+        {...sharedProps}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.xl },
+  row: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 480,
+  },
+  spacedRow: { gap: SPACING.xl },
 });

@@ -43,8 +43,8 @@ export function PoseCaption({
       number: getPoseNumber(move.timing, loop, elapsedSec),
       total: move.timing.poses.length,
     }),
-    side ? t(`programs.move.side.${side}`) : '',
-    t(`programs.move.breath.${breath}`),
+    side ? t(`player.side.${side}`) : '',
+    t(`player.breath.${breath}`),
   );
 
   useEffect(() => {

@@ -2,13 +2,12 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { RADIUS } from '@/theme/metrics';
 
-import { usePlayerLayout } from '../hooks/usePlayerLayout';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 type ControlButtonProps = {
   icon: LucideIcon;
@@ -16,6 +15,8 @@ type ControlButtonProps = {
   label: string;
   hidesLabel?: boolean;
   isPrimary?: boolean;
+  /** The disc diameters of the whole row, so that the discs share a center line. */
+  sizes: { primary: number; secondary: number };
   /** Makes the control a switch. */
   checked?: boolean;
   onPress: () => void;
@@ -26,13 +27,13 @@ export function ControlButton({
   label,
   hidesLabel,
   isPrimary,
+  sizes,
   checked,
   onPress,
 }: ControlButtonProps): ReactElement {
   const styles = useStyles();
-  const { controlSize, playControlSize } = usePlayerLayout();
-  const size = isPrimary ? playControlSize : controlSize;
-  const discSize = { width: size, height: size, marginVertical: (playControlSize - size) / 2 };
+  const size = isPrimary ? sizes.primary : sizes.secondary;
+  const discSize = { width: size, height: size, marginVertical: (sizes.primary - size) / 2 };
   const iconColor = checked ? 'accent' : 'text';
 
   return (
