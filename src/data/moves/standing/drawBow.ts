@@ -6,6 +6,9 @@ import { HORSE, SOFT, UPRIGHT } from '../vocabulary/stances';
 
 const TEXT = 'movesStanding.drawBow';
 
+const DEEP_SINK = 0.038;
+const ELBOW_OUT = { elbow: ['outward', 'down'] } as const;
+
 export const DRAW_BOW = defineMove({
   id: 'draw-bow',
   text: TEXT,
@@ -21,8 +24,12 @@ export const DRAW_BOW = defineMove({
       breath: 'inhale',
       stance: HORSE,
       sink: SOFT,
-      leftHand: placeHand('chest', 'nearAcross', 'back', { offset: { x: 0.03, y: 0.03, z: 0.04 } }),
-      rightHand: placeHand('chest', 'nearAcross', 'back', { offset: { x: 0.03, y: 0.03 } }),
+      leftHand: placeHand('chest', 'nearAcross', 'back', {
+        offset: { x: 0.03, y: 0.02, z: 0.05 },
+      }),
+      rightHand: placeHand('chest', 'nearAcross', 'back', {
+        offset: { x: 0.03, y: 0.03, z: -0.015 },
+      }),
     },
     {
       seconds: 3.4,
@@ -30,7 +37,7 @@ export const DRAW_BOW = defineMove({
       cue: createSidedCue(`${TEXT}.cues.draw`),
       isStill: true,
       stance: HORSE,
-      sink: 0.038,
+      sink: DEEP_SINK,
       leftHand: placeHand('shoulder', 'wide', ['outward', 'outward', 'front'], {
         offset: { y: 0.03, z: -0.04 },
         fingers: 'up',
@@ -49,8 +56,8 @@ export const DRAW_BOW = defineMove({
           shape: 'point',
         }),
         rightHand: placeHand('chest', 'near', 'back', {
-          offset: { y: -0.02, z: -0.03 },
-          elbow: ['outward', 'down'],
+          offset: { x: -0.05, z: -0.04 },
+          ...ELBOW_OUT,
           shape: 'fist',
         }),
       },
@@ -71,9 +78,11 @@ export const DRAW_BOW = defineMove({
       cue: `${TEXT}.cues.gather`,
       stance: HORSE,
       sink: SOFT,
-      leftHand: placeHand('belly', 'near', 'up', {
-        offset: { x: -0.02, y: -0.02, z: -0.02 },
-        elbow: ['outward', 'down'],
+      leftHand: placeHand('belly', 'near', 'up', { ...ELBOW_OUT, offset: { y: -0.02, z: -0.03 } }),
+      // Further forward, because it crosses outside the left hand in the next repetition.
+      rightHand: placeHand('belly', 'near', 'up', {
+        ...ELBOW_OUT,
+        offset: { x: -0.04, y: -0.03, z: 0.02 },
       }),
     },
   ],

@@ -90,7 +90,9 @@ export const HOLD_UP_SKY = defineMove({
       breath: 'exhale',
       cue: `${TEXT}.cues.lower`,
       stance: PARALLEL,
-      leftHand: placeHand('shoulder', 'wide', ['down', 'down', 'outward'], { offset: { x: 0.02 } }),
+      leftHand: placeHand('shoulder', 'wide', ['down', 'down', 'outward'], {
+        offset: { x: -0.01 },
+      }),
       easier: { leftHand: placeHand('chest', 'wide', 'down') },
     },
   ],

@@ -11,7 +11,7 @@ export const PLAY_LUTE = defineMove({
   traditionalName: { chinese: '手挥琵琶', pinyin: 'shǒu huī pí pá' },
   position: 'standing',
   pattern: 'sided',
-  bestAngle: 'side',
+  bestAngle: 'profile',
   defaultSec: 48,
   loads: ['knees', 'shoulders', 'balance'],
   poses: [
@@ -38,7 +38,7 @@ export const PLAY_LUTE = defineMove({
       breath: 'inhale',
       cue: createSidedCue(`${TEXT}.cues.hold`),
       isStill: true,
-      stance: { ...HEEL_EMPTY, left: { ...HEEL_EMPTY.left, z: 0.21 } },
+      stance: HEEL_EMPTY,
       weight: [10, 90],
       waist: -10,
       leftHand: placeHand('face', 'far', 'inward', {
@@ -50,7 +50,7 @@ export const PLAY_LUTE = defineMove({
         fingers: ['up', 'front'],
       }),
       gaze: 'leftHand',
-      easier: { stance: HEEL_EMPTY, leftFoot: SOLE_FLAT, weight: [30, 70] },
+      easier: { leftFoot: { ...SOLE_FLAT, z: 0.16 }, weight: [30, 70] },
     },
     {
       seconds: 2.5,

@@ -5,11 +5,9 @@ import { BACK, BALL_ONLY, HOME, SOFT, SOLE_FLAT, T_STEP } from '../vocabulary/st
 
 const TEXT = 'movesStanding.repulseMonkey';
 
-const LONG_BACK = { ...BACK, left: { ...BACK.left, z: -0.21 } };
-
-/** Points to room front while the chest is turned 45 degrees toward the other hand. */
+/** Points to room front while the chest is turned about 45 degrees toward the other hand. */
 const PALM_UP_AHEAD = placeHand('shoulder', 'diagonal', 'up', {
-  offset: { x: 0.03, y: -0.02, z: 0.03 },
+  offset: { x: 0.03, y: -0.01, z: 0.015 },
 });
 
 export const REPULSE_MONKEY = defineMove({
@@ -37,19 +35,21 @@ export const REPULSE_MONKEY = defineMove({
       breath: 'inhale',
       cue: createSidedCue(`${TEXT}.cues.step`),
       isStill: true,
-      stance: LONG_BACK,
+      stance: BACK,
       leftFoot: BALL_ONLY,
       weight: [5, 95],
-      waist: -35,
+      waist: -42,
       leftHand: PALM_UP_AHEAD,
-      rightHand: placeHand('face', 'side', ['front', 'inward'], { offset: { x: 0.03, y: 0.01 } }),
+      rightHand: placeHand('face', 'side', ['front', 'inward'], {
+        offset: { x: 0.06, y: 0.03, z: -0.03 },
+      }),
       easier: { cue: createSidedCue(`${TEXT}.cues.fold`) },
     },
     {
       seconds: 1.9,
       breath: 'exhale',
       cue: createSidedCue(`${TEXT}.cues.push`),
-      stance: LONG_BACK,
+      stance: BACK,
       weight: [60, 40],
       waist: -10,
       leftHand: placeHand('chest', 'mid', 'up', { offset: { y: -0.02, z: 0.03 } }),
@@ -58,7 +58,7 @@ export const REPULSE_MONKEY = defineMove({
     {
       seconds: 1.8,
       breath: 'exhale',
-      stance: LONG_BACK,
+      stance: BACK,
       rightFoot: BALL_ONLY,
       weight: [90, 10],
       waist: 10,
@@ -70,7 +70,7 @@ export const REPULSE_MONKEY = defineMove({
       seconds: 3,
       breath: 'inhale',
       cue: `${TEXT}.cues.shift`,
-      stance: LONG_BACK,
+      stance: BACK,
       weight: [25, 75],
       waist: 30,
       leftHand: placeHand('belly', 'wide', ['up', 'front'], { offset: { x: -0.08, z: -0.1 } }),

@@ -1,12 +1,9 @@
 import { defineMove } from '../defineMove';
 import { createSidedCue } from '../moveDefinition';
 import { BALL_BOTTOM, BALL_TOP, FLOAT, HANG, placeHand } from '../vocabulary/hands';
-import { HOME, placeFoot, SOFT, SOLE_FLAT, T_STEP } from '../vocabulary/stances';
+import { HOME, SOFT, SOLE_FLAT, T_STEP, TOE_EMPTY } from '../vocabulary/stances';
 
 const TEXT = 'movesStanding.whiteCrane';
-
-/** A step straight ahead would be invisible at the `front` angle. */
-const DIAGONAL_TOE_EMPTY = { ...HOME, left: { ...placeFoot(0.11, 0.14, 25), pitch: -30 } };
 
 export const WHITE_CRANE = defineMove({
   id: 'white-crane',
@@ -45,12 +42,12 @@ export const WHITE_CRANE = defineMove({
       breath: 'inhale',
       cue: createSidedCue(`${TEXT}.cues.spread`),
       isStill: true,
-      stance: DIAGONAL_TOE_EMPTY,
+      stance: TOE_EMPTY,
       weight: [10, 90],
       waist: 12,
       leftHand: FLOAT,
       rightHand: placeHand('brow', 'side', ['inward', 'front'], {
-        offset: { x: 0.04, y: 0.08, z: 0.07 },
+        offset: { x: 0.03, y: 0.065, z: 0.07 },
         fingers: ['up', 'up', 'inward'],
         elbow: ['down', 'outward', 'outward'],
       }),
@@ -68,11 +65,11 @@ export const WHITE_CRANE = defineMove({
       seconds: 2.5,
       breath: 'exhale',
       cue: `${TEXT}.cues.gather`,
-      stance: DIAGONAL_TOE_EMPTY,
+      stance: TOE_EMPTY,
       weight: [10, 90],
       waist: 10,
       leftHand: placeHand('chest', 'diagonal', 'down', { offset: { x: -0.04, z: -0.04 } }),
-      rightHand: placeHand('ribs', 'diagonal', ['up', 'inward']),
+      rightHand: placeHand('ribs', 'diagonal', ['up', 'front'], { offset: { x: 0.04, z: -0.08 } }),
       easier: { leftFoot: SOLE_FLAT },
     },
   ],

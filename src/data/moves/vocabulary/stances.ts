@@ -64,9 +64,10 @@ export const HOME = createEvenStance(placeFoot(0.045, 0, 25), SUNK);
 export const T_STEP: Stance = { ...HOME, left: { ...HOME.left, ...BALL_ONLY } };
 export const BOW: Stance = { ...HOME, left: placeFoot(0.095, 0.23) };
 export const HEEL: Stance = { ...BOW, left: { ...BOW.left, ...HEEL_ONLY } };
-export const TOE_EMPTY: Stance = { ...HOME, left: { ...placeFoot(0.045, 0.16), ...BALL_ONLY } };
-export const HEEL_EMPTY: Stance = { ...HOME, left: { ...TOE_EMPTY.left, ...HEEL_ONLY } };
-export const BACK: Stance = { ...HOME, left: placeFoot(0.075, -0.18, 30) };
+/** Aimed a little outward, because a step straight ahead is invisible at the `front` angle. */
+export const TOE_EMPTY: Stance = { ...HOME, left: { ...placeFoot(0.11, 0.14, 25), pitch: -30 } };
+export const HEEL_EMPTY: Stance = { ...HOME, left: { ...placeFoot(0.045, 0.21), ...HEEL_ONLY } };
+export const BACK: Stance = { ...HOME, left: placeFoot(0.075, -0.21, 30) };
 export const ONE_LEG: Stance = {
   ...HOME,
   left: { ...placeFoot(0.045, 0.19, 5), pitch: -25, lift: 0.13 },

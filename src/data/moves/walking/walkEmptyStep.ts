@@ -12,7 +12,7 @@ export const WALK_EMPTY_STEP = defineMove({
   traditionalName: { chinese: '虚步', pinyin: 'xū bù' },
   position: 'walking',
   pattern: 'alternating',
-  bestAngle: 'side',
+  bestAngle: 'profile',
   defaultSec: 48,
   loads: ['knees', 'balance'],
   poses: [
@@ -30,7 +30,7 @@ export const WALK_EMPTY_STEP = defineMove({
       breath: 'inhale',
       cue: createSidedCue(`${TEXT}.cues.touch`),
       isStill: true,
-      stance: { ...HEEL_EMPTY, left: { ...HEEL_EMPTY.left, z: 0.22 } },
+      stance: HEEL_EMPTY,
       weight: [0, 100],
       leftHand: ON_HIP,
     },
