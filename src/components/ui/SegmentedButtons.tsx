@@ -20,7 +20,9 @@ export function SegmentedButtons<Value extends string | number>({
 }: SegmentedButtonsProps<Value>): ReactElement {
   const styles = useStyles();
   // 99 rather than 100, so that a rounding error cannot wrap the last column.
-  const columnStyle: ViewStyle = maxColumnCount ? { minWidth: `${99 / maxColumnCount}%` } : {};
+  const columnStyle: ViewStyle = maxColumnCount
+    ? { flexGrow: 0, minWidth: `${99 / maxColumnCount}%` }
+    : {};
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => {

@@ -2,6 +2,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Icon } from '@/components/ui/Icon';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { ListItem } from '@/components/ui/ListItem';
 import { copyMealEntry } from '@/domain/nutrition/mealEntryDraft';
@@ -12,6 +13,7 @@ import { joinPhrases } from '@/localization/formatters';
 import { useAppSelector } from '@/state/hooks';
 import { selectToday } from '@/state/today';
 import { MIN_TARGET_SIZE } from '@/theme/metrics';
+import { useTheme } from '@/theme/useTheme';
 
 import { formatCalories, getEntryText } from '../foodText';
 import { useFoods } from '../hooks/useFoods';
@@ -22,6 +24,7 @@ type RepeatMealItemProps = { entries: readonly MealEntry[]; targetDate: LocalDat
 /** Copies the previous day's `entries` to `targetDate` in one tap. */
 export function RepeatMealItem({ entries, targetDate }: RepeatMealItemProps): ReactElement {
   const { t } = useTranslation();
+  const { isCompact } = useTheme();
   const { findFood } = useFoods();
   const logEntries = useLogEntries();
   const isToday = useAppSelector(selectToday) === targetDate;
@@ -32,7 +35,13 @@ export function RepeatMealItem({ entries, targetDate }: RepeatMealItemProps): Re
     <ListItem
       title={t(isToday ? 'nutrition.diary.repeatYesterday' : 'nutrition.diary.repeatPreviousDay')}
       detail={joinPhrases(...new Set(foodNames), formatCalories(sumNutrients(drafts), t))}
-      trailing={<IconBadge icon={Repeat} size={MIN_TARGET_SIZE} />}
+      trailing={
+        isCompact ? (
+          <Icon icon={Repeat} color="accent" />
+        ) : (
+          <IconBadge icon={Repeat} size={MIN_TARGET_SIZE} />
+        )
+      }
       onPress={() => logEntries(drafts, t('nutrition.diary.repeated'))}
     />
   );

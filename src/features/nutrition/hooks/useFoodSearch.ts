@@ -11,6 +11,7 @@ import { getFoodName } from '../foodText';
 export function useFoodSearch<Item extends Food>(foods: readonly Item[], query: string): Item[] {
   const { t, i18n } = useTranslation();
   const language = resolveLanguage([i18n.language]);
+  // Explicit, because React Compiler would otherwise rebuild the index whenever `query` changes.
   const index = useMemo(
     () => createSearchIndex(foods, (food) => getFoodName(food, t), language),
     [foods, language, t],

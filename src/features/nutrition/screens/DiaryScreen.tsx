@@ -4,6 +4,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DateSwitcher } from '@/components/calendar/DateSwitcher';
 import { TabScreen } from '@/components/navigation/TabScreen';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { IconButton } from '@/components/ui/IconButton';
@@ -16,7 +17,6 @@ import { useAppSelector } from '@/state/hooks';
 import { selectToday } from '@/state/today';
 import { useTheme } from '@/theme/useTheme';
 
-import { DateSwitcher } from '@/components/calendar/DateSwitcher';
 import { DaySummaryCard } from '../components/DaySummaryCard';
 import { EditEntrySheet } from '../components/EditEntrySheet';
 import { MealCard } from '../components/MealCard';

@@ -13,12 +13,14 @@ import { getWeekdayIndex } from '@/domain/time/localDate';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { selectProfile, updateProfile } from '@/state/profile';
 import { selectToday } from '@/state/today';
+import { useTheme } from '@/theme/useTheme';
 
 import { NutrientTotals } from '../components/NutrientTotals';
 import { PlannedMealCard } from '../components/PlannedMealCard';
 
 export function MealPlanScreen(): ReactElement {
   const { t } = useTranslation();
+  const { isCompact } = useTheme();
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
   const variant = useAppSelector(selectProfile).mealPlanVariant ?? 'standard';
@@ -43,7 +45,7 @@ export function MealPlanScreen(): ReactElement {
         options={planDays.map(({ day }) => ({ value: day, label: t('mealPlan.day', { day }) }))}
         value={selectedDay}
         onChange={setSelectedDay}
-        maxColumnCount={4}
+        maxColumnCount={isCompact ? 3 : 4}
       />
       {planDay && (
         <>

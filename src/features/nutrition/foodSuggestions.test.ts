@@ -1,0 +1,32 @@
+import { describe, expect, it } from 'vitest';
+
+import { COMMON_FOOD_IDS, findBundledFood } from '@/data/foodCatalog';
+
+import { listSuggestionRows } from './foodSuggestions';
+
+const SLOT = { date: '2027-01-08', meal: 'snack' };
+
+function listRowIds(loggedFoodIds, customFoods = []) {
+  const history = loggedFoodIds.map((foodId) => ({ ...SLOT, foodId, servings: 1 }));
+  const rows = listSuggestionRows(SLOT, history, customFoods, findBundledFood);
+  return rows.map((row) => (typeof row === 'string' ? row : row.food.id));
+}
+
+describe('listSuggestionRows', () => {
+  it('lists the common foods of a meal without history', () => {
+    expect(listRowIds([])).toEqual(['common', ...COMMON_FOOD_IDS.snack]);
+  });
+
+  it('lists usual foods, then custom foods, then common foods', () => {
+    const rowIds = listRowIds(['pear'], [{ id: 'seed-bar' }]);
+    expect(rowIds.slice(0, 5)).toEqual(['usual', 'pear', 'custom', 'seed-bar', 'common']);
+  });
+
+  it('lists a food once when it is both usual and common', () => {
+    expect(listRowIds(['apple']).filter((rowId) => rowId === 'apple')).toHaveLength(1);
+  });
+
+  it('omits a logged food that was deleted', () => {
+    expect(listRowIds(['deleted-food'])).toEqual(listRowIds([]));
+  });
+});

@@ -1,0 +1,43 @@
+import { describe, expect, it } from 'vitest';
+
+import { getBundledFood } from '@/data/foodCatalog';
+import { formatPortion, getEntryText, getFoodText } from '@/features/nutrition/foodText';
+
+import { loadTranslator } from '../stand-ins/localeFiles';
+import { buildCustomFood, buildMealEntry } from '../stand-ins/records';
+
+const t = loadTranslator('en');
+
+function formatFoodPortion(food, servings) {
+  return formatPortion(getFoodText(food, t), food, servings, t).replaceAll('\u00A0', ' ');
+}
+
+describe('formatPortion', () => {
+  it('scales the grams and calories of a bundled food', () => {
+    expect(formatFoodPortion(getBundledFood('banana'), 2)).toBe('2 × 1 medium · 236 g · 210 kcal');
+  });
+
+  it('uses a default label for a custom food without one', () => {
+    const food = buildCustomFood({ servingLabel: '', kcal: 250 });
+    expect(formatFoodPortion(food, 1)).toBe('1 serving · 250 kcal');
+  });
+
+  it('does not interpolate a typed serving label', () => {
+    const servingLabel = '{{servings, number}} $t(common.save) $&';
+    const food = buildCustomFood({ servingLabel, kcal: 250 });
+    expect(formatFoodPortion(food, 2)).toBe(`2 × ${servingLabel} · 500 kcal`);
+  });
+});
+
+describe('getEntryText for an entry without a name snapshot', () => {
+  const food = buildCustomFood();
+  const entry = buildMealEntry({ foodId: food.id });
+
+  it('uses the name of its custom food', () => {
+    expect(getEntryText(entry, food, t).name).toBe(food.name);
+  });
+
+  it('uses a generic name when its food was deleted', () => {
+    expect(getEntryText(entry, undefined, t).name).toBe('Deleted food');
+  });
+});
