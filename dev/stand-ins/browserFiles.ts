@@ -13,6 +13,9 @@ export function createBrowserFiles(): Files {
       URL.revokeObjectURL(link.href);
     },
 
+    // A download leaves no copy in the app.
+    deleteSharedFile: () => undefined,
+
     async pickFile() {
       const { assets } = await getDocumentAsync({ type: '*/*', base64: false });
       const asset = assets?.[0];

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { LANGUAGES } from '@/domain/language';
 import { RECORD_TYPES, type RecordByCollection } from '@/domain/records/collections';
 import { TimestampSchema } from '@/domain/records/fields';
 import { DEFAULT_GOALS, GoalsSchema } from '@/domain/records/goals';
@@ -58,6 +59,7 @@ export const DOCUMENTS = {
   weightEntries: defineListDocument('weightEntries', RECORD_TYPES.weightEntries),
   playerState: defineOptionalDocument('playerState', PlayerStateSchema),
   lastExportedAt: defineOptionalDocument('lastExportedAt', TimestampSchema),
+  deviceLanguage: defineOptionalDocument('deviceLanguage', v.picklist(LANGUAGES)),
 };
 
 /** The collections that are stored as one page per month. */

@@ -79,6 +79,9 @@ function createTestFiles() {
     async shareJsonFile(fileName: string, json: string) {
       files.sharedFiles.push({ fileName, json });
     },
+    deleteSharedFile() {
+      files.sharedFiles = [];
+    },
     pickFile: async (): Promise<PickedFile | null> => files.fileToPick,
   };
   return files;

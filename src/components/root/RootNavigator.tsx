@@ -4,12 +4,14 @@ import type { ReactElement } from 'react';
 import { useAppSelector } from '@/state/hooks';
 import { selectProfile } from '@/state/profile';
 
+import { useDeviceLanguageSync } from './useDeviceLanguageSync';
 import { useReminderEvents } from './useReminderEvents';
 import { useTodayRefresh } from './useTodayRefresh';
 import { StackNavigator } from '../navigation/StackNavigator';
 
 export function RootNavigator(): ReactElement {
   useTodayRefresh();
+  useDeviceLanguageSync();
   useReminderEvents();
   const isOnboarded = useAppSelector((state) => {
     const { disclaimerAccepted, onboardingDone } = selectProfile(state);

@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
 import { useServices } from '@/services/useServices';
 import { useAppDispatch } from '@/state/hooks';
 import { refreshToday } from '@/state/today';
+
+import { addForegroundListener } from './addForegroundListener';
 
 const MINUTE_MS = 60_000;
 
@@ -26,13 +27,11 @@ export function useTodayRefresh(): void {
     }
 
     scheduleRefresh();
-    const subscription = AppState.addEventListener('change', (status) => {
-      if (status === 'active') runRefresh();
-    });
+    const removeForegroundListener = addForegroundListener(runRefresh);
 
     return () => {
       clearTimeout(timeoutId);
-      subscription.remove();
+      removeForegroundListener();
     };
   }, [clock, dispatch]);
 }

@@ -4,18 +4,25 @@ import { shareAsync } from 'expo-sharing';
 
 import type { Files } from './files';
 
-/** The receiving app may read an export after the share sheet closes, so the next one deletes it. */
-function createEmptyExportDirectory(): Directory {
-  const directory = new Directory(Paths.cache, 'exports');
+function getExportDirectory(): Directory {
+  return new Directory(Paths.cache, 'exports');
+}
+
+function deleteSharedFile(): void {
+  const directory = getExportDirectory();
   if (directory.exists) directory.delete();
-  directory.create();
-  return directory;
 }
 
 export function createExpoFiles(): Files {
   return {
+    deleteSharedFile,
+
     async shareJsonFile(fileName, json) {
-      const file = new File(createEmptyExportDirectory(), fileName);
+      // The receiving app may read a file after the share sheet closes, so the next call deletes it.
+      deleteSharedFile();
+      const directory = getExportDirectory();
+      directory.create();
+      const file = new File(directory, fileName);
       file.write(json);
       await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
     },

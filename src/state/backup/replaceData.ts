@@ -44,5 +44,9 @@ export function restoreBackup(backup: Backup): AppThunk<Promise<ReplaceResult>> 
 
 /** Deletes all data, which returns the app to its first launch. */
 export function resetAllData(): AppThunk<Promise<ReplaceResult>> {
-  return replaceData(new Map());
+  return async (dispatch, _getState, { services }) => {
+    const result = await dispatch(replaceData(new Map()));
+    if (result.status === 'replaced') services.files.deleteSharedFile();
+    return result;
+  };
 }

@@ -79,6 +79,16 @@ describe('shareJsonFile', () => {
   });
 });
 
+describe('deleteSharedFile', () => {
+  it('leaves nothing in the cache', async () => {
+    await files.shareJsonFile('backup.json', '{}');
+
+    files.deleteSharedFile();
+
+    expect(contentByUri.size).toBe(0);
+  });
+});
+
 describe('pickFile', () => {
   const COPY_URI = 'file:///cache/DocumentPicker/copy';
 
