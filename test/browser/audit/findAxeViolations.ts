@@ -1,0 +1,28 @@
+import type { Page } from '@playwright/test';
+import type Axe from 'axe-core';
+
+declare const axe: typeof Axe;
+
+const AXE_OPTIONS: Axe.RunOptions = {
+  runOnly: ['wcag2a', 'wcag2aa', 'wcag2aaa', 'wcag21a', 'wcag21aa'],
+  resultTypes: ['violations', 'incomplete'],
+};
+
+/** axe skips text that is scrolled out of view, so the viewport must hold the whole screen. */
+export async function findAxeViolations(page: Page) {
+  if (await page.evaluate(() => !('axe' in window))) {
+    await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
+  }
+  return page.evaluate(async (options) => {
+    const root = [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? document.body;
+    const { violations, incomplete } = await axe.run(root, options);
+    // axe files text of the same color as its background, or under a wrapper, as incomplete.
+    const unverifiedContrast = incomplete.filter(({ id }) => id.startsWith('color-contrast'));
+    return [...violations, ...unverifiedContrast].flatMap(({ id, nodes }) =>
+      nodes.map(({ html, any }) => {
+        const markup = html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 120);
+        return `${id}: ${markup} ${any[0]?.message ?? ''}`;
+      }),
+    );
+  }, AXE_OPTIONS);
+}
