@@ -40,6 +40,7 @@ test(
     await getButton(page, 'Settings').click();
     await getButton(page, /^Units/).click();
     await page.getByRole('radio', { name: 'Imperial' }).click();
+    await getButton(page, 'Done').click();
     await getButton(page, 'Back').click();
 
     await expect(getVisibleText(page, '154.3 lb').first()).toBeVisible();
@@ -123,6 +124,9 @@ test('BMI and trend follow deleting the latest weight and undoing it', async ({ 
     buildWeightEntry(TODAY, 72.25),
   ];
   await launchApp(page, { path, data: { profile: { heightCm: 170 }, weightEntries } });
+  await getButton(page, /^Delete .* Jan 6, 2027$/).hover();
+  // The fake clock delays the rows' layout events, which FlashList cannot handle after a deletion.
+  await page.clock.runFor(100);
 
   await getButton(page, /^Delete .* Jan 8, 2027$/).click();
   await expect(getVisibleText(page, 'BMI 24.2')).toBeVisible();

@@ -53,7 +53,13 @@ export function CalendarDay({ date: dateData }: { date?: DateData }): ReactEleme
       onPress={() => onSelectDate(date)}
       style={[styles.cell, isSelected && styles.selectedCell]}
     >
-      <View style={[styles.disc, isToday && styles.todayDisc, isMarked && styles.markedDisc]}>
+      <View
+        style={[
+          styles.disc,
+          isToday && !isSelected && styles.todayDisc,
+          isMarked && styles.markedDisc,
+        ]}
+      >
         <Text
           variant={isMarked || isToday || isSelected ? 'bodyStrong' : 'body'}
           color={isMarked ? 'onAccent' : 'text'}

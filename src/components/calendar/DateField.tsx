@@ -52,6 +52,7 @@ export function DateField({ date, today, onChange }: DateFieldProps): ReactEleme
       {visibleMonth !== null && (
         <Sheet title={t('calendar.chooseDate')} onClose={() => setVisibleMonth(null)}>
           <MonthCalendar
+            hasFixedHeight
             month={visibleMonth}
             today={today}
             selectedDate={date}

@@ -4,12 +4,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../ui/Button';
-import { IconButton } from '../ui/IconButton';
-import { Text } from '../ui/Text';
 import { addCalendarDays, countCalendarDays, type LocalDate } from '@/domain/time/localDate';
 import { useFormatters } from '@/localization/useFormatters';
 import { SPACING } from '@/theme/metrics';
+
+import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
 
 type DateSwitcherProps = { date: LocalDate; today: LocalDate; onChange: (date: LocalDate) => void };
 

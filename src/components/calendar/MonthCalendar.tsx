@@ -5,20 +5,23 @@ import Calendar from 'react-native-calendars/src/calendar';
 
 import { getYearMonth, listWeekDates, type YearMonth } from '@/domain/time/localDate';
 import { useFormatters } from '@/localization/useFormatters';
-import { SPACING } from '@/theme/metrics';
+import { MIN_TARGET_SIZE, SPACING } from '@/theme/metrics';
 
 import { CalendarDay, CalendarDayContext, type CalendarDayOptions } from './CalendarDay';
-import { MAX_GRID_TEXT_SCALE, MIN_GRID_WIDTH } from './calendarLayout';
 import { MonthHeader } from './MonthHeader';
+import { MAX_GRID_TEXT_SCALE, MIN_GRID_WIDTH } from './calendarLayout';
 import { Text } from '../ui/Text';
 
 const MONDAY = 1;
+const MAX_WEEK_COUNT = 6;
 
 // The library reads its theme only at mount, so the theme holds nothing that can change.
 const GRID_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 
 type MonthCalendarProps = CalendarDayOptions & {
   month: YearMonth;
+  /** Reserves six rows, so that the arrows of a bottom-aligned calendar do not move. */
+  hasFixedHeight?: boolean;
   onChangeMonth: (month: YearMonth) => void;
 };
 
@@ -28,6 +31,7 @@ function EmptyHeader(): null {
 
 export function MonthCalendar({
   month,
+  hasFixedHeight,
   onChangeMonth,
   ...dayOptions
 }: MonthCalendarProps): ReactElement {
@@ -72,7 +76,7 @@ export function MonthCalendar({
             dayComponent={CalendarDay}
             firstDay={MONDAY}
             hideExtraDays
-            style={styles.weeks}
+            style={[styles.weeks, hasFixedHeight && styles.fixedHeightWeeks]}
             theme={GRID_THEME}
           />
         </CalendarDayContext>
@@ -87,4 +91,5 @@ const styles = StyleSheet.create({
   weekdays: { flexDirection: 'row' },
   weekday: { flex: 1 },
   weeks: { paddingLeft: 0, paddingRight: 0 },
+  fixedHeightWeeks: { minHeight: MAX_WEEK_COUNT * MIN_TARGET_SIZE },
 });

@@ -3,8 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { MIN_GRID_WIDTH } from '@/components/calendar/calendarLayout';
 import { MonthCalendar } from '@/components/calendar/MonthCalendar';
+import { MIN_GRID_WIDTH } from '@/components/calendar/calendarLayout';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { EmptyMessage } from '@/components/ui/EmptyMessage';

@@ -42,7 +42,7 @@ export function DailyStepsCard({
   const align = isCompact ? 'center' : undefined;
 
   function quickAddSteps(steps: number): void {
-    void impactAsync(ImpactFeedbackStyle.Light);
+    impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
     onQuickAdd(steps);
   }
 
