@@ -25,10 +25,12 @@ export const DRAW_BOW = defineMove({
       stance: HORSE,
       sink: SOFT,
       leftHand: placeHand('chest', 'nearAcross', 'back', {
-        offset: { x: 0.03, y: 0.02, z: 0.05 },
+        ...ELBOW_OUT,
+        offset: { x: 0.03, y: 0.03, z: 0.04 },
       }),
       rightHand: placeHand('chest', 'nearAcross', 'back', {
-        offset: { x: 0.03, y: 0.03, z: -0.015 },
+        ...ELBOW_OUT,
+        offset: { x: 0.03, y: 0.06, z: -0.03 },
       }),
     },
     {
@@ -56,7 +58,7 @@ export const DRAW_BOW = defineMove({
           shape: 'point',
         }),
         rightHand: placeHand('chest', 'near', 'back', {
-          offset: { x: -0.05, z: -0.04 },
+          offset: { y: -0.02, z: -0.03 },
           ...ELBOW_OUT,
           shape: 'fist',
         }),
@@ -78,11 +80,14 @@ export const DRAW_BOW = defineMove({
       cue: `${TEXT}.cues.gather`,
       stance: HORSE,
       sink: SOFT,
-      leftHand: placeHand('belly', 'near', 'up', { ...ELBOW_OUT, offset: { y: -0.02, z: -0.03 } }),
-      // Further forward, because it crosses outside the left hand in the next repetition.
-      rightHand: placeHand('belly', 'near', 'up', {
+      leftHand: placeHand('belly', 'near', ['up', 'back'], {
         ...ELBOW_OUT,
-        offset: { x: -0.04, y: -0.03, z: 0.02 },
+        offset: { x: -0.03, z: -0.05 },
+      }),
+      // Further forward, because it crosses outside the left hand in the next repetition.
+      rightHand: placeHand('belly', 'near', ['up', 'back'], {
+        ...ELBOW_OUT,
+        offset: { x: -0.03, y: -0.03, z: 0.01 },
       }),
     },
   ],
