@@ -1,7 +1,7 @@
 import type { Scenario } from './scenario';
 import { createFile, pickFile } from '../browser/support/files';
 import { getButton } from '../browser/support/locators';
-import { damageDocument, failStorageWrites } from '../browser/support/storageFaults';
+import { damageDocument, failStorageWrites } from '../browser/support/storage';
 
 const path = '/settings/backup';
 

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 
 export function navigateToToday(): void {
   if (router.canDismiss()) {
-    router.dismissAll();
-    router.navigate('/');
+    // A single action, so that a screen which prevents its removal blocks the whole navigation.
+    router.dismissTo('/');
   } else {
     router.replace('/');
   }

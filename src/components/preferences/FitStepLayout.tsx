@@ -52,7 +52,9 @@ export function FitStepLayout({
         <Heading variant={isCompact ? 'subheading' : 'heading'}>
           {t(`preferences.${step}.question`)}
         </Heading>
-        <Text color="secondaryText">{t(`preferences.${step}.hint`)}</Text>
+        <Text variant={isCompact ? 'caption' : 'body'} color="secondaryText">
+          {t(`preferences.${step}.hint`)}
+        </Text>
       </View>
       {children}
     </StackScreen>

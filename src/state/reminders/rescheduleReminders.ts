@@ -6,7 +6,11 @@ import type { LocalTime } from '@/domain/time/timeZone';
 import { DOCUMENTS } from '@/storage/documents';
 
 import { getReminderText } from './reminderText';
-import { reminderProblemChanged, selectReminderProblem } from './remindersSlice';
+import {
+  type ReminderProblem,
+  reminderProblemChanged,
+  selectReminderProblem,
+} from './remindersSlice';
 import { getPageByDate } from '../pages';
 import { changeDocument } from '../persistence/changeDocument';
 import { loadDocuments } from '../persistence/loadDocuments';
@@ -51,20 +55,30 @@ function replaceSchedule(time: LocalTime | null): AppThunk<Promise<void>> {
   };
 }
 
-/** Rechecks the permission and replaces the pending reminders. Never rejects. */
-export function rescheduleReminders(): AppThunk<Promise<void>> {
+function applySettings(): AppThunk<Promise<ReminderProblem | null>> {
   return async (dispatch, getState, { services }) => {
-    // Unreadable settings default to disabled, which would cancel the user's reminders.
-    if (!selectIsLoaded(getState(), DOCUMENTS.reminder.name)) return;
-
     const { enabled, time } = selectReminderSettings(getState());
     const needsPermission = enabled || selectReminderProblem(getState()) === 'permissionDenied';
     try {
       const isDenied = needsPermission && !(await services.reminders.hasPermission());
       await dispatch(replaceSchedule(enabled && !isDenied ? time : null));
-      dispatch(reminderProblemChanged(isDenied ? 'permissionDenied' : null));
+      return isDenied ? 'permissionDenied' : null;
     } catch {
-      dispatch(reminderProblemChanged('schedulingFailed'));
+      return 'schedulingFailed';
     }
+  };
+}
+
+/** Rechecks the permission and replaces the pending reminders. Never rejects. */
+export function rescheduleReminders(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    // Unreadable settings default to disabled, which would cancel the user's reminders.
+    if (!selectIsLoaded(getState(), DOCUMENTS.reminder.name)) return;
+
+    const initialProblem = selectReminderProblem(getState());
+    const problem = await dispatch(applySettings());
+    // The result of a permission request that ended during this run is the newer one.
+    const isStale = selectReminderProblem(getState()) !== initialProblem;
+    if (!isStale) dispatch(reminderProblemChanged(problem));
   };
 }

@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { createExpoReminders } from '@/services/reminders/expoReminders';
@@ -16,7 +16,7 @@ const notifications = vi.hoisted(() => ({
 }));
 
 vi.mock('expo-notifications', () => notifications);
-vi.mock('react-native', () => ({ Platform: {} }));
+vi.mock('react-native', () => ({ Linking: { openSettings: vi.fn() }, Platform: {} }));
 
 const TEXT = { channelName: 'Daily reminder', title: 'Time to move', body: 'A few calm minutes.' };
 const FRIDAY = { date: '2027-01-08', time: '09:05', epochMs: Date.parse('2027-01-08T14:05Z') };
@@ -183,5 +183,13 @@ describe('addTapListener', () => {
     removeListener();
 
     expect(remove).toHaveBeenCalledOnce();
+  });
+});
+
+describe('openSystemSettings', () => {
+  it("opens the app's page in the system settings", async () => {
+    await reminders.openSystemSettings();
+
+    expect(Linking.openSettings).toHaveBeenCalledOnce();
   });
 });

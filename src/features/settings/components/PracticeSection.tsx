@@ -1,5 +1,5 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Compass from 'lucide-react-native/icons/compass';
-import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,7 +38,7 @@ export function PracticeSection(): ReactElement {
         />
         <ProfileSwitch
           field="mirrorDefault"
-          icon={FlipHorizontal2}
+          icon={ArrowLeftRight}
           title={t('settings.practice.mirror')}
           detail={t('settings.practice.mirrorDetail')}
         />

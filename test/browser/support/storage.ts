@@ -19,3 +19,10 @@ export async function failStorageWrites(page: Page) {
 export async function damageDocument(page: Page, documentName: string) {
   await page.evaluate((key) => localStorage.setItem(key, '[{"id":'), getStorageKey(documentName));
 }
+
+export function readStoredDocument(page: Page, documentName: string) {
+  return page.evaluate(
+    (key) => JSON.parse(localStorage.getItem(key) ?? 'null'),
+    getStorageKey(documentName),
+  );
+}
