@@ -1,0 +1,53 @@
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { impactAsync } from 'expo-haptics';
+
+import { selectStepEntriesByDate } from '@/state/stepEntries';
+import { selectWeightEntries } from '@/state/weightEntries';
+
+import { renderApp } from './support/renderApp';
+import { TODAY } from '../stand-ins/records';
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(() => Promise.resolve()),
+}));
+
+function getButton(name: string) {
+  return screen.getByRole('button', { name });
+}
+
+test('quick-add gives haptic feedback', async () => {
+  await renderApp('/progress');
+
+  await fireEventAsync.press(getButton('Add 500 steps'));
+
+  expect(impactAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a double tap on Save adds one step entry', async () => {
+  const { store } = await renderApp('/progress');
+  fireEvent.press(getButton('Add steps'));
+  fireEvent.changeText(screen.getByLabelText('Number of steps'), '2500');
+  const saveButton = getButton('Save');
+
+  await act(async () => {
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+  });
+
+  expect(selectStepEntriesByDate(store.getState(), TODAY)).toMatchObject([{ steps: 2500 }]);
+});
+
+test('a weight is saved on the date picked in the calendar', async () => {
+  const { store } = await renderApp('/progress?section=weight');
+
+  fireEvent.press(getButton('Add weight'));
+  fireEvent.changeText(screen.getByLabelText('Weight (kg)'), '93,5');
+  fireEvent.press(getButton('Date · Today'));
+  fireEvent.press(screen.getByLabelText('Monday, January 4'));
+  await fireEventAsync.press(getButton('Save'));
+
+  expect(selectWeightEntries(store.getState())).toMatchObject([
+    { date: '2027-01-04', weightKg: 93.5 },
+  ]);
+});
