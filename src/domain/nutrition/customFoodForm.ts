@@ -4,11 +4,15 @@ import type { Nutrient } from './nutrients';
 import { type NumberParseError, parseDecimal } from '../numbers/parseNumber';
 import { type CustomFood, CustomFoodSchema, NUTRIENT_RANGES } from '../records/customFood';
 
-export type CustomFoodField = 'name' | 'servingLabel' | Nutrient;
+type TextFieldName = 'name' | 'servingLabel';
+
+export type CustomFoodField = TextFieldName | Nutrient;
 
 export type CustomFoodFormValues = Record<CustomFoodField, string>;
 
-export type CustomFoodFormErrors = Partial<Record<CustomFoodField, NumberParseError | 'tooLong'>>;
+export type CustomFoodFormErrors = Partial<
+  Record<TextFieldName, 'empty' | 'tooLong'> & Record<Nutrient, NumberParseError>
+>;
 
 export type CustomFoodFormResult =
   | { success: true; fields: Pick<CustomFood, CustomFoodField> }
@@ -18,7 +22,7 @@ export type CustomFoodFormResult =
 export function parseCustomFoodForm(values: CustomFoodFormValues): CustomFoodFormResult {
   const errors: CustomFoodFormErrors = {};
 
-  function parseText(field: 'name' | 'servingLabel'): string {
+  function parseText(field: TextFieldName): string {
     const text = values[field].trim();
     if (!v.is(CustomFoodSchema.entries[field], text)) errors[field] = text ? 'tooLong' : 'empty';
     return text;

@@ -43,14 +43,14 @@ function getErrorMessage(
   errors: CustomFoodFormErrors,
   t: TFunction,
 ): string | undefined {
-  const error = errors[field];
-  if (error === undefined) return undefined;
   if (field === 'name' || field === 'servingLabel') {
-    return error === 'tooLong'
+    if (errors[field] === undefined) return undefined;
+    return errors[field] === 'tooLong'
       ? t('nutrition.customFood.errors.tooLong', { max: MAX_LENGTH_BY_FIELD[field] })
       : t('nutrition.customFood.errors.nameRequired');
   }
-  return getNumberErrorMessage(error, NUTRIENT_RANGES[field], t);
+  const error = errors[field];
+  return error && getNumberErrorMessage(error, NUTRIENT_RANGES[field], t);
 }
 
 function formatFormValues(
