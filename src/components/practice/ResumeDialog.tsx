@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PlayerState } from '@/domain/records/playerState';
-import { joinPhrases } from '@/localization/formatters';
 import { useAppDispatch } from '@/state/hooks';
 import { endPractice } from '@/state/playerSnapshot';
 
 import { usePracticeName } from './usePracticeName';
-import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
 
 type ResumeDialogProps = { snapshot: PlayerState; onResume: () => void; onDeclined?: () => void };
 
@@ -16,6 +16,7 @@ export function ResumeDialog({ snapshot, onResume, onDeclined }: ResumeDialogPro
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const getPracticeName = usePracticeName();
+  const position = { number: snapshot.stepIndex + 1, total: snapshot.steps.length };
 
   function declineResume(): void {
     void dispatch(endPractice(snapshot, 'partial'));
@@ -23,16 +24,17 @@ export function ResumeDialog({ snapshot, onResume, onDeclined }: ResumeDialogPro
   }
 
   return (
-    <ConfirmDialog
+    <Dialog
       title={t('player.resume.title')}
-      message={joinPhrases(
-        getPracticeName(snapshot),
-        t('player.moveNumber', { number: snapshot.stepIndex + 1, total: snapshot.steps.length }),
-      )}
-      confirmLabel={t('player.resume.confirm')}
-      cancelLabel={t('player.resume.decline')}
-      onConfirm={onResume}
-      onCancel={declineResume}
+      message={`${getPracticeName(snapshot)}\n${t('player.moveNumber', position)}`}
+      actions={
+        <>
+          <Button label={t('player.resume.confirm')} onPress={onResume} />
+          <Button label={t('player.resume.decline')} variant="secondary" onPress={declineResume} />
+        </>
+      }
+      // It requires an answer: a stray tap outside the dialog must not end the run.
+      onClose={() => undefined}
     />
   );
 }

@@ -9,7 +9,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-type ControlButtonProps = {
+export type ControlButtonProps = {
   icon: LucideIcon;
   /** The accessible name, also when `hidesLabel` is true. */
   label: string;
@@ -17,6 +17,8 @@ type ControlButtonProps = {
   isPrimary?: boolean;
   /** The disc diameters of the whole row, so that the discs share a center line. */
   sizes: { primary: number; secondary: number };
+  /** The width that the control takes before the row shares out the remainder equally. */
+  baseWidth?: number;
   /** Makes the control a switch. */
   checked?: boolean;
   onPress: () => void;
@@ -28,6 +30,7 @@ export function ControlButton({
   hidesLabel,
   isPrimary,
   sizes,
+  baseWidth = 0,
   checked,
   onPress,
 }: ControlButtonProps): ReactElement {
@@ -41,7 +44,7 @@ export function ControlButton({
       role={checked === undefined ? 'button' : 'switch'}
       aria-label={label}
       aria-checked={checked}
-      style={[styles.control, !hidesLabel && styles.labeledControl]}
+      style={[styles.control, { flexBasis: baseWidth }]}
       onPress={onPress}
     >
       <View style={[styles.disc, discSize, isPrimary && styles.primary, checked && styles.checked]}>
@@ -62,8 +65,7 @@ export function ControlButton({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  control: { alignItems: 'center' },
-  labeledControl: { flex: 1 },
+  control: { flexGrow: 1, alignItems: 'center' },
   disc: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -4,8 +4,10 @@ import type { Language } from '../language';
 import type { MoveSchedule, ScheduledCue } from '../movement/moveSchedule';
 import { getDisplayedSide, type Side, SIDES } from '../movement/moveTiming';
 
-/** A cue that would be visible for less time after a spoken line is not captioned. */
-const MIN_CAPTION_SEC = 1;
+/** The share of a cue's motion that may pass before the cue is left for a later repetition. */
+const MAX_DELAY_RATIO = 0.5;
+/** The same for the first repetition, whose cues wait for the move's name. */
+const MAX_OPENING_DELAY_RATIO = 0.8;
 
 export type MoveScriptInput = {
   schedule: MoveSchedule;
@@ -53,10 +55,11 @@ function isLeastSpoken(cue: ScriptCue, cues: ScriptCue[], spokenCues: ScriptCue[
   return countSpoken(cue) === Math.min(...cues.map(countSpoken));
 }
 
-/** A cue starts in the first half of its motion, or anywhere in it if it does not come again. */
 function getLatestStartSec(cue: ScriptCue, cues: ScriptCue[]): number {
   const isLastOccurrence = cues.findLast((other) => isSameCue(other, cue)) === cue;
-  return isLastOccurrence ? cue.endSec : (cue.startSec + cue.endSec) / 2;
+  if (isLastOccurrence) return cue.endSec;
+  const delayRatio = cue.repetitionIndex === 0 ? MAX_OPENING_DELAY_RATIO : MAX_DELAY_RATIO;
+  return cue.startSec + delayRatio * (cue.endSec - cue.startSec);
 }
 
 /** Decides what the coach says during one move. By their estimates, no two lines overlap. */

@@ -18,7 +18,7 @@ import { listSafetyInstructions } from '../model/phaseScript';
 /** Previews the next move. The lead-in adds how to set up safely, which a small stage shows alone. */
 export function RestStage(): ReactElement {
   const { t } = useTranslation();
-  const { size, nameFontSize } = usePlayerLayout();
+  const { size, safetyFontSize } = usePlayerLayout();
   const { teacherView } = useAppSelector(selectProfile);
   const { move, version } = useCurrentStep();
   const mirrored = usePlayerSelector(({ run }) => run.mirrored);
@@ -39,7 +39,7 @@ export function RestStage(): ReactElement {
           variant="bodyStrong"
           align="center"
           texts={[safetyText]}
-          maxFontSize={nameFontSize}
+          maxFontSize={safetyFontSize}
           boxStyle={showsTeacher ? styles.safetyBelowTeacher : styles.safety}
         >
           {safetyText}
@@ -51,5 +51,5 @@ export function RestStage(): ReactElement {
 
 const styles = StyleSheet.create({
   safety: { flex: 1 },
-  safetyBelowTeacher: { flex: 0.7, marginHorizontal: SPACING.sm },
+  safetyBelowTeacher: { flex: 0.55, marginHorizontal: SPACING.sm },
 });

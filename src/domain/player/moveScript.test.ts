@@ -1,0 +1,129 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import { findAnnouncement, getCaption, listCurrentCueTexts } from './captions';
+import { type CoachScript, createMoveScript, type MoveScriptInput } from './moveScript';
+import { createMoveSchedule } from '../movement/moveSchedule';
+import type { SidePattern } from '../movement/moveTiming';
+
+/** A 48-second move of two cued poses. */
+function buildScript(pattern: SidePattern, poseSec: number, fields: Partial<MoveScriptInput> = {}) {
+  const poses = [
+    { seconds: poseSec, cueIndex: 1 },
+    { seconds: poseSec, cueIndex: 0 },
+  ];
+  return createMoveScript({
+    schedule: createMoveSchedule({ pattern, poses }, 48, 'normal'),
+    language: 'en',
+    mirrored: false,
+    maxCueRepeatCount: 1,
+    name: 'March',
+    halfwayText: 'Halfway.',
+    sideChangeText: 'Change sides.',
+    countWords: ['Three', 'Two', 'One'],
+    getCueText: (cueIndex, side) =>
+      cueIndex === 0 ? `Lift your ${side} knee.` : 'Set it down softly.',
+    ...fields,
+  });
+}
+
+function listSpokenCues({ lines }: CoachScript) {
+  return lines.filter(({ kind }) => kind === 'cue');
+}
+
+const scriptArbitrary = fc
+  .tuple(
+    fc.constantFrom('symmetric', 'alternating', 'sided'),
+    fc.double({ min: 0.5, max: 10, noNaN: true }),
+    fc.constantFrom(1, 2, Infinity),
+  )
+  .map(([pattern, poseSec, maxCueRepeatCount]) =>
+    buildScript(pattern, poseSec, { maxCueRepeatCount }),
+  );
+
+describe('createMoveScript', () => {
+  it('never overlaps two lines', () => {
+    fc.assert(
+      fc.property(scriptArbitrary, ({ lines }) =>
+        lines.every((line, index) => line.startSec >= (lines[index - 1]?.endSec ?? 0)),
+      ),
+    );
+  });
+
+  it('starts a cue only while the teacher performs it', () => {
+    fc.assert(
+      fc.property(scriptArbitrary, (script) =>
+        listSpokenCues(script).every(
+          (line) =>
+            script.cues.findLast((cue) => cue.startSec <= line.startSec)?.text === line.text,
+        ),
+      ),
+    );
+  });
+
+  it('announces the change of sides at halfway and talks through the second side', () => {
+    const { lines } = buildScript('sided', 4);
+
+    expect(lines.slice(3, 6)).toMatchObject([
+      { text: 'Change sides.', startSec: 24 },
+      { text: 'Lift your right knee.' },
+      { text: 'Set it down softly.' },
+    ]);
+  });
+
+  it('spreads the cues of a quick move over later repetitions', () => {
+    expect(listSpokenCues(buildScript('symmetric', 0.5))).toMatchObject([
+      { text: 'Set it down softly.' },
+      { text: 'Lift your left knee.', startSec: expect.closeTo(2, 0) },
+    ]);
+  });
+
+  it('swaps the sides and keeps the timing when mirrored', () => {
+    const swapSide = (text: string) =>
+      text.replace(/left|right/, (side) => (side === 'left' ? 'right' : 'left'));
+    const { lines } = buildScript('alternating', 1.5);
+
+    expect(buildScript('alternating', 1.5, { mirrored: true }).lines).toEqual(
+      lines.map((line) => ({ ...line, text: swapSide(line.text) })),
+    );
+  });
+});
+
+describe('captions', () => {
+  it('show each cue while it is spoken', () => {
+    fc.assert(
+      fc.property(scriptArbitrary, (script) =>
+        listSpokenCues(script).every(
+          ({ text, startSec, endSec }) => getCaption(script, (startSec + endSec) / 2) === text,
+        ),
+      ),
+    );
+  });
+
+  it('keep following the teacher after the coach falls silent', () => {
+    const script = buildScript('alternating', 4);
+
+    expect([33, 37, 41].map((elapsedSec) => getCaption(script, elapsedSec))).toEqual([
+      'Lift your left knee.',
+      'Set it down softly.',
+      'Lift your right knee.',
+    ]);
+  });
+
+  it('list the steps of the current side', () => {
+    expect(listCurrentCueTexts(buildScript('sided', 4), 30)).toEqual([
+      'Lift your right knee.',
+      'Set it down softly.',
+    ]);
+  });
+
+  it('announce the change of sides only while it is spoken', () => {
+    const script = buildScript('sided', 4);
+
+    expect([23, 24.5, 27].map((elapsedSec) => findAnnouncement(script, elapsedSec))).toEqual([
+      undefined,
+      'Change sides.',
+      undefined,
+    ]);
+  });
+});
