@@ -3,11 +3,14 @@ import { expect } from '@playwright/test';
 import { launchApp, relaunchApp } from './support/app';
 import { test } from './support/fixtures';
 import { getButton, getVisibleText } from './support/locators';
-import { createEnrollment, createPracticeLog } from '../stand-ins/practiceRecords';
+import { buildEnrollment, buildPracticeLog } from '../stand-ins/records';
 
 const data = {
-  seasonEnrollments: [createEnrollment('consistency', '2027-01-04')],
-  practiceLogs: [createPracticeLog('2027-01-04'), createPracticeLog('2027-01-05')],
+  seasonEnrollments: [buildEnrollment({ seasonId: 'consistency', startDate: '2027-01-04' })],
+  practiceLogs: [
+    buildPracticeLog({ id: '2027-01-04', date: '2027-01-04' }),
+    buildPracticeLog({ id: '2027-01-05', date: '2027-01-05' }),
+  ],
 };
 
 test('a missed day shows the plan and no warning', { tag: '@acceptance' }, async ({ page }) => {

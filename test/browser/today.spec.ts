@@ -3,14 +3,14 @@ import { expect, type Page } from '@playwright/test';
 import { launchApp, setAppVisibility } from './support/app';
 import { test } from './support/fixtures';
 import { getButton, getVisibleText } from './support/locators';
-import { createEnrollment, createPracticeLog } from '../stand-ins/practiceRecords';
+import { buildEnrollment, buildPracticeLog } from '../stand-ins/records';
 
 async function launchOnSundayNight(page: Page) {
   await launchApp(page, {
     time: '2027-01-10T23:58:00Z',
     data: {
-      seasonEnrollments: [createEnrollment('balance', '2027-01-04')],
-      practiceLogs: [createPracticeLog('2027-01-08')],
+      seasonEnrollments: [buildEnrollment({ seasonId: 'balance', startDate: '2027-01-04' })],
+      practiceLogs: [buildPracticeLog({ id: '2027-01-08', date: '2027-01-08' })],
     },
   });
   await expect(getButton(page, 'Move anyway')).toBeVisible();
@@ -42,7 +42,9 @@ test('the plan and the week roll over on return from the background', async ({ p
 });
 
 test('a partial practice marks the day without calling it done', async ({ page }) => {
-  const practiceLogs = [createPracticeLog('2027-01-08', { status: 'partial', completedMoves: 1 })];
+  const practiceLogs = [
+    buildPracticeLog({ date: '2027-01-08', status: 'partial', completedMoves: 1 }),
+  ];
   await launchApp(page, { data: { practiceLogs } });
 
   await expect(page.getByRole('img', { name: 'Today · Practiced' })).toBeVisible();

@@ -1,7 +1,9 @@
 import type { Scenario } from './scenario';
-import { createEnrollment } from '../stand-ins/practiceRecords';
+import { buildEnrollment } from '../stand-ins/records';
 
-const data = { seasonEnrollments: [createEnrollment('balance', '2026-12-29')] };
+const data = {
+  seasonEnrollments: [buildEnrollment({ seasonId: 'balance', startDate: '2026-12-29' })],
+};
 
 export const scenarios: Scenario[] = [
   { name: 'seasons-list', path: '/seasons', data },

@@ -1,5 +1,5 @@
 import type { Scenario } from './scenario';
-import { createEnrollment, createPracticeLog } from '../stand-ins/practiceRecords';
+import { buildEnrollment, buildPracticeLog } from '../stand-ins/records';
 
 const practicedDates = ['2027-01-04', '2027-01-06', '2027-01-08'];
 
@@ -10,8 +10,8 @@ export const scenarios: Scenario[] = [
     path: '/',
     data: {
       profile: { comfort: 'standing' },
-      seasonEnrollments: [createEnrollment('consistency', '2026-12-29')],
-      practiceLogs: practicedDates.map((date) => createPracticeLog(date)),
+      seasonEnrollments: [buildEnrollment({ seasonId: 'consistency', startDate: '2026-12-29' })],
+      practiceLogs: practicedDates.map((date) => buildPracticeLog({ id: date, date })),
       stepEntries: [
         { id: 's', date: '2027-01-08', steps: 12_500, createdAt: '2027-01-08T09:00:00Z' },
       ],
@@ -33,14 +33,18 @@ export const scenarios: Scenario[] = [
     name: 'today-rest-day',
     path: '/',
     time: '2027-01-10T10:00:00Z',
-    data: { seasonEnrollments: [createEnrollment('balance', '2026-12-29')] },
+    data: {
+      seasonEnrollments: [buildEnrollment({ seasonId: 'balance', startDate: '2026-12-29' })],
+    },
   },
   {
     name: 'today-season-summary',
     path: '/',
     data: {
-      seasonEnrollments: [createEnrollment('bloom', '2026-12-10')],
-      practiceLogs: ['2027-01-04', '2027-01-06'].map((date) => createPracticeLog(date)),
+      seasonEnrollments: [buildEnrollment({ seasonId: 'bloom', startDate: '2026-12-10' })],
+      practiceLogs: ['2027-01-04', '2027-01-06'].map((date) =>
+        buildPracticeLog({ id: date, date }),
+      ),
     },
   },
 ];

@@ -122,6 +122,15 @@ describe('resetAllData', () => {
     expect(selectProfile(store.getState())).toMatchObject({ onboardingDone: false, locale: 'ja' });
   });
 
+  it('deletes the cached copy of the last export', async () => {
+    const store = await launchStore(oldBackup);
+    await store.services.files.shareJsonFile('backup.json', '{}');
+
+    await store.dispatch(resetAllData());
+
+    expect(store.services.files.sharedFiles).toEqual([]);
+  });
+
   it('removes every old key, including the snapshot and set-aside copies', async () => {
     const store = await launchStore({ ...oldBackup, playerState: buildSnapshot() });
     await store.storage.set(getStorageKey('damaged/routines/1'), '[{"id');

@@ -8,7 +8,7 @@ import { selectPlannedSessionId, selectPracticePlan } from '@/state/practicePlan
 import type { PartialStoredData } from '../../stand-ins/createStoredValues';
 import { createTestServices } from '../../stand-ins/createTestServices';
 import { launchStore } from '../../stand-ins/launchStore';
-import { createEnrollment } from '../../stand-ins/practiceRecords';
+import { buildEnrollment } from '../../stand-ins/records';
 
 async function getPlannedSessionId(data: PartialStoredData, date = '2027-01-08') {
   const services = createTestServices();
@@ -40,12 +40,12 @@ describe('the planned session', () => {
     ['2027-01-08', 'seated-2'],
     ['2027-01-10', null],
   ])('in a season, follows the weekday of %s', async (date, expectedId) => {
-    const seasonEnrollments = [createEnrollment('balance', '2027-01-05')];
+    const seasonEnrollments = [buildEnrollment({ seasonId: 'balance', startDate: '2027-01-05' })];
     expect(await getPlannedSessionId({ seasonEnrollments }, date)).toBe(expectedId);
   });
 
   test('an unknown season falls back to the suggestion', async () => {
-    const seasonEnrollments = [createEnrollment('winter', '2027-01-05')];
+    const seasonEnrollments = [buildEnrollment({ seasonId: 'winter', startDate: '2027-01-05' })];
     expect(await getPlannedSessionId({ seasonEnrollments })).toBe('seated-1');
   });
 
@@ -88,7 +88,7 @@ describe('the initial version of a move', () => {
     ['yoga-1', 5],
     ['seated-1', 0],
   ])('in the Reset season for chair comfort, %s has %i easier moves', async (id, expectedCount) => {
-    const seasonEnrollments = [createEnrollment('reset', '2027-01-05')];
+    const seasonEnrollments = [buildEnrollment({ seasonId: 'reset', startDate: '2027-01-05' })];
     expect(await listEasierMoveIds(id, { seasonEnrollments })).toHaveLength(expectedCount);
   });
 });
