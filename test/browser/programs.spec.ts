@@ -66,9 +66,9 @@ test('a move steps pose by pose with the cue of each pose and side', async ({ pa
   await expect(cue).toHaveText('Brush the knee and push.');
 
   await getButton(page, 'Previous pose').click();
-  await expect(cue).toHaveText('Left heel forward.');
+  await expect(cue).toHaveText('Left heel steps out.');
   await page.getByRole('radio', { name: 'Right first' }).click();
-  await expect(cue).toHaveText('Right heel forward.');
+  await expect(cue).toHaveText('Right heel steps out.');
   await getButton(page, 'Next pose').click();
 
   await expect(getVisibleText(page, 'Pose 2 of 5 · Right side · Exhale')).toBeVisible();
