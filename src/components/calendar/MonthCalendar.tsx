@@ -38,21 +38,17 @@ export function MonthCalendar({
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { width: windowWidth } = useWindowDimensions();
-  // Where its parent is too narrow, the grid extends into the parent's padding.
+  // Where its parent is too narrow, the calendar extends into the parent's padding.
   const minWidth = Math.min(MIN_GRID_WIDTH, windowWidth - SPACING.xs);
 
   return (
-    <View style={styles.calendar}>
+    <View style={[styles.calendar, { minWidth }]}>
       <MonthHeader
         month={month}
         maxMonth={getYearMonth(dayOptions.today)}
         onChange={onChangeMonth}
       />
-      <View
-        role="radiogroup"
-        aria-label={t('calendar.chooseDate')}
-        style={[styles.grid, { minWidth }]}
-      >
+      <View role="radiogroup" aria-label={t('calendar.chooseDate')} style={styles.grid}>
         <View aria-hidden style={styles.weekdays}>
           {listWeekDates(dayOptions.today).map((date) => (
             <Text
@@ -86,8 +82,8 @@ export function MonthCalendar({
 }
 
 const styles = StyleSheet.create({
-  calendar: { gap: SPACING.md },
-  grid: { alignSelf: 'center', gap: SPACING.xs, width: '100%' },
+  calendar: { alignSelf: 'center', gap: SPACING.md, width: '100%' },
+  grid: { gap: SPACING.xs },
   weekdays: { flexDirection: 'row' },
   weekday: { flex: 1 },
   weeks: { paddingLeft: 0, paddingRight: 0 },

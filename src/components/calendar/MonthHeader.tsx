@@ -53,6 +53,11 @@ export function MonthHeader({ month, maxMonth, onChange }: MonthHeaderProps): Re
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
+  },
   title: { flex: 1 },
 });

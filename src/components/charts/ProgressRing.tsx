@@ -39,7 +39,7 @@ export function ProgressRing({ ratio, size, label, children }: ProgressRingProps
           )}
         </Svg>
       </View>
-      {children}
+      <View style={styles.content}>{children}</View>
     </View>
   );
 }
@@ -47,4 +47,5 @@ export function ProgressRing({ ratio, size, label, children }: ProgressRingProps
 const styles = StyleSheet.create({
   ring: { alignItems: 'center', justifyContent: 'center' },
   arcs: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
+  content: { alignItems: 'center', zIndex: 1 },
 });

@@ -14,11 +14,12 @@ import { useFormatters } from '@/localization/useFormatters';
 import { selectGoals } from '@/state/goals';
 import { useAppSelector } from '@/state/hooks';
 import { createStylesHook } from '@/theme/createStylesHook';
-import { SPACING } from '@/theme/metrics';
+import { RADIUS, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
 const QUICK_ADD_STEP_COUNTS = [500, 1000];
 const RING_SIZE = 128;
+const RING_CENTER_SIZE = 104;
 const MAX_RING_TEXT_SCALE = 1.3;
 
 type DailyStepsCardProps = {
@@ -54,9 +55,11 @@ export function DailyStepsCard({
           size={RING_SIZE}
           label={t('progress.steps.ringDescription', { total: totalSteps, goal, percent })}
         >
-          <Text variant="heading" color="accent" maxScale={MAX_RING_TEXT_SCALE}>
-            {percent}
-          </Text>
+          <View style={styles.ringCenter}>
+            <Text variant="heading" color="accent" maxScale={MAX_RING_TEXT_SCALE}>
+              {percent}
+            </Text>
+          </View>
         </ProgressRing>
         <View accessible style={styles.totals}>
           <Text variant="display" align={align}>
@@ -94,6 +97,14 @@ export function DailyStepsCard({
 const useStyles = createStylesHook((colors) => ({
   summary: { alignItems: 'center', gap: SPACING.sm, paddingBottom: SPACING.xs },
   summaryRow: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.xl },
+  ringCenter: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: RING_CENTER_SIZE,
+    height: RING_CENTER_SIZE,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.card,
+  },
   totals: { flexShrink: 1 },
   actions: { gap: SPACING.sm },
   quickAddButton: { minWidth: 120, paddingHorizontal: SPACING.sm, backgroundColor: colors.card },
