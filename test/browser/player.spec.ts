@@ -105,9 +105,8 @@ test(
     await advancePlayer(page, 12);
     const expectedCountdown = await getCountdown(page).innerText();
 
-    await page.goto('about:blank');
+    await page.goto('/');
     await page.clock.resume();
-    await relaunchApp(page);
     await expect(page.getByRole('dialog', { name: 'Resume your session?' })).toBeVisible();
     await freezeClock(page);
     await getButton(page, 'Resume').click();
@@ -146,14 +145,14 @@ test('the teacher moves only while the player plays', async ({ page }) => {
 test('view and pace are remembered', async ({ page }) => {
   await openMove(page);
   await getButton(page, 'Options').click();
-  await page.getByRole('radio', { name: 'Behind' }).click();
+  await page.getByRole('radio', { name: 'Back view' }).click();
   await page.getByRole('radio', { name: 'Slower' }).click();
 
   await relaunchApp(page);
   await getButton(page, 'Resume').click();
   await getButton(page, 'Options').click();
 
-  await expect(page.getByRole('radio', { checked: true })).toHaveText(['Behind', 'Slower']);
+  await expect(page.getByRole('radio', { checked: true })).toHaveText(['Back view', 'Slower']);
 });
 
 test('Reduce Motion shows a still pose, the steps as text and a plain number', async ({ page }) => {

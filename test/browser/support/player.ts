@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 /** Shorter than the gap that the player treats as an interruption. */
 const CLOCK_STEP_MS = 4000;
+const FREEZE_JUMP_MS = 3000;
 
 export function getPlayerPath(sourceId: string, sourceType = 'session') {
   return `/player?sourceType=${sourceType}&sourceId=${sourceId}`;
@@ -12,9 +13,9 @@ export function getCountdown(page: Page) {
   return page.getByRole('timer');
 }
 
-/** Stops the page's clock up to a second from now. Only `advancePlayer` moves it afterwards. */
+/** Stops the page's clock after a jump, since Playwright cannot pause at a time that has passed. */
 export async function freezeClock(page: Page) {
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + FREEZE_JUMP_MS);
 }
 
 /** Jumps ahead without drawing the frames in between. Call `freezeClock` first. */

@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@/domain/language';
 import { isActive } from '@/domain/player/timeline';
 import type { PracticeSource } from '@/domain/records/practiceLog';
 import { createPlayerController } from '@/features/player/model/playerController';
@@ -7,9 +8,13 @@ import { selectPracticeLogsByMonth } from '@/state/practiceLogs';
 import { type RoutineInput, saveRoutine } from '@/state/routines';
 
 import { launchStore, type TestStore } from '../../stand-ins/launchStore';
-import { loadTranslator } from '../../stand-ins/localeFiles';
+import { loadTranslator, localeFiles } from '../../stand-ins/localeFiles';
 
 export const t = loadTranslator('en');
+
+export const translatedLanguages = LANGUAGES.filter((language) =>
+  localeFiles.keys().includes(`./${language}/player.json`),
+);
 
 /** Opens the player as its screen does. The store's test clock drives it. */
 export async function openPlayer(store: TestStore, params: Record<string, unknown>) {

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { MOVES } from '@/data/moves/catalog';
 import { PROGRAMS } from '@/data/sessions/programs';
 import { getSession } from '@/data/sessions/sessions';
-import { type Language, LANGUAGES } from '@/domain/language';
+import type { Language } from '@/domain/language';
 import { MOVE_VERSIONS } from '@/domain/movement/moveTiming';
 import { createTimeline, startPhase } from '@/domain/player/timeline';
 import type { PlayerRun } from '@/domain/records/playerState';
@@ -12,9 +12,9 @@ import { REST_SEC_OPTIONS, WORK_SEC_OPTIONS } from '@/domain/records/routine';
 import { createCoach } from '@/features/player/model/coach';
 import { createPhaseScript, listSafetyInstructions } from '@/features/player/model/phaseScript';
 
-import { recordSpeech } from './playerHarness';
+import { recordSpeech, translatedLanguages } from './playerHarness';
 import { createTestServices } from '../../stand-ins/createTestServices';
-import { loadTranslator, localeFiles } from '../../stand-ins/localeFiles';
+import { loadTranslator } from '../../stand-ins/localeFiles';
 import { buildSnapshot } from '../../stand-ins/records';
 
 const TICK_MS = 100;
@@ -33,9 +33,6 @@ const CHARACTERS_PER_SEC: Record<Language, number> = {
   zh: 4.6,
 };
 
-const translatedLanguages = LANGUAGES.filter((language) =>
-  localeFiles.keys().includes(`./${language}/player.json`),
-);
 const variants = MOVES.flatMap((move) => MOVE_VERSIONS.map((version) => ({ move, version })));
 
 describe.each(translatedLanguages)('at a realistic speaking rate in %s', (locale) => {

@@ -6,9 +6,10 @@ import { Text, type TextProps } from '@/components/ui/Text';
 
 import { fitFontSize, getLineHeight } from '../model/fitFontSize';
 
-type FittedTextProps = TextProps & {
-  /** Every text that the box will show. They share one size, so it does not change between them. */
-  texts: readonly string[];
+export type FittedTextProps = Omit<TextProps, 'children'> & {
+  text: string;
+  /** Texts that take turns in the box. They share one size, so it does not change between them. */
+  alternateTexts?: readonly string[];
   maxFontSize: number;
   /** Must give the box a size that does not depend on its content. */
   boxStyle: StyleProp<ViewStyle>;
@@ -16,20 +17,23 @@ type FittedTextProps = TextProps & {
 
 /** Text as large as its box allows. It scrolls only if it overflows at the smallest size. */
 export function FittedText({
-  texts,
+  text,
+  alternateTexts = [],
   maxFontSize,
   boxStyle,
   ...textProps
 }: FittedTextProps): ReactElement {
   const [box, setBox] = useState<LayoutRectangle>();
-  const fontSize = box ? fitFontSize(texts, box, maxFontSize) : maxFontSize;
+  const fontSize = box ? fitFontSize([text, ...alternateTexts], box, maxFontSize) : maxFontSize;
   return (
     <ScrollArea
       style={boxStyle}
       contentContainerStyle={styles.content}
       onLayout={({ nativeEvent }) => setBox(nativeEvent.layout)}
     >
-      <Text style={{ fontSize, lineHeight: getLineHeight(fontSize) }} {...textProps} />
+      <Text style={{ fontSize, lineHeight: getLineHeight(fontSize) }} {...textProps}>
+        {text}
+      </Text>
     </ScrollArea>
   );
 }

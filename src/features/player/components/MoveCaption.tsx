@@ -12,5 +12,5 @@ export function MoveCaption(): ReactElement {
     getCaption(script, getPhaseElapsedSec(timeline)),
   );
   const texts = [...new Set([...cues, ...lines.filter(isCaptioned)].map(({ text }) => text))];
-  return <Caption texts={texts}>{caption}</Caption>;
+  return <Caption text={caption} alternateTexts={texts} />;
 }

@@ -15,9 +15,5 @@ export function MoveSteps(): ReactElement {
     );
     return findAnnouncement(script, elapsedSec) ?? steps.join('\n');
   });
-  return (
-    <Caption isList texts={[text]}>
-      {text}
-    </Caption>
-  );
+  return <Caption isList text={text} />;
 }

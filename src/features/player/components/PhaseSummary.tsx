@@ -15,7 +15,7 @@ import { usePlayerLayout } from '../hooks/usePlayerLayout';
 /** The name of the current or next move beside the countdown. Remount it for each phase. */
 export function PhaseSummary(): ReactElement {
   const { t } = useTranslation();
-  const { ringSize, restRingSize, nameFontSize } = usePlayerLayout();
+  const { ringSize, restRingSize, nameFontSize, labelVariant } = usePlayerLayout();
   const isRest = usePlayerSelector(({ run }) => run.phase === 'rest');
   const isFirstMove = usePlayerSelector(({ run }) => isLeadIn(run));
   const name = t(useCurrentStep().move.nameKey);
@@ -27,7 +27,7 @@ export function PhaseSummary(): ReactElement {
     <View style={[styles.row, { height }]}>
       <View style={styles.fill}>
         {isRest && (
-          <Text variant="bodyStrong" color="secondaryText">
+          <Text variant={labelVariant} color="secondaryText">
             {t(isFirstMove ? 'player.firstMove' : 'player.upNext')}
           </Text>
         )}
@@ -36,12 +36,10 @@ export function PhaseSummary(): ReactElement {
           aria-level={2}
           variant="heading"
           color="accent"
-          texts={[name]}
+          text={name}
           maxFontSize={nameFontSize}
           boxStyle={styles.fill}
-        >
-          {name}
-        </FittedText>
+        />
       </View>
       <Countdown size={height} />
     </View>

@@ -12,7 +12,8 @@ import { usePlayerLayout } from '../hooks/usePlayerLayout';
 export function RestButtons(): ReactElement {
   const { t } = useTranslation();
   const player = usePlayer();
-  const style = [styles.button, usePlayerLayout().size === 'small' && styles.smallButton];
+  const { isMinimal } = usePlayerLayout();
+  const style = [styles.button, isMinimal && styles.smallButton];
   return (
     <ButtonRow>
       <Button

@@ -7,6 +7,5 @@ import { useCurrentStep } from '../hooks/usePlayer';
 export function RestCaption(): ReactElement {
   const { t } = useTranslation();
   const { move, version } = useCurrentStep();
-  const setup = t(move.versions[version].setupKey);
-  return <Caption texts={[setup]}>{setup}</Caption>;
+  return <Caption text={t(move.versions[version].setupKey)} />;
 }

@@ -15,17 +15,22 @@ import { useCurrentStep, usePlayerSelector } from '../hooks/usePlayer';
 import { usePlayerLayout } from '../hooks/usePlayerLayout';
 import { listSafetyInstructions } from '../model/phaseScript';
 
+/** The height of each safety instruction relative to the teacher's. */
+const SAFETY_LINE_FLEX = 0.25;
+
 /** Previews the next move. The lead-in adds how to set up safely, which a small stage shows alone. */
 export function RestStage(): ReactElement {
   const { t } = useTranslation();
-  const { size, safetyFontSize } = usePlayerLayout();
+  const { isMinimal, stageFontSize } = usePlayerLayout();
   const { teacherView } = useAppSelector(selectProfile);
   const { move, version } = useCurrentStep();
   const mirrored = usePlayerSelector(({ run }) => run.mirrored);
   const steps = usePlayerSelector(({ run }) => run.steps);
   const showsSafety = usePlayerSelector(({ run }) => isLeadIn(run));
-  const showsTeacher = !showsSafety || size !== 'small';
-  const safetyText = listSafetyInstructions(steps, t).join('\n');
+  const showsTeacher = !showsSafety || !isMinimal;
+  const safetyLines = listSafetyInstructions(steps, t);
+  const safetyText = safetyLines.join('\n');
+  const flexGrow = showsTeacher ? safetyLines.length * SAFETY_LINE_FLEX : 1;
 
   return (
     <Stage>
@@ -38,18 +43,15 @@ export function RestStage(): ReactElement {
         <FittedText
           variant="bodyStrong"
           align="center"
-          texts={[safetyText]}
-          maxFontSize={safetyFontSize}
-          boxStyle={showsTeacher ? styles.safetyBelowTeacher : styles.safety}
-        >
-          {safetyText}
-        </FittedText>
+          text={safetyText}
+          maxFontSize={stageFontSize}
+          boxStyle={[styles.safety, { flexGrow }]}
+        />
       )}
     </Stage>
   );
 }
 
 const styles = StyleSheet.create({
-  safety: { flex: 1 },
-  safetyBelowTeacher: { flex: 0.55, marginHorizontal: SPACING.sm },
+  safety: { flexBasis: 0, marginHorizontal: SPACING.xs },
 });

@@ -11,6 +11,7 @@ import { RADIUS, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
 import { BreathDot, type BreathDotProps } from './BreathDot';
+import { FittedText } from './FittedText';
 import { usePlayerSelector } from '../hooks/usePlayer';
 import { usePlayerLayout } from '../hooks/usePlayerLayout';
 
@@ -21,7 +22,7 @@ export function StageLabels({ side, schedule, elapsedSec }: StageLabelsProps): R
   const { t } = useTranslation();
   const styles = useStyles();
   const { reduceMotion } = useTheme();
-  const { labelVariant, labelRowHeight, gap } = usePlayerLayout();
+  const { labelVariant, labelRowHeight, stageFontSize, gap } = usePlayerLayout();
   const isPaused = usePlayerSelector(({ status }) => status === 'paused');
   const breath = usePlayerSelector(
     (timeline) => getMovePhase(schedule, getPhaseElapsedSec(timeline)).breath,
@@ -30,9 +31,12 @@ export function StageLabels({ side, schedule, elapsedSec }: StageLabelsProps): R
   return (
     <View style={[styles.row, { height: labelRowHeight }]}>
       {side && (
-        <Text variant={labelVariant} style={styles.side}>
-          {t(`player.side.${side}`)}
-        </Text>
+        <FittedText
+          variant="subheading"
+          text={t(`player.side.${side}`)}
+          maxFontSize={stageFontSize}
+          boxStyle={styles.side}
+        />
       )}
       <View style={[styles.breath, { paddingHorizontal: gap }]}>
         {!reduceMotion && !isPaused && <BreathDot schedule={schedule} elapsedSec={elapsedSec} />}
@@ -46,7 +50,7 @@ export function StageLabels({ side, schedule, elapsedSec }: StageLabelsProps): R
 
 const useStyles = createStylesHook((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
-  side: { flex: 1, paddingHorizontal: SPACING.xs },
+  side: { flex: 1, alignSelf: 'stretch', marginHorizontal: SPACING.xs },
   breath: {
     flexDirection: 'row',
     alignItems: 'center',

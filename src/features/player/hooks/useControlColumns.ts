@@ -24,7 +24,7 @@ export function useControlColumns(): ControlColumns {
   }
 
   function fitsPanel({ outer, inner, center }: ControlColumns): boolean {
-    return 2 * (outer.baseWidth + inner.baseWidth) + center.baseWidth + SPACING.xs <= panelWidth;
+    return 2 * (outer.baseWidth + inner.baseWidth) + center.baseWidth + SPACING.sm <= panelWidth;
   }
 
   const sizes = { primary: playControlSize, secondary: controlSize };

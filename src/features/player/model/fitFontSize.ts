@@ -47,7 +47,7 @@ function countLines(paragraph: string, lineWidthEm: number): number {
   return lineCount;
 }
 
-function estimateHeight(text: string, width: number, fontSize: number): number {
+export function estimateHeight(text: string, width: number, fontSize: number): number {
   const lineCount = text
     .split('\n')
     .reduce((total, paragraph) => total + countLines(paragraph, width / fontSize), 0);
