@@ -55,3 +55,26 @@ test('a double tap on Export opens one share sheet', async () => {
 
   expect(services.files.sharedFiles).toHaveLength(1);
 });
+
+test('a double tap on Reset all data cannot also confirm it', async () => {
+  const { storage, advanceTime } = await renderApp('/settings');
+  const storedValues = storage.getValues();
+
+  await pressButton(/Reset all data/);
+  await advanceTime(300);
+  await pressButton(/Delete everything/);
+  await advanceTime(100);
+
+  expect(storage.getValues()).toEqual(storedValues);
+});
+
+test('a reset returns to the first launch', async () => {
+  const { advanceTime } = await renderApp('/settings');
+
+  await pressButton(/Reset all data/);
+  await advanceTime(1000);
+  await pressButton(/Delete everything/);
+  await advanceTime(100);
+
+  expect(screen.getByRole('heading', { name: 'Welcome to Quiet Crane' })).toBeOnTheScreen();
+});

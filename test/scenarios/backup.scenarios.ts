@@ -12,7 +12,9 @@ export const scenarios: Scenario[] = [
     path,
     async prepare(page, t) {
       await pickFile(getButton(page, t('backup.restore.action')), 'test/fixtures/backup-v1.json');
-      await page.getByRole('dialog').waitFor();
+      await page
+        .getByRole('button', { name: t('backup.restore.confirm'), exact: true, disabled: false })
+        .waitFor();
     },
   },
   {

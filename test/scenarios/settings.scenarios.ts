@@ -30,7 +30,16 @@ export const scenarios: Scenario[] = [
   createModalScenario('settings-theme', 'settings.display.theme'),
   createModalScenario('settings-units', 'settings.measures.units'),
   createModalScenario('settings-sensitive-areas', 'preferences.sensitiveAreas.title'),
-  createModalScenario('settings-reset', 'backup.reset.action'),
+  {
+    name: 'settings-reset',
+    path,
+    async prepare(page, t) {
+      await openModal(page, t('backup.reset.action'));
+      await page
+        .getByRole('button', { name: t('backup.reset.confirm'), exact: true, disabled: false })
+        .waitFor();
+    },
+  },
   {
     name: 'settings-no-voice',
     path,

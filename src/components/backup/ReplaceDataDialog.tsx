@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactElement, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ReplaceResult } from '@/state/backup/replaceData';
@@ -8,6 +8,9 @@ import { Dialog } from '../ui/Dialog';
 import { ErrorMessage } from '../ui/ErrorMessage';
 import { useShowSnackbar } from '../ui/SnackbarProvider';
 import { useAsyncAction } from '../ui/useAsyncAction';
+
+/** Keeps the second tap of a double tap that opened the dialog from confirming it. */
+const CONFIRM_DELAY_MS = 800;
 
 type ReplaceDataDialogProps = PropsWithChildren<{
   operation: 'restore' | 'reset';
@@ -25,6 +28,12 @@ export function ReplaceDataDialog({
   const { t, i18n } = useTranslation();
   const showSnackbar = useShowSnackbar();
   const [hasFailed, setHasFailed] = useState(false);
+  const [canConfirm, setCanConfirm] = useState(false);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setCanConfirm(true), CONFIRM_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
 
   const [replaceData, isPending] = useAsyncAction(async () => {
     setHasFailed(false);
@@ -52,6 +61,7 @@ export function ReplaceDataDialog({
           <Button
             label={isPending ? t('common.pending') : t(`backup.${operation}.confirm`)}
             variant="destructive"
+            disabled={!canConfirm}
             aria-busy={isPending}
             onPress={replaceData}
           />

@@ -18,7 +18,7 @@ export function WelcomeCard(): ReactElement {
   return (
     <Card variant="hero" style={styles.card}>
       <View style={styles.greeting}>
-        <CraneMark size={isCompact ? 56 : 72} />
+        <CraneMark size={isCompact ? 56 : 64} />
         <Heading level={1} variant={isCompact ? 'subheading' : 'heading'}>
           {t('onboarding.welcome')}
         </Heading>
@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.xl,
   },
   greeting: { flex: 1, gap: SPACING.sm },
-  teacher: { width: '42%', height: 224 },
+  teacher: { width: '42%', height: 204 },
 });
