@@ -8,6 +8,7 @@ import { type Move, MOVE_POSITIONS, type MovePosition } from '@/data/moves/move'
 import { resolveLanguage } from '@/domain/language';
 import { SPACING } from '@/theme/metrics';
 
+import { MoveGrid } from './MoveGrid';
 import { TILE_MARGIN } from './MoveTile';
 import { searchMoves } from './searchMoves';
 import { useMoveColumnCount } from './useMoveColumnCount';
@@ -28,6 +29,13 @@ type MoveLibraryProps = {
   renderMove: (move: Move) => ReactElement;
 };
 
+/** FlashList's own `numColumns` keeps stale row heights when `data` changes, so tiles overlap. */
+function splitIntoRows(moves: readonly Move[], columnCount: number): Move[][] {
+  return Array.from({ length: Math.ceil(moves.length / columnCount) }, (_, rowIndex) =>
+    moves.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+  );
+}
+
 /** A virtualized grid of all moves, with a search field and a position filter. */
 export function MoveLibrary({ header, maxWidth, renderMove }: MoveLibraryProps): ReactElement {
   const { t, i18n } = useTranslation();
@@ -46,10 +54,11 @@ export function MoveLibrary({ header, maxWidth, renderMove }: MoveLibraryProps):
   return (
     <View style={styles.grid}>
       <ScreenList
-        data={moves}
-        numColumns={columnCount}
-        keyExtractor={(move) => move.id}
-        renderItem={({ item }) => renderMove(item)}
+        data={splitIntoRows(moves, columnCount)}
+        keyExtractor={(row) => row.map((move) => move.id).join()}
+        renderItem={({ item: row }) => (
+          <MoveGrid columnCount={columnCount} items={row} renderItem={renderMove} />
+        )}
         ListHeaderComponent={
           <View style={styles.header}>
             {header}

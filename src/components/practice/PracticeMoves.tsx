@@ -7,6 +7,7 @@ import { findMove } from '@/data/moves/catalog';
 import type { PlayerStep } from '@/domain/records/playerState';
 import { SPACING } from '@/theme/metrics';
 
+import { MoveGrid } from '../moves/MoveGrid';
 import { MoveTile, TILE_MARGIN } from '../moves/MoveTile';
 import { NumberBadge } from '../moves/NumberBadge';
 import { useMoveColumnCount } from '../moves/useMoveColumnCount';
@@ -48,11 +49,11 @@ export function PracticeMoves({ steps }: { steps: readonly PlayerStep[] }): Reac
         {t('programs.overview.movesHint')}
       </Text>
       <View style={styles.grid}>
-        {steps.map((step, index) => (
-          <View key={index} style={{ width: `${100 / columnCount}%` }}>
-            <StepTile step={step} index={index} />
-          </View>
-        ))}
+        <MoveGrid
+          columnCount={columnCount}
+          items={steps}
+          renderItem={(step, index) => <StepTile step={step} index={index} />}
+        />
       </View>
     </Section>
   );
@@ -60,5 +61,5 @@ export function PracticeMoves({ steps }: { steps: readonly PlayerStep[] }): Reac
 
 const styles = StyleSheet.create({
   hint: { marginTop: -SPACING.sm },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -TILE_MARGIN },
+  grid: { margin: -TILE_MARGIN },
 });

@@ -11,7 +11,7 @@ export const COVER_MOVE_ID_BY_SESSION: Record<SessionId, MoveId> = {
   'seated-2': 'seated-rainbow',
   'seated-3': 'seated-heaven-earth',
   'seated-4': 'seated-heel-kick',
-  'walk-1': 'walk-empty-step',
+  'walk-1': 'walk-bow-rock',
   'walk-2': 'walk-forward',
   'walk-3': 'walk-side-step',
   'walk-4': 'walk-crane-step',

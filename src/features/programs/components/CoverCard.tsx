@@ -49,7 +49,7 @@ export function CoverCard({
 }
 
 const styles = StyleSheet.create({
-  card: { padding: SPACING.md },
+  card: { flexGrow: 1, padding: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center' },
   text: { flexShrink: 1, gap: SPACING.xs },
 });

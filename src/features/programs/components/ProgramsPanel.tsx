@@ -13,6 +13,7 @@ import { useAppSelector } from '@/state/hooks';
 import { selectPracticePlan } from '@/state/practicePlan';
 import type { RootState } from '@/state/types';
 
+import { CardGrid } from './CardGrid';
 import { PracticeItem } from './PracticeItem';
 import { ProgramCard } from './ProgramCard';
 import { type PanelProps, ScrollingPanel } from './ScrollingPanel';
@@ -27,9 +28,13 @@ function selectFavoritePlans(state: RootState): PracticePlan[] {
 export function ProgramsPanel({ header }: PanelProps): ReactElement {
   const { t } = useTranslation();
   const favoritePlans = useAppSelector(selectFavoritePlans, shallowEqual);
-  const programCards = PROGRAMS.map((program) => (
-    <ProgramCard key={program.id} program={program} />
-  ));
+  const programCards = (
+    <CardGrid>
+      {PROGRAMS.map((program) => (
+        <ProgramCard key={program.id} program={program} />
+      ))}
+    </CardGrid>
+  );
 
   if (favoritePlans.length === 0) {
     return <ScrollingPanel header={header}>{programCards}</ScrollingPanel>;

@@ -15,6 +15,7 @@ import { PROGRAMS } from '@/data/sessions/programs';
 import { getSession } from '@/data/sessions/sessions';
 
 import { AdviceItem } from '../components/AdviceItem';
+import { CardGrid } from '../components/CardGrid';
 import { CoverCard } from '../components/CoverCard';
 
 export function ProgramScreen(): ReactElement {
@@ -29,16 +30,18 @@ export function ProgramScreen(): ReactElement {
         <Text>{t(`catalog.programs.${program.id}.introduction`)}</Text>
       </Card>
       <Section title={t('programs.sessions')}>
-        {program.sessionIds.map(getSession).map((session) => (
-          <CoverCard
-            key={session.id}
-            coverMoveId={session.coverMoveId}
-            title={t(session.nameKey)}
-            description={t(`catalog.sessions.${session.id}.description`)}
-            detail={describeLength(session, t)}
-            onPress={() => router.navigate(`/sessions/${session.id}`)}
-          />
-        ))}
+        <CardGrid>
+          {program.sessionIds.map(getSession).map((session) => (
+            <CoverCard
+              key={session.id}
+              coverMoveId={session.coverMoveId}
+              title={t(session.nameKey)}
+              description={t(`catalog.sessions.${session.id}.description`)}
+              detail={describeLength(session, t)}
+              onPress={() => router.navigate(`/sessions/${session.id}`)}
+            />
+          ))}
+        </CardGrid>
       </Section>
       {program.position === 'walking' && (
         <Section title={t('programs.walking.title')}>

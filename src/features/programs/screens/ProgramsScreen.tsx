@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { TabScreen } from '@/components/navigation/TabScreen';
 import { SegmentedButtons } from '@/components/ui/SegmentedButtons';
@@ -13,9 +14,13 @@ import { RoutinesPanel } from '../components/RoutinesPanel';
 const SECTIONS = ['programs', 'moves', 'routines'] as const;
 const PANEL_BY_SECTION = { programs: ProgramsPanel, moves: MovesPanel, routines: RoutinesPanel };
 
+/** The window height, divided by the text scale, below which the section buttons scroll away. */
+const MIN_PINNED_HEIGHT = 560;
+
 export function ProgramsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { isCompact } = useTheme();
+  const { textScale } = useTheme();
+  const isPinned = useWindowDimensions().height / textScale >= MIN_PINNED_HEIGHT;
   const params = useLocalSearchParams<{ section?: string }>();
   const section = SECTIONS.find((candidate) => candidate === params.section) ?? 'programs';
   const Panel = PANEL_BY_SECTION[section];
@@ -29,11 +34,10 @@ export function ProgramsScreen(): ReactElement {
     />
   );
 
-  // In a compact layout the buttons wrap to several rows, so they scroll with the panel.
   return (
     <TabScreen title={t('common.tabs.programs')} scrollable={false}>
-      {!isCompact && sectionButtons}
-      <Panel header={isCompact && sectionButtons} />
+      {isPinned && sectionButtons}
+      <Panel header={!isPinned && sectionButtons} />
     </TabScreen>
   );
 }

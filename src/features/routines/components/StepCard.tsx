@@ -54,7 +54,7 @@ export function StepCard({
     <Card style={styles.card}>
       {!isCompact && <MoveThumbnail moveId={moveId} width={72} height={88} />}
       <View style={styles.content}>
-        <Text variant="bodyStrong">
+        <Text variant="bodyStrong" style={styles.name}>
           {t('routines.moves.numberedName', { number: index + 1, name })}
         </Text>
         <View style={styles.buttons}>
@@ -91,6 +91,7 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.xs,
   },
   content: { flex: 1, gap: SPACING.sm },
+  name: { paddingRight: SPACING.sm },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   lastButton: { marginRight: 'auto' },
 });

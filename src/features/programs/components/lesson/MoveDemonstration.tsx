@@ -27,7 +27,10 @@ export function MoveDemonstration({ move, options }: MoveDemonstrationProps): Re
   const playback = useLoopPlayback(loop, SPEED_BY_PACE[pace], move.stillPoseIndex);
 
   const isLandscape = width > height;
-  const stageHeight = height * (isLandscape ? LANDSCAPE_STAGE_RATIO : PORTRAIT_STAGE_RATIO);
+  const stageHeight = Math.min(
+    height * (isLandscape ? LANDSCAPE_STAGE_RATIO : PORTRAIT_STAGE_RATIO),
+    width,
+  );
 
   return (
     <Card variant="hero" style={[styles.card, isLandscape && styles.row]}>

@@ -54,7 +54,9 @@ export function PoseCaption({
   return (
     <View
       accessible
-      onLayout={({ nativeEvent }) => setMinHeight(Math.floor(nativeEvent.layout.height))}
+      onLayout={({ nativeEvent }) =>
+        setMinHeight(Math.max(minHeight, Math.floor(nativeEvent.layout.height)))
+      }
       style={[styles.caption, { minHeight }]}
     >
       <Text testID="pose-cue" variant="subheading" align="center">
