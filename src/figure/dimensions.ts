@@ -24,10 +24,10 @@ export const BODY = {
 export const CHAIR = {
   seatHeight: 0.262,
   hipHeight: 0.31,
-  halfWidth: 0.125,
+  halfWidth: 0.13,
   frontZ: 0.1,
   backZ: -0.15,
-  backHeight: 0.53,
+  backHeight: 0.5,
 } as const;
 
-export const COUNTER = { height: 0.55, distance: 0.19, depth: 0.14 } as const;
+export const COUNTER = { height: 0.55, distance: 0.19, depth: 0.26 } as const;

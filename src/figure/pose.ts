@@ -87,7 +87,8 @@ export type Prop =
   /** A counter on the `left` stays there on both sides, so the hands do not swap. */
   | { kind: 'counter'; placement: 'front' | 'left' };
 
-export type ViewAngle = 'front' | 'threeQuarter' | 'side' | 'profile';
+/** At `pastProfile` and `back`, a wall or counter that she faces is beyond her and hides nothing. */
+export type ViewAngle = 'front' | 'threeQuarter' | 'side' | 'profile' | 'pastProfile' | 'back';
 export type Framing = 'wholeBody' | 'upperBody' | 'lowerBody';
 
 export interface Choreography {

@@ -15,7 +15,7 @@ import { fitStage, type Stage } from './stage/stage';
 import { lerp } from './vector';
 
 const STILL_BREATH_LEVEL = 0.5;
-const STAGE_SAMPLE_FRACTIONS = [0, 1 / 3, 2 / 3];
+const STAGE_SAMPLE_FRACTIONS = [0, 0.2, 0.4, 0.6, 0.8];
 
 export interface AnimatedScene {
   motion: Motion;

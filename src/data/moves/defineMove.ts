@@ -50,10 +50,11 @@ function createVariant(
   cues: readonly VersionedCue[],
   version: MoveVersion,
 ): MoveVariant {
-  const { text, position, bestAngle, framing = 'wholeBody' } = definition;
+  const { text, position, framing = 'wholeBody' } = definition;
   const easier = version === 'easier' ? (definition.easier ?? {}) : undefined;
   const defaultProp: Prop | undefined = position === 'chair' ? { kind: 'chair' } : undefined;
   const prop = easier?.prop ?? definition.prop ?? defaultProp;
+  const bestAngle = easier?.bestAngle ?? definition.bestAngle;
 
   function toVersionPose(row: Pose & { easier?: Partial<Pose> }): Pose {
     return easier ? { ...row, ...easier.adjustPose?.(row), ...row.easier } : row;

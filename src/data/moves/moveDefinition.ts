@@ -28,8 +28,9 @@ export interface PoseRow extends Pose, Omit<PoseTiming, 'cueIndex' | 'holdCueInd
 export interface EasierDefinition {
   /** Overrides for every pose, applied before each row's own `easier`. */
   adjustPose?: (pose: Pose) => Partial<Pose>;
-  /** Replaces the standard version's prop. */
+  /** These replace the standard version's values. */
   prop?: Prop;
+  bestAngle?: ViewAngle;
   setupKey?: TranslationKey;
 }
 

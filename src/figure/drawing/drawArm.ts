@@ -67,10 +67,10 @@ export function drawArm(skeleton: Skeleton, camera: Camera, sideSign: SideSign):
     0.036,
     0.027,
   ]);
-  const deltoid = createCircle(lerpVector(shoulder, elbow, 0.17), 0.027);
+  const deltoid = createCircle(lerpVector(shoulder, elbow, 0.15), 0.027);
   return {
     upperArm: drawHull(
-      [armhole, createCircle(shoulder, 0.0185), deltoid, createCircle(elbow, ELBOW_RADIUS)],
+      [armhole, createCircle(shoulder, 0.0195), deltoid, createCircle(elbow, ELBOW_RADIUS)],
       subtract(elbow, shoulder),
       16,
     ),

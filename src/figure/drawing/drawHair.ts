@@ -7,6 +7,7 @@ import { lerpVector, RADIANS_PER_DEGREE, type Vector } from '../vector';
 
 const HAIR_RADIUS = 0.058;
 const FAR_SIDE_RADIUS = 0.044;
+const NAPE_RADIUS = 0.051;
 const BUN_RADIUS = 0.028;
 
 /** `azimuth` is in degrees from the nose toward the left ear, and `elevation` above the ears. */
@@ -25,15 +26,15 @@ const HAIRLINE = [
   getScalpPoint(14, 38),
   getScalpPoint(32, 17),
   getScalpPoint(54, 2),
-  getScalpPoint(72, -14),
-  getScalpPoint(92, -10),
-  getScalpPoint(108, -38),
+  getScalpPoint(74, -11),
+  getScalpPoint(94, -12),
+  getScalpPoint(114, -32),
   getScalpPoint(140, -54),
   getScalpPoint(180, -58),
   getScalpPoint(-140, -54),
-  getScalpPoint(-108, -38),
-  getScalpPoint(-92, -10),
-  getScalpPoint(-72, -14),
+  getScalpPoint(-114, -32),
+  getScalpPoint(-94, -12),
+  getScalpPoint(-74, -11),
   getScalpPoint(-52, 5),
   getScalpPoint(-14, 18),
 ];
@@ -114,7 +115,7 @@ export function drawHair(head: Transform): HairDrawing {
   const bun = drawEllipse(bunCenter, BUN_RADIUS, BUN_RADIUS * 0.92);
   const isBunInFront = bunCenter.z > horizon + 0.02;
   const farSide =
-    drawEllipse(transformPoint(scalp, 0, -0.008, -0.011), FAR_SIDE_RADIUS, FAR_SIDE_RADIUS) +
+    drawEllipse(transformPoint(scalp, 0, -0.004, -0.006), NAPE_RADIUS, NAPE_RADIUS) +
     drawEllipse(transformPoint(scalp, 0, 0.012, 0.006), FAR_SIDE_RADIUS, FAR_SIDE_RADIUS);
   const pinTip = transformPoint(scalp, 0.04, 0.046, -0.072);
   const pinHead = transformPoint(scalp, -0.039, 0.07, -0.034);

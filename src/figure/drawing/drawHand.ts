@@ -6,11 +6,12 @@ import { clamp, lerp } from '../vector';
 
 // A hand's path is its center lines and palm; the stroke of its slot gives it thickness.
 
+/** `droop` curls the outer fingers of a relaxed hand further, so that it fans when seen edge-on. */
 const FINGERS = [
-  { x: 0.0148, y: 0.05, length: 0.042, isIndex: true },
-  { x: 0.0048, y: 0.052, length: 0.046, isIndex: false },
-  { x: -0.005, y: 0.051, length: 0.043, isIndex: false },
-  { x: -0.0145, y: 0.047, length: 0.035, isIndex: false },
+  { x: 0.0148, y: 0.05, length: 0.042, droop: 0, isIndex: true },
+  { x: 0.0048, y: 0.052, length: 0.046, droop: 0, isIndex: false },
+  { x: -0.005, y: 0.051, length: 0.043, droop: 0.9, isIndex: false },
+  { x: -0.0145, y: 0.047, length: 0.035, droop: 1.9, isIndex: false },
 ];
 const WRIST_RADIUS = 0.008;
 const PALM: Ellipsoid = [0, 0.028, 0.001, 0.016, 0.022, 0.005];
@@ -48,8 +49,9 @@ export function drawHand(hand: Transform, rig: FingerRig, cuff: Point): string {
   ];
   let path = drawHull(palm, hand.up, 8) + drawThumb(hand, rig);
   path += drawOpenCapsule(hand.origin, WRIST_RADIUS, cuff, WRIST_RADIUS);
-  for (const { x, y, length, isIndex } of FINGERS) {
-    const curl = isIndex ? rig.indexCurl : rig.curl;
+  for (const { x, y, length, droop, isIndex } of FINGERS) {
+    const relaxedCurl = Math.min(1, rig.curl * (1 + droop * Math.max(0, rig.spread)));
+    const curl = isIndex ? rig.indexCurl : relaxedCurl;
     const jointY = y + length * 0.58 * Math.cos(curl * KNUCKLE_BEND);
     const jointZ = length * 0.58 * Math.sin(curl * KNUCKLE_BEND);
     const joint = transformPoint(hand, x * (0.95 + 0.5 * rig.spread), jointY, jointZ);

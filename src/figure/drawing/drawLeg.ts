@@ -1,48 +1,78 @@
-import { createCircle, drawHull } from './hull';
-import { drawEllipse, drawOpenCapsule } from './path';
+import { drawEllipse, drawOpenCapsule, type Point } from './path';
 import { BODY } from '../dimensions';
 import type { Foot, Leg } from '../skeleton/leg';
 import { type Camera, project } from '../stage/camera';
-import { addScaled, lerpVector, subtract } from '../vector';
+import { type Transform, transformPoint } from '../transform';
+import { addScaled, lerpVector } from '../vector';
 
-const ANKLE_RADIUS = 0.0225;
+const ANKLE_RADIUS = 0.022;
 /** Narrower than the thigh, so that the hip stays inside the jacket. */
 const HIP_RADIUS = 0.047;
-const THIGH_FULLNESS = 0.009;
+const THIGH_FULLNESS = 0.006;
 const CALF_RADIUS = 0.036;
-const CALF_FULLNESS = 0.008;
+const CALF_FULLNESS = 0.0068;
+const SOCK_RADIUS = 0.0155;
 const FULL_GLOW_RADIUS = 0.12;
 /** The height of a circle on the floor as a fraction of its width. */
-const FLOOR_ASPECT = 0.3;
+const FLOOR_ASPECT = 0.26;
 
-export function drawTrouserLeg(leg: Leg, camera: Camera): string {
+interface FootDrawing {
+  shoe: string;
+  /** The sole and the sock, which are drawn behind the shoe. */
+  sole: string;
+}
+
+export interface LegDrawing extends FootDrawing {
+  thigh: string;
+  shin: string;
+}
+
+/** A cloth shoe. Its contrasting sole and sock show the angle of the foot. */
+function drawFoot(foot: Foot, sockTop: Point, camera: Camera): FootDrawing {
+  'worklet';
+  const up = project(camera, foot.up);
+  const heel = project(camera, lerpVector(foot.heel, foot.ball, 0.14));
+  const ball = project(camera, lerpVector(foot.heel, foot.ball, 0.85));
+  const toe = project(camera, lerpVector(foot.ball, foot.toe, 0.62));
+  const ankle = project(camera, foot.ankle);
+  const instep = addScaled(lerpVector(heel, ball, 0.75), up, 0.023);
+  const soleCenter = addScaled(ball, up, 0.0155);
+  return {
+    shoe:
+      drawEllipse(instep, 0.0195, 0.0195) +
+      drawOpenCapsule(instep, 0.0195, addScaled(heel, up, 0.02), 0.016) +
+      drawOpenCapsule(instep, 0.0195, addScaled(toe, up, 0.016), 0.0125),
+    sole:
+      drawOpenCapsule(sockTop, SOCK_RADIUS, addScaled(ankle, up, -0.008), SOCK_RADIUS) +
+      drawOpenCapsule(soleCenter, 0.019, addScaled(heel, up, 0.012), 0.0155) +
+      drawOpenCapsule(soleCenter, 0.019, addScaled(toe, up, 0.0105), 0.0135),
+  };
+}
+
+export function drawLeg(leg: Leg, camera: Camera): LegDrawing {
   'worklet';
   const hip = project(camera, leg.hip);
   const knee = project(camera, leg.knee);
   const ankle = project(camera, leg.ankle);
-  const calf = lerpVector(knee, ankle, 0.55);
-  return (
-    drawEllipse(hip, HIP_RADIUS, BODY.thighRadius) +
-    drawOpenCapsule(hip, HIP_RADIUS, knee, BODY.kneeRadius, THIGH_FULLNESS) +
-    drawEllipse(knee, BODY.kneeRadius, BODY.kneeRadius) +
-    drawOpenCapsule(knee, BODY.kneeRadius, calf, CALF_RADIUS) +
-    drawOpenCapsule(calf, CALF_RADIUS, lerpVector(knee, ankle, 0.93), ANKLE_RADIUS, CALF_FULLNESS)
-  );
+  const calf = lerpVector(knee, ankle, 0.6);
+  const hem = lerpVector(knee, ankle, 0.95);
+  const { shoe, sole } = drawFoot(leg.foot, hem, camera);
+  return {
+    shoe,
+    sole,
+    thigh:
+      drawEllipse(hip, HIP_RADIUS, BODY.thighRadius) +
+      drawOpenCapsule(hip, HIP_RADIUS, knee, BODY.kneeRadius, THIGH_FULLNESS),
+    shin:
+      drawOpenCapsule(calf, CALF_RADIUS, knee, BODY.kneeRadius) +
+      drawOpenCapsule(hem, ANKLE_RADIUS, calf, CALF_RADIUS, CALF_FULLNESS),
+  };
 }
 
-export function drawShoe(foot: Foot, camera: Camera): string {
+/** Closes the gap between seated thighs that are seen from the front. */
+export function drawLap(pelvis: Transform, camera: Camera): string {
   'worklet';
-  const heel = project(camera, addScaled(lerpVector(foot.heel, foot.ball, 0.15), foot.up, 0.016));
-  const ball = project(camera, addScaled(lerpVector(foot.heel, foot.ball, 0.85), foot.up, 0.016));
-  const toe = project(camera, addScaled(lerpVector(foot.ball, foot.toe, 0.6), foot.up, 0.01));
-  const ankle = project(camera, addScaled(foot.ankle, foot.up, -0.009));
-  const parts = [
-    createCircle(heel, 0.016),
-    createCircle(ankle, 0.018),
-    createCircle(ball, 0.0205),
-    createCircle(toe, 0.013),
-  ];
-  return drawHull(parts, subtract(ball, heel), 12);
+  return drawEllipse(project(camera, transformPoint(pelvis, 0, -0.008, 0.1)), 0.075, 0.05);
 }
 
 /** A pool of light on the floor, sized by the foot's `weightShare` from 0 to 1. */

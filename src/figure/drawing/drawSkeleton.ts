@@ -1,7 +1,7 @@
 import { type ArmDrawing, drawArm } from './drawArm';
 import { drawFace } from './drawFace';
 import { drawHair } from './drawHair';
-import { drawShoe, drawTrouserLeg, drawWeightGlow } from './drawLeg';
+import { drawLap, drawLeg, drawWeightGlow } from './drawLeg';
 import { drawTrunk } from './drawTrunk';
 import { drawOpenCapsule } from './path';
 import type { Frame } from './slots';
@@ -12,12 +12,18 @@ import { transformPoint } from '../transform';
 type ForearmPaths = Pick<ArmDrawing, 'forearm' | 'cuff' | 'hand' | 'palm'>;
 
 const NO_FOREARM: ForearmPaths = { forearm: '', cuff: '', hand: '', palm: '' };
+/** The camera's `near.z` below which the trunk covers the space in which the hands move. */
+const BACK_TURNED_THRESHOLD = -0.3;
+const HEAD_ON_THRESHOLD = 0.9;
 
 export function drawSkeleton(skeleton: Skeleton, camera: Camera, trails: string): Frame {
   'worklet';
-  const { chest, leftLeg, rightLeg } = skeleton.body;
+  const { pelvis, chest, leftLeg, rightLeg } = skeleton.body;
   const { feet, trunk } = skeleton.rig;
-  const head = projectTransform(camera, skeleton.head);
+  const head = {
+    ...projectTransform(camera.eyeLevel, skeleton.head),
+    origin: project(camera, skeleton.head.origin),
+  };
   const neckBase = project(camera, transformPoint(chest, 0, 0.03, 0));
   const { hair, backHair, frontBun, hairpin } = drawHair(head);
   const { face, eyes, lips, blush } = drawFace(head);
@@ -32,11 +38,18 @@ export function drawSkeleton(skeleton: Skeleton, camera: Camera, trails: string)
   const nearBack = nearArm.isForearmInFront ? NO_FOREARM : nearArm;
   const farBack = farArm.isForearmInFront ? NO_FOREARM : farArm;
   const standing = 1 - trunk.seated;
+  // These depend only on the camera, so trails and trouser shades never swap mid-move.
+  const isBackTurned = camera.near.z < BACK_TURNED_THRESHOLD;
+  const farLeg = drawLeg(camera.near.x < 0 ? leftLeg : rightLeg, camera);
+  const nearLeg = drawLeg(camera.near.x < 0 ? rightLeg : leftLeg, camera);
+  // Seated and seen from the front, both shins are nearer than both thighs.
+  const areShinsInFront = trunk.seated === 1 && camera.near.z > HEAD_ON_THRESHOLD;
 
   return {
     glow:
       drawWeightGlow(leftLeg.foot, feet.leftWeight * standing, camera) +
       drawWeightGlow(rightLeg.foot, (1 - feet.leftWeight) * standing, camera),
+    backTrails: isBackTurned ? trails : '',
     backUpperArms:
       (farArm.isUpperArmInFront ? '' : farArm.upperArm) +
       (nearArm.isUpperArmInFront ? '' : nearArm.upperArm),
@@ -44,11 +57,13 @@ export function drawSkeleton(skeleton: Skeleton, camera: Camera, trails: string)
     backCuffs: farBack.cuff + nearBack.cuff,
     backHands: farBack.hand + nearBack.hand,
     backPalms: farBack.palm + nearBack.palm,
-    // The nearer leg depends only on the camera, so the two trouser shades never swap mid-move.
-    farShoe: drawShoe((camera.near.x < 0 ? leftLeg : rightLeg).foot, camera),
-    farLeg: drawTrouserLeg(camera.near.x < 0 ? leftLeg : rightLeg, camera),
-    nearShoe: drawShoe((camera.near.x < 0 ? rightLeg : leftLeg).foot, camera),
-    nearLeg: drawTrouserLeg(camera.near.x < 0 ? rightLeg : leftLeg, camera),
+    farSole: farLeg.sole,
+    farShoe: farLeg.shoe,
+    farLeg:
+      farLeg.thigh + (areShinsInFront ? nearLeg.thigh + drawLap(pelvis, camera) : farLeg.shin),
+    nearSole: nearLeg.sole,
+    nearShoe: nearLeg.shoe,
+    nearLeg: nearLeg.shin + (areShinsInFront ? farLeg.shin : nearLeg.thigh),
     neck: drawOpenCapsule(neckBase, 0.0225, transformPoint(head, 0, -0.035, -0.006), 0.0205),
     jacket: jacket + hairpin,
     trim,
@@ -70,6 +85,6 @@ export function drawSkeleton(skeleton: Skeleton, camera: Camera, trails: string)
     frontCuff: front.cuff,
     frontHand: front.hand,
     frontPalm: front.palm,
-    trails,
+    frontTrails: isBackTurned ? '' : trails,
   };
 }

@@ -1,26 +1,27 @@
 import { drawEllipse } from './path';
-import type { Arm } from '../skeleton/arm';
 import { type Camera, PICTURE_SCALE, project } from '../stage/camera';
+import type { Transform } from '../transform';
 import { addScaled, clamp, type Vector } from '../vector';
 
 const DOT_COUNT = 6;
-const MAX_DOT_RADIUS = 0.0095;
+const MAX_DOT_RADIUS = 0.011;
 const WRIST_TO_HAND_CENTER = 0.05;
 /** Dots shrink to nothing within this distance of the hand, so a resting hand has no trail. */
 const HAND_CLEARANCE = 0.04;
 const FADE_IN_DISTANCE = 0.025;
 
-function projectHandCenter({ hand }: Arm, camera: Camera): Vector {
+/** Shrinking dots from `hand`, parallel to the parabola through three evenly timed wrist positions. */
+export function drawTrail(
+  hand: Transform,
+  halfwayWrist: Vector,
+  finalWrist: Vector,
+  camera: Camera,
+): string {
   'worklet';
-  return project(camera, addScaled(hand.origin, hand.up, WRIST_TO_HAND_CENTER));
-}
-
-/** Shrinking dots along the parabola through three evenly timed positions of one hand. */
-export function drawTrail(current: Arm, halfway: Arm, final: Arm, camera: Camera): string {
-  'worklet';
-  const start = projectHandCenter(current, camera);
-  const middle = projectHandCenter(halfway, camera);
-  const end = projectHandCenter(final, camera);
+  const center = project(camera, addScaled(hand.origin, hand.up, WRIST_TO_HAND_CENTER));
+  const start = project(camera, hand.origin);
+  const middle = project(camera, halfwayWrist);
+  const end = project(camera, finalWrist);
   let path = '';
   for (let index = 1; index <= DOT_COUNT; index++) {
     const progress = index / DOT_COUNT;
@@ -31,7 +32,7 @@ export function drawTrail(current: Arm, halfway: Arm, final: Arm, camera: Camera
     const distance = Math.hypot(offsetX, offsetY) / PICTURE_SCALE;
     const fadeIn = clamp((distance - HAND_CLEARANCE) / FADE_IN_DISTANCE, 0, 1);
     const radius = MAX_DOT_RADIUS * fadeIn * (1 - 0.62 * progress);
-    path += drawEllipse({ x: start.x + offsetX, y: start.y + offsetY }, radius, radius);
+    path += drawEllipse({ x: center.x + offsetX, y: center.y + offsetY }, radius, radius);
   }
   return path;
 }

@@ -141,10 +141,10 @@ export function drawTrunk({ body, rig, breathLevel }: Skeleton, camera: Camera):
   const swell = 0.005 * breathLevel;
 
   const claspSections: Section[] = [
-    { joint: chest, y: -0.008, z: 0, halfWidth: 0.078, halfDepth: 0.048 + swell / 2 },
-    { joint: ribs, y: 0.027, z: 0.008, halfWidth: 0.076 + swell / 2, halfDepth: 0.06 + swell },
-    { joint: ribs, y: -0.028, z: 0.007, halfWidth: 0.068 + swell, halfDepth: 0.053 + swell },
-    { joint: waist, y: 0.007, z: 0.006, halfWidth: 0.068 + swell, halfDepth: 0.049 + swell },
+    { joint: chest, y: -0.008, z: 0, halfWidth: 0.073, halfDepth: 0.048 + swell / 2 },
+    { joint: ribs, y: 0.027, z: 0.008, halfWidth: 0.075 + swell / 2, halfDepth: 0.06 + swell },
+    { joint: ribs, y: -0.028, z: 0.007, halfWidth: 0.07 + swell, halfDepth: 0.054 + swell },
+    { joint: waist, y: 0.007, z: 0.006, halfWidth: 0.072 + swell, halfDepth: 0.051 + swell },
   ];
   const sections: Section[] = [
     { joint: chest, y: 0.046, z: 0, halfWidth: 0.027, halfDepth: 0.027 },
@@ -153,7 +153,7 @@ export function drawTrunk({ body, rig, breathLevel }: Skeleton, camera: Camera):
       joint: chest,
       y: 0.025 + shoulderLift,
       z: shoulderForward / 2 - 0.002,
-      halfWidth: 0.085,
+      halfWidth: 0.081,
       halfDepth: 0.037,
     },
     ...claspSections,

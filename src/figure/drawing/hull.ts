@@ -68,11 +68,14 @@ export function getExtremePoint(ellipse: Ellipse, x: number, y: number): Point {
 /** The support function: how far `ellipses` extend along the unit vector (`x`, `y`). */
 function getSupport(ellipses: readonly Ellipse[], x: number, y: number): number {
   'worklet';
+  const xx = x * x;
+  const xy = 2 * x * y;
+  const yy = y * y;
   let support = -Infinity;
   for (let index = 0; index < ellipses.length; index++) {
     const ellipse = ellipses[index];
     if (!ellipse) break;
-    const squared = ellipse.xx * x * x + 2 * ellipse.xy * x * y + ellipse.yy * y * y;
+    const squared = ellipse.xx * xx + ellipse.xy * xy + ellipse.yy * yy;
     const extent = ellipse.x * x + ellipse.y * y + (squared > 0 ? Math.sqrt(squared) : 0);
     if (extent > support) support = extent;
   }

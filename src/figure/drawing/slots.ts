@@ -1,6 +1,8 @@
 export type TeacherColor =
   | 'glow'
   | 'trail'
+  | 'sole'
+  | 'soleLine'
   | 'farShoe'
   | 'nearShoe'
   | 'farTrouser'
@@ -21,8 +23,13 @@ export type TeacherColor =
   | 'floor'
   | 'wood'
   | 'woodShade'
-  | 'glass'
-  | 'glassLine';
+  | 'cabinet'
+  | 'stone'
+  | 'stoneShade'
+  | 'wall'
+  | 'wallShade'
+  | 'translucentWall'
+  | 'mortar';
 
 export interface Paint {
   fill?: TeacherColor;
@@ -38,6 +45,7 @@ const SLEEVE: Paint = { fill: 'sleeve', stroke: 'jacketLine', strokeWidth: LINE_
 const CUFF: Paint = { fill: 'trim', stroke: 'jacketLine', strokeWidth: LINE_WIDTH };
 const HAND_OUTLINE: Paint = { stroke: 'skinLine', strokeWidth: FINGER_WIDTH + 30 };
 const HAND: Paint = { fill: 'skin', stroke: 'skin', strokeWidth: FINGER_WIDTH };
+const SOLE: Paint = { fill: 'sole', stroke: 'soleLine', strokeWidth: 16 };
 const HAIR: Paint = { fill: 'hair', stroke: 'hairLine', strokeWidth: 18 };
 
 /**
@@ -46,14 +54,17 @@ const HAIR: Paint = { fill: 'hair', stroke: 'hairLine', strokeWidth: 18 };
  */
 export const SLOTS = [
   { name: 'glow', paint: { fill: 'glow' } },
+  { name: 'backTrails', paint: { fill: 'trail' } },
   { name: 'backUpperArms', paint: SLEEVE },
   { name: 'backForearms', paint: SLEEVE },
-  { name: 'backCuffs', paint: CUFF },
   { name: 'backHands', paint: HAND_OUTLINE },
+  { name: 'backCuffs', paint: CUFF },
   { name: 'backHands', paint: HAND },
   { name: 'backPalms', paint: { fill: 'palm' } },
+  { name: 'farSole', paint: SOLE },
   { name: 'farShoe', paint: { fill: 'farShoe' } },
   { name: 'farLeg', paint: { fill: 'farTrouser' } },
+  { name: 'nearSole', paint: SOLE },
   { name: 'nearShoe', paint: { fill: 'nearShoe' } },
   { name: 'nearLeg', paint: { fill: 'nearTrouser' } },
   { name: 'neck', paint: { fill: 'skinShade' } },
@@ -68,16 +79,16 @@ export const SLOTS = [
   { name: 'frontBun', paint: HAIR },
   { name: 'frontUpperArms', paint: SLEEVE },
   { name: 'middleForearm', paint: SLEEVE },
-  { name: 'middleCuff', paint: CUFF },
   { name: 'middleHand', paint: HAND_OUTLINE },
+  { name: 'middleCuff', paint: CUFF },
   { name: 'middleHand', paint: HAND },
   { name: 'middlePalm', paint: { fill: 'palm' } },
   { name: 'frontForearm', paint: SLEEVE },
-  { name: 'frontCuff', paint: CUFF },
   { name: 'frontHand', paint: HAND_OUTLINE },
+  { name: 'frontCuff', paint: CUFF },
   { name: 'frontHand', paint: HAND },
   { name: 'frontPalm', paint: { fill: 'palm' } },
-  { name: 'trails', paint: { fill: 'trail' } },
+  { name: 'frontTrails', paint: { fill: 'trail' } },
 ] as const satisfies readonly { name: string; paint: Paint }[];
 
 export type SlotName = (typeof SLOTS)[number]['name'];

@@ -1,4 +1,4 @@
-import { getKeyframe, getMovePhase } from '@/domain/movement/movePhase';
+import { getKeyframe, getMovePhase, type MovePhase } from '@/domain/movement/movePhase';
 import type { MoveSchedule } from '@/domain/movement/moveSchedule';
 import type { Side } from '@/domain/movement/moveTiming';
 import type { PoseReference } from '@/domain/movement/segments';
@@ -52,13 +52,9 @@ function blendArm(a: ArmRig, b: ArmRig, c: ArmRig, d: ArmRig, at: SplinePosition
   };
 }
 
-export function sampleSkeleton(
-  motion: Motion,
-  schedule: MoveSchedule,
-  elapsedSec: number,
-): Skeleton {
+export function blendRig(motion: Motion, schedule: MoveSchedule, phase: MovePhase): Rig {
   'worklet';
-  const { keyframeIndex, progress, breathLevel } = getMovePhase(schedule, elapsedSec);
+  const { keyframeIndex, progress } = phase;
   const previous = getKeyframe(schedule, keyframeIndex - 1);
   const from = getKeyframe(schedule, keyframeIndex);
   const to = getKeyframe(schedule, keyframeIndex + 1);
@@ -74,12 +70,21 @@ export function sampleSkeleton(
   const b = getRig(motion, from);
   const c = getRig(motion, to);
   const d = getRig(motion, next);
-  const rig = {
+  return {
     trunk: blendFields(a.trunk, b.trunk, c.trunk, d.trunk, at),
     feet: blendFeet([a.feet, b.feet, c.feet, d.feet], progress, at, b.trunk.seated === 1),
     head: blendFields(a.head, b.head, c.head, d.head, at),
     leftArm: blendArm(a.leftArm, b.leftArm, c.leftArm, d.leftArm, at),
     rightArm: blendArm(a.rightArm, b.rightArm, c.rightArm, d.rightArm, at),
   };
-  return solveSkeleton(rig, breathLevel);
+}
+
+export function sampleSkeleton(
+  motion: Motion,
+  schedule: MoveSchedule,
+  elapsedSec: number,
+): Skeleton {
+  'worklet';
+  const phase = getMovePhase(schedule, elapsedSec);
+  return solveSkeleton(blendRig(motion, schedule, phase), phase.breathLevel);
 }

@@ -50,11 +50,15 @@ export function rotateHand(hand: Transform, angles: WristAngles): Transform {
   };
 }
 
-export function solveArm(chest: Transform, shoulder: Vector, rig: ArmRig, sideSign: SideSign): Arm {
+export function locateWrist(chest: Transform, shoulder: Vector, rig: ArmRig): Vector {
   'worklet';
   const direction = normalize(transformDirection(chest, rig.wristInChest));
-  const freeWrist = addScaled(shoulder, direction, rig.reach);
-  const wrist = lerpVector(freeWrist, rig.wristInRoom, rig.supported);
+  return lerpVector(addScaled(shoulder, direction, rig.reach), rig.wristInRoom, rig.supported);
+}
+
+export function solveArm(chest: Transform, shoulder: Vector, rig: ArmRig, sideSign: SideSign): Arm {
+  'worklet';
+  const wrist = locateWrist(chest, shoulder, rig);
   const pole = transformDirection(chest, rig.elbowInChest);
   const limb = solveTwoBone(shoulder, wrist, pole, BODY.upperArm, BODY.forearm);
   const hand = rotateHand(getNeutralHand(limb, sideSign), rig.wristAngles);

@@ -9,7 +9,7 @@ const ANKLE_TO_BALANCE_POINT = 0.015;
 const SEATED_WEIGHT_SHIFT = 0.06;
 const INHALE_SPINE_GROWTH = 0.022;
 
-export interface Body {
+export interface Torso {
   /** The spine, from the hip joints up to the shoulder line. */
   pelvis: Transform;
   waist: Transform;
@@ -17,6 +17,9 @@ export interface Body {
   chest: Transform;
   leftShoulder: Vector;
   rightShoulder: Vector;
+}
+
+export interface Body extends Torso {
   leftLeg: Leg;
   rightLeg: Leg;
 }
@@ -37,7 +40,12 @@ function getMaxPelvisHeight(
   return foot.ankle.y + Math.sqrt(Math.max(0, heightSquared));
 }
 
-function locatePelvis(trunk: TrunkRig, feet: FeetRig, leftFoot: Foot, rightFoot: Foot): Vector {
+export function locatePelvis(
+  trunk: TrunkRig,
+  feet: FeetRig,
+  leftFoot: Foot,
+  rightFoot: Foot,
+): Vector {
   'worklet';
   const bias = feet.leftWeight - 0.5;
   // Proportional to the weight near the middle, easing to 85% of the way while both feet are down.
@@ -67,11 +75,9 @@ function extendSpine(below: Transform, trunk: TrunkRig, share: number, length: n
   );
 }
 
-export function solveBody(trunk: TrunkRig, feet: FeetRig, breathLevel: number): Body {
+/** `origin` is the position of the pelvis. */
+export function solveTorso(origin: Vector, trunk: TrunkRig, breathLevel: number): Torso {
   'worklet';
-  const leftFoot = solveFoot(feet.left, 1);
-  const rightFoot = solveFoot(feet.right, -1);
-  const origin = locatePelvis(trunk, feet, leftFoot, rightFoot);
   // An arch tips the pelvis forward and the chest back, which curves the spine between them.
   const pelvis = createTransform(origin, trunk.pelvisTurn, trunk.hinge + trunk.arch, 0);
   const segmentLength = BODY.spineSegment * (1 + INHALE_SPINE_GROWTH * (breathLevel - 0.5));
@@ -86,7 +92,17 @@ export function solveBody(trunk: TrunkRig, feet: FeetRig, breathLevel: number): 
     chest,
     leftShoulder: transformPoint(chest, BODY.shoulderHalfWidth, shoulderLift, shoulderForward),
     rightShoulder: transformPoint(chest, -BODY.shoulderHalfWidth, shoulderLift, shoulderForward),
-    leftLeg: solveLeg(pelvis, leftFoot, 1, feet.oneLegged * (1 - feet.leftWeight)),
-    rightLeg: solveLeg(pelvis, rightFoot, -1, feet.oneLegged * feet.leftWeight),
+  };
+}
+
+export function solveBody(trunk: TrunkRig, feet: FeetRig, breathLevel: number): Body {
+  'worklet';
+  const leftFoot = solveFoot(feet.left, 1);
+  const rightFoot = solveFoot(feet.right, -1);
+  const torso = solveTorso(locatePelvis(trunk, feet, leftFoot, rightFoot), trunk, breathLevel);
+  return {
+    ...torso,
+    leftLeg: solveLeg(torso.pelvis, leftFoot, 1, feet.oneLegged * (1 - feet.leftWeight)),
+    rightLeg: solveLeg(torso.pelvis, rightFoot, -1, feet.oneLegged * feet.leftWeight),
   };
 }

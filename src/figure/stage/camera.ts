@@ -7,41 +7,63 @@ import { RADIANS_PER_DEGREE, scale, sumScaled, type Vector } from '../vector';
 /** Picture units per body height: large enough for integer coordinates to move smoothly. */
 export const PICTURE_SCALE = 10_000;
 
-const TILT = 9 * RADIANS_PER_DEGREE;
 const UP: Vector = { x: 0, y: 1, z: 0 };
 
+/** Degrees above the horizon. */
+const TILT = 10;
+const EYE_LEVEL_TILT = 1;
+
 /** Degrees by which the teacher is turned toward the left of the screen. */
-const VIEW_YAWS: Record<TeacherView, Record<ViewAngle, number>> = {
-  facing: { front: 0, threeQuarter: 42, side: 67, profile: 78 },
-  side: { front: 84, threeQuarter: 84, side: 86, profile: 88 },
-  behind: { front: 0, threeQuarter: 30, side: 56, profile: 56 },
+const VIEW_YAWS: Record<ViewAngle, Record<TeacherView, number>> = {
+  front: { facing: 0, side: 84, behind: 0 },
+  threeQuarter: { facing: 42, side: 84, behind: 30 },
+  side: { facing: 67, side: 88, behind: 56 },
+  profile: { facing: 83, side: 89, behind: 60 },
+  pastProfile: { facing: 97, side: 91, behind: 56 },
+  back: { facing: 10, side: 97, behind: 0 },
 };
 
-/** Seen from straight ahead, seated thighs vanish and the teacher appears to stand. */
-const MIN_SEATED_YAW = 13;
-
 /** The picture's axes in room coordinates. */
-export interface Camera {
+interface Projection {
   right: Vector;
   down: Vector;
   /** Unit vector toward the viewer. */
   near: Vector;
 }
 
+export interface Camera extends Projection {
+  /** For the head, which appears bowed when it is seen from above. */
+  eyeLevel: Projection;
+}
+
+/** `yaw` and `tilt` are in degrees. */
+function createProjection(yaw: number, tilt: number, isFromBehind: boolean): Projection {
+  const sinYaw = Math.sin(yaw * RADIANS_PER_DEGREE);
+  const cosYaw = Math.cos(yaw * RADIANS_PER_DEGREE);
+  const sinTilt = Math.sin(tilt * RADIANS_PER_DEGREE);
+  const cosTilt = Math.cos(tilt * RADIANS_PER_DEGREE);
+  const level = scale({ x: -sinYaw, y: 0, z: cosYaw }, isFromBehind ? -1 : 1);
+  return {
+    right: scale({ x: -cosYaw, y: 0, z: -sinYaw }, PICTURE_SCALE),
+    down: scale(sumScaled(level, sinTilt, UP, -cosTilt), PICTURE_SCALE),
+    near: sumScaled(level, cosTilt, UP, sinTilt),
+  };
+}
+
 /** The teacher's left is the screen's left both from behind and facing, where she is a reflection. */
 export function createCamera(view: TeacherView, { bestAngle, prop }: Choreography): Camera {
-  const minYaw = prop?.kind === 'chair' ? MIN_SEATED_YAW : 0;
-  const yaw = -Math.max(minYaw, VIEW_YAWS[view][bestAngle]) * RADIANS_PER_DEGREE;
-  const level = scale({ x: Math.sin(yaw), y: 0, z: Math.cos(yaw) }, view === 'behind' ? -1 : 1);
+  const isFromBehind = view === 'behind' || (view === 'facing' && bestAngle === 'back');
+  // Turning the other way puts a counter on her left beyond her.
+  const turnsRight = isFromBehind && prop?.kind === 'counter' && prop.placement === 'left';
+  const yaw = VIEW_YAWS[bestAngle][view] * (turnsRight ? -1 : 1);
   return {
-    right: scale({ x: -Math.cos(yaw), y: 0, z: Math.sin(yaw) }, PICTURE_SCALE),
-    down: scale(sumScaled(level, Math.sin(TILT), UP, -Math.cos(TILT)), PICTURE_SCALE),
-    near: sumScaled(level, Math.cos(TILT), UP, Math.sin(TILT)),
+    ...createProjection(yaw, TILT, isFromBehind),
+    eyeLevel: createProjection(yaw, EYE_LEVEL_TILT, isFromBehind),
   };
 }
 
 /** Orthographic. The result's x and y are in picture units; z is nearness in body heights. */
-export function project({ right, down, near }: Camera, { x, y, z }: Vector): Vector {
+export function project({ right, down, near }: Projection, { x, y, z }: Vector): Vector {
   'worklet';
   return {
     x: x * right.x + z * right.z,
@@ -51,12 +73,12 @@ export function project({ right, down, near }: Camera, { x, y, z }: Vector): Vec
 }
 
 /** A transform that maps local coordinates directly into the picture. */
-export function projectTransform(camera: Camera, transform: Transform): Transform {
+export function projectTransform(projection: Projection, transform: Transform): Transform {
   'worklet';
   return {
-    origin: project(camera, transform.origin),
-    left: project(camera, transform.left),
-    up: project(camera, transform.up),
-    forward: project(camera, transform.forward),
+    origin: project(projection, transform.origin),
+    left: project(projection, transform.left),
+    up: project(projection, transform.up),
+    forward: project(projection, transform.forward),
   };
 }

@@ -1,5 +1,8 @@
 import { type Camera, PICTURE_SCALE, project } from './camera';
-import { createPropParts, type PropPart } from './props';
+import { createChair } from './props/chair';
+import { createCounter } from './props/counter';
+import type { PropPart } from './props/propPart';
+import { createWall } from './props/wall';
 import { drawEllipse, drawPolygon, type Point } from '../drawing/path';
 import type { Shape } from '../drawing/slots';
 import type { Framing, Prop } from '../pose';
@@ -10,8 +13,10 @@ import type { Vector } from '../vector';
 /** Covers the thickness of a limb around its landmarks, and leaves some air. */
 const STAGE_MARGIN = 0.042 * PICTURE_SCALE;
 const EDGE_PADDING = 0.012 * PICTURE_SCALE;
-const FLOOR_MARGIN_X = 0.11 * PICTURE_SCALE;
+const FLOOR_MARGIN_X = 0.075 * PICTURE_SCALE;
 const FLOOR_MARGIN_Y = 0.036 * PICTURE_SCALE;
+/** Keeps the floor wider than the weight glow when the feet are close together. */
+const MIN_FLOOR_POINTS: Vector[] = [-0.14, 0.14].map((x) => ({ x, y: 0, z: 0 }));
 
 export interface Bounds {
   x: number;
@@ -62,13 +67,40 @@ export function getLandmarks(skeleton: Skeleton, framing: Framing): Vector[] {
     ]),
   ];
   const legs = [body.leftLeg, body.rightLeg];
-  const lowerBody = legs.flatMap(({ hip, knee, foot }) => [hip, knee, foot.heel, foot.toe]);
+  const lowerBody = [
+    body.waist.origin,
+    ...legs.flatMap(({ hip, knee, foot }) => [hip, knee, foot.heel, foot.toe]),
+  ];
   return { upperBody, lowerBody, wholeBody: [...upperBody, ...lowerBody] }[framing];
 }
 
+/** The parts of `prop`, back to front. */
+function createPropParts(
+  prop: Prop | undefined,
+  skeletons: readonly Skeleton[],
+  camera: Camera,
+): PropPart[] {
+  switch (prop?.kind) {
+    case undefined:
+      return [];
+    case 'chair':
+      return createChair(camera);
+    case 'counter':
+      return createCounter(prop.placement, camera);
+    case 'wall':
+      return createWall(
+        prop.z,
+        skeletons.flatMap((skeleton) => getLandmarks(skeleton, 'wholeBody')),
+        camera,
+      );
+  }
+}
+
 function drawPropParts(parts: readonly PropPart[], camera: Camera): Shape[] {
-  return parts.map(({ points, paint }) => ({
-    path: drawPolygon(points.map((point) => project(camera, point))),
+  return parts.map(({ polygons, paint }) => ({
+    path: polygons
+      .map((points) => drawPolygon(points.map((point) => project(camera, point))))
+      .join(''),
     paint,
   }));
 }
@@ -80,12 +112,13 @@ export function fitStage(
   prop: Prop | undefined,
   framing: Framing,
 ): Stage {
-  const parts = createPropParts(prop, camera);
-  const propPoints = parts.flatMap((part) => part.points);
+  const parts = createPropParts(prop, skeletons, camera);
+  const propPoints = parts.flatMap((part) => part.polygons.flat());
   const feet = skeletons.flatMap(({ body }) => [body.leftLeg.foot, body.rightLeg.foot]);
   const footprints = [
+    ...MIN_FLOOR_POINTS,
     ...feet.flatMap(({ heel, toe }) => [heel, toe]),
-    ...(prop?.kind === 'wall' ? [] : propPoints),
+    ...propPoints,
   ];
   const floor = getBounds(
     footprints.map((point) => project(camera, { ...point, y: 0 })),

@@ -4,7 +4,7 @@ import { ON_HIP, ON_SIDE_COUNTER } from '../vocabulary/hands';
 import { EASY, pivotOnBall, placeFoot, suspendFoot } from '../vocabulary/stances';
 
 const TEXT = 'movesMorning.morningAnkleCircle';
-const ANKLE = { x: 0.045, y: 0.115, z: 0.15 };
+const ANKLE = { x: 0.045, y: 0.11, z: 0.2 };
 const SUPPORTED = { stance: EASY, leftHand: ON_SIDE_COUNTER, rightHand: ON_HIP };
 
 /** The easier version keeps the ball of the foot on the floor and circles the heel. */
@@ -26,10 +26,11 @@ export const MORNING_ANKLE_CIRCLE = defineMove({
   text: TEXT,
   position: 'standing',
   pattern: 'sided',
-  bestAngle: 'threeQuarter',
+  bestAngle: 'profile',
   defaultSec: 48,
   loads: ['hips', 'balance'],
   isOneLegged: true,
+  framing: 'lowerBody',
   prop: { kind: 'counter', placement: 'left' },
   poses: [
     { ...turnFoot(24, 5), breath: 'exhale', isStill: true },

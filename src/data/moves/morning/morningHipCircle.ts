@@ -12,11 +12,11 @@ export const MORNING_HIP_CIRCLE = defineMove({
   text: TEXT,
   position: 'standing',
   pattern: 'sided',
-  bestAngle: 'threeQuarter',
+  bestAngle: 'front',
   defaultSec: 48,
   loads: ['hips', 'back'],
   poses: [
-    { seconds: 1.5, breath: 'exhale', ...HANDS_ON_HIPS, pelvisForward: 0.035, hinge: -6 },
+    { seconds: 1.5, breath: 'exhale', ...HANDS_ON_HIPS, pelvisForward: 0.03, hinge: -5 },
     {
       seconds: 1.5,
       breath: 'inhale',
@@ -25,9 +25,10 @@ export const MORNING_HIP_CIRCLE = defineMove({
       ...HANDS_ON_HIPS,
       weight: [80, 20],
       sideBend: -11,
+      gaze: { tilt: 9 },
       easier: { cue: createSidedCue(`${TEXT}.cues.sway`), weight: [70, 30], sideBend: -6 },
     },
-    { seconds: 1.5, breath: 'inhale', ...HANDS_ON_HIPS, pelvisForward: -0.045, hinge: 10 },
+    { seconds: 1.5, breath: 'inhale', ...HANDS_ON_HIPS, pelvisForward: -0.035, hinge: 9 },
     {
       seconds: 1.5,
       breath: 'exhale',
@@ -35,13 +36,15 @@ export const MORNING_HIP_CIRCLE = defineMove({
       ...HANDS_ON_HIPS,
       weight: [20, 80],
       sideBend: 11,
+      gaze: { tilt: -9 },
       easier: { cue: `${TEXT}.cues.swayBack`, weight: [30, 70], sideBend: 6 },
     },
   ],
   neutralPose: HANDS_ON_HIPS,
   easier: {
     prop: { kind: 'counter', placement: 'front' },
+    bestAngle: 'back',
     setupKey: `${TEXT}.easierSetup`,
-    adjustPose: () => ({ leftHand: ON_FRONT_COUNTER, pelvisForward: 0, hinge: 0 }),
+    adjustPose: () => ({ leftHand: ON_FRONT_COUNTER, pelvisForward: 0, hinge: 0, gaze: {} }),
   },
 });

@@ -4,9 +4,7 @@ import { BESIDE_EAR, LAP, placeHand } from '../vocabulary/hands';
 import { HEEL_ONLY, SEATED } from '../vocabulary/stances';
 
 const TEXT = 'movesSeated.seatedBrushKnee';
-/** Far enough back that the hand does not hide the face at this angle. */
-const BEHIND_CHEEK = { ...BESIDE_EAR, position: { x: 0.2, y: 0.88, z: 0.05 } };
-const FOOT_FORWARD = { z: 0.37 };
+const FOOT_FORWARD = { x: 0.17, z: 0.33, turnOut: 25 };
 
 export const SEATED_BRUSH_KNEE = defineMove({
   id: 'seated-brush-knee',
@@ -14,7 +12,7 @@ export const SEATED_BRUSH_KNEE = defineMove({
   traditionalName: { chinese: '搂膝拗步', pinyin: 'lōu xī ào bù' },
   position: 'chair',
   pattern: 'alternating',
-  bestAngle: 'side',
+  bestAngle: 'front',
   defaultSec: 64,
   loads: ['shoulders', 'back', 'wrists'],
   poses: [
@@ -37,7 +35,7 @@ export const SEATED_BRUSH_KNEE = defineMove({
       weight: [45, 55],
       waist: -10,
       leftHand: placeHand('belly', 'midCenter', 'down', { offset: { y: 0.03 } }),
-      rightHand: BEHIND_CHEEK,
+      rightHand: BESIDE_EAR,
       easier: { cue: createSidedCue(`${TEXT}.cues.handToEar`) },
     },
     {
@@ -48,18 +46,19 @@ export const SEATED_BRUSH_KNEE = defineMove({
       stance: SEATED,
       leftFoot: FOOT_FORWARD,
       weight: [55, 45],
-      waist: 5,
+      waist: 18,
       leftHand: placeHand('hip', 'side', 'down', {
         fingers: 'front',
-        offset: { x: -0.02, y: 0.025, z: 0.1 },
+        offset: { x: 0.02, y: 0.035, z: 0.06 },
       }),
       rightHand: placeHand('shoulder', 'far', 'front', {
         fingers: 'up',
-        offset: { x: -0.04, z: -0.01 },
+        offset: { x: -0.15, y: 0.02, z: -0.03 },
       }),
+      gaze: { turn: 25 },
       easier: {
         rightHand: placeHand('ribs', 'far', ['front', 'front', 'down'], {
-          offset: { x: -0.04, y: 0.06, z: -0.04 },
+          offset: { x: -0.13, y: 0.06, z: -0.05 },
         }),
       },
     },
@@ -68,10 +67,10 @@ export const SEATED_BRUSH_KNEE = defineMove({
       breath: 'inhale',
       cue: createSidedCue(`${TEXT}.cues.turn`),
       stance: SEATED,
-      waist: 15,
+      waist: 22,
       leftHand: placeHand('ribs', 'wide', 'up', { offset: { x: -0.06 } }),
       rightHand: placeHand('chest', 'midCenter', 'inward', { offset: { y: 0.04 } }),
-      gaze: { turn: 22 },
+      gaze: { turn: 32 },
     },
   ],
   neutralPose: { stance: SEATED, leftHand: LAP },

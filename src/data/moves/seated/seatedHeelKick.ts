@@ -13,7 +13,7 @@ export const SEATED_HEEL_KICK = defineMove({
   traditionalName: { chinese: '蹬脚', pinyin: 'dēng jiǎo' },
   position: 'chair',
   pattern: 'alternating',
-  bestAngle: 'side',
+  bestAngle: 'front',
   defaultSec: 48,
   loads: ['knees', 'hips', 'shoulders'],
   poses: [
@@ -47,20 +47,20 @@ export const SEATED_HEEL_KICK = defineMove({
       cue: createSidedCue(`${TEXT}.cues.kick`),
       isStill: true,
       stance: SEATED,
-      leftFoot: { z: 0.522, lift: 0.135, pitch: 75 },
+      leftFoot: { x: 0.29, z: 0.46, turnOut: 30, lift: 0.125, pitch: 75 },
       weight: [45, 55],
-      leftHand: placeHand('shoulder', 'far', 'front', {
+      leftHand: placeHand('shoulder', 'diagonal', ['front', 'outward'], {
         fingers: 'up',
-        offset: { x: 0.02, y: 0.02 },
+        offset: { x: 0.02, y: 0.04 },
       }),
-      rightHand: placeHand('shoulder', 'wide', 'outward', {
+      rightHand: placeHand('shoulder', 'wide', ['outward', 'outward', 'front'], {
         fingers: 'up',
-        offset: { y: 0.03, z: -0.1 },
+        offset: { x: -0.04, y: 0.03, z: -0.03 },
       }),
-      gaze: 'leftHand',
+      gaze: { turn: 30 },
       easier: {
         cue: createSidedCue(`${TEXT}.cues.slide`),
-        leftFoot: { z: 0.43, lift: SLIDE_LIFT, pitch: 45 },
+        leftFoot: { x: 0.24, z: 0.38, turnOut: 28, lift: SLIDE_LIFT, pitch: 45 },
       },
     },
     {

@@ -16,7 +16,6 @@ export const SEATED_LOOK_BACK = defineMove({
   bestAngle: 'front',
   defaultSec: 48,
   loads: ['neck', 'shoulders'],
-  framing: 'upperBody',
   poses: [
     { seconds: 2, breath: 'exhale', stance: SEATED, leftHand: FLOAT },
     {
@@ -33,7 +32,6 @@ export const SEATED_LOOK_BACK = defineMove({
       cue: createSidedCue(`${TEXT}.cues.look`),
       isStill: true,
       stance: SEATED,
-      waist: 8,
       arch: 4,
       shoulderForward: -0.012,
       leftHand: placeHand('hip', 'wide', ['outward', 'up', 'front'], {
@@ -41,7 +39,7 @@ export const SEATED_LOOK_BACK = defineMove({
         shape: 'spread',
         offset: { x: -0.11, y: -0.02, z: -0.12 },
       }),
-      gaze: { turn: 53 },
+      gaze: { turn: 45 },
     },
     {
       seconds: 2,

@@ -11,7 +11,7 @@ export const SEATED_PUSH_PALM = defineMove({
   traditionalName: { chinese: '转腰推掌', pinyin: 'zhuǎn yāo tuī zhǎng' },
   position: 'chair',
   pattern: 'alternating',
-  bestAngle: 'threeQuarter',
+  bestAngle: 'front',
   defaultSec: 48,
   loads: ['back', 'shoulders', 'wrists'],
   poses: [
@@ -34,8 +34,9 @@ export const SEATED_PUSH_PALM = defineMove({
       weight: [55, 45],
       waist: 25,
       leftHand: AT_WAIST,
-      rightHand: placeHand('chest', 'far', 'front', { offset: { x: 0.02, y: 0.04 } }),
+      rightHand: placeHand('chest', 'farCenter', 'front', { offset: { x: -0.04, y: 0.05 } }),
       gaze: 'rightHand',
+      easier: { rightHand: placeHand('chest', 'far', 'front', { offset: { y: 0.04 } }) },
     },
     {
       seconds: 2,
@@ -48,5 +49,5 @@ export const SEATED_PUSH_PALM = defineMove({
       gaze: 'rightHand',
     },
   ],
-  easier: { adjustPose: () => ({ waist: 0 }) },
+  easier: { bestAngle: 'side', adjustPose: () => ({ waist: 0 }) },
 });

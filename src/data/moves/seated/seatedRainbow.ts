@@ -30,7 +30,7 @@ export const SEATED_RAINBOW = defineMove({
       stance: SEATED,
       weight: [45, 55],
       waist: 5,
-      sideBend: 9,
+      sideBend: 6,
       leftHand: placeHand('brow', 'wide', ['up', 'inward'], { offset: { x: -0.07, y: 0.04 } }),
       rightHand: placeHand('overhead', 'side', ['inward', 'inward', 'down'], {
         elbow: 'outward',
@@ -49,8 +49,8 @@ export const SEATED_RAINBOW = defineMove({
       stance: SEATED,
       weight: [40, 60],
       waist: 10,
-      sideBend: 18,
-      leftHand: placeHand('shoulder', 'wide', 'up', { offset: { x: -0.02, y: 0.1 } }),
+      sideBend: 12,
+      leftHand: placeHand('shoulder', 'wide', 'up', { offset: { x: -0.03, y: 0.07 } }),
       rightHand: placeHand('overhead', 'side', 'down', {
         fingers: 'inward',
         elbow: 'outward',

@@ -1,12 +1,10 @@
 import { defineMove } from '../defineMove';
 import { createSidedCue } from '../moveDefinition';
-import { shortenStep } from '../vocabulary/adjustments';
+import { shortenCornerStep } from '../vocabulary/adjustments';
 import { BALL_BOTTOM, BALL_TOP, HANG, placeHand } from '../vocabulary/hands';
-import { HEEL_ONLY, HOME, placeFoot, SOFT, T_STEP } from '../vocabulary/stances';
+import { CORNER_BOW, CORNER_HEEL, READY, READY_T_STEP, SOFT } from '../vocabulary/stances';
 
 const TEXT = 'movesStanding.fairLady';
-
-const DIAGONAL_BOW = { ...HOME, left: placeFoot(0.17, 0.17, 35) };
 
 export const FAIR_LADY = defineMove({
   id: 'fair-lady',
@@ -21,7 +19,7 @@ export const FAIR_LADY = defineMove({
     {
       seconds: 1.5,
       breath: 'exhale',
-      stance: T_STEP,
+      stance: READY_T_STEP,
       weight: [0, 100],
       waist: -20,
       leftHand: BALL_BOTTOM,
@@ -32,8 +30,7 @@ export const FAIR_LADY = defineMove({
       seconds: 2.5,
       breath: 'inhale',
       cue: createSidedCue(`${TEXT}.cues.step`),
-      stance: DIAGONAL_BOW,
-      leftFoot: HEEL_ONLY,
+      stance: CORNER_HEEL,
       weight: [5, 95],
       waist: 10,
       leftHand: placeHand('shoulder', 'midCenter', 'back', {
@@ -49,16 +46,16 @@ export const FAIR_LADY = defineMove({
       breath: 'exhale',
       cue: createSidedCue(`${TEXT}.cues.push`),
       isStill: true,
-      stance: DIAGONAL_BOW,
+      stance: CORNER_BOW,
       weight: [70, 30],
-      waist: 30,
+      waist: 38,
       leftHand: placeHand('brow', 'near', ['front', 'front', 'up'], {
         offset: { x: -0.01, y: 0.055, z: -0.03 },
         fingers: ['inward', 'inward', 'up'],
         elbow: ['outward', 'down'],
       }),
       rightHand: placeHand('shoulder', 'farCenter', 'front', { offset: { x: -0.08, y: -0.02 } }),
-      gaze: { turn: 35 },
+      gaze: { turn: 48 },
       easier: {
         leftHand: placeHand('face', 'mid', ['front', 'front', 'down'], {
           offset: { x: 0.03, z: -0.05 },
@@ -73,8 +70,7 @@ export const FAIR_LADY = defineMove({
       seconds: 2.5,
       breath: 'inhale',
       cue: `${TEXT}.cues.sitBack`,
-      stance: DIAGONAL_BOW,
-      leftFoot: HEEL_ONLY,
+      stance: CORNER_HEEL,
       weight: [15, 85],
       waist: 25,
       leftHand: placeHand('shoulder', 'mid', 'down', { offset: { x: 0.06, y: -0.02 } }),
@@ -85,13 +81,13 @@ export const FAIR_LADY = defineMove({
       seconds: 2.5,
       breath: 'exhale',
       cue: `${TEXT}.cues.gather`,
-      stance: HOME,
+      stance: READY,
       waist: 20,
       leftHand: BALL_TOP,
       rightHand: BALL_BOTTOM,
       gaze: 'leftHand',
     },
   ],
-  neutralPose: { stance: HOME, sink: SOFT, leftHand: HANG },
-  easier: { adjustPose: shortenStep },
+  neutralPose: { stance: READY, sink: SOFT, leftHand: HANG },
+  easier: { adjustPose: shortenCornerStep },
 });

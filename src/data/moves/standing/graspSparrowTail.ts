@@ -1,10 +1,12 @@
 import { defineMove } from '../defineMove';
 import { createSidedCue } from '../moveDefinition';
-import { shortenStep } from '../vocabulary/adjustments';
+import { shortenCornerStep } from '../vocabulary/adjustments';
 import { BALL_BOTTOM, BALL_TOP, BESIDE_HIP, HANG, placeHand } from '../vocabulary/hands';
-import { BOW, HEEL, HOME, SOFT } from '../vocabulary/stances';
+import { CORNER_BOW, CORNER_HEEL, READY, SOFT } from '../vocabulary/stances';
 
 const TEXT = 'movesStanding.graspSparrowTail';
+
+const FORWARD = { stance: CORNER_BOW, weight: [70, 30], waist: 58, gaze: { turn: 60 } } as const;
 
 export const GRASP_SPARROW_TAIL = defineMove({
   id: 'grasp-sparrow-tail',
@@ -12,28 +14,28 @@ export const GRASP_SPARROW_TAIL = defineMove({
   traditionalName: { chinese: '揽雀尾', pinyin: 'lǎn què wěi' },
   position: 'standing',
   pattern: 'sided',
-  bestAngle: 'profile',
+  bestAngle: 'front',
   defaultSec: 72,
   loads: ['knees', 'hips', 'shoulders', 'wrists', 'balance'],
   poses: [
     {
       seconds: 2,
       breath: 'inhale',
-      stance: HEEL,
+      stance: CORNER_HEEL,
       weight: [15, 85],
-      waist: -25,
+      waist: 8,
       leftHand: BALL_BOTTOM,
       rightHand: BALL_TOP,
-      gaze: 'rightHand',
+      gaze: { turn: 12, nod: 6 },
     },
     {
       seconds: 2.5,
       breath: 'exhale',
       cue: createSidedCue(`${TEXT}.cues.wardOff`),
-      stance: BOW,
-      weight: [70, 30],
-      leftHand: placeHand('shoulder', 'midCenter', 'back', {
-        offset: { y: -0.02, z: 0.03 },
+      ...FORWARD,
+      waist: 42,
+      leftHand: placeHand('shoulder', 'mid', 'back', {
+        offset: { x: -0.02, y: -0.02, z: 0.02 },
         elbow: ['outward', 'outward', 'down'],
       }),
       rightHand: BESIDE_HIP,
@@ -43,60 +45,61 @@ export const GRASP_SPARROW_TAIL = defineMove({
       breath: 'exhale',
       cue: `${TEXT}.cues.rollBack`,
       isStill: true,
-      stance: BOW,
-      weight: [70, 30],
-      waist: 10,
-      leftHand: placeHand('shoulder', 'far', 'down', { offset: { x: -0.03 } }),
-      rightHand: placeHand('chest', 'midCenter', 'up', { offset: { y: -0.03, z: -0.02 } }),
-      gaze: 'leftHand',
-    },
-    {
-      seconds: 2.2,
-      breath: 'inhale',
-      stance: BOW,
-      weight: [25, 75],
-      waist: -45,
-      leftHand: placeHand('ribs', 'midCenter', ['down', 'back'], { offset: { y: 0.03 } }),
-      rightHand: placeHand('shoulder', 'wide', 'up', { offset: { x: -0.12, y: -0.02, z: -0.04 } }),
-      gaze: 'rightHand',
+      ...FORWARD,
+      leftHand: placeHand('shoulder', 'far', ['down', 'down', 'front'], {
+        offset: { y: 0.02, z: -0.02 },
+      }),
+      rightHand: placeHand('chest', 'midCenter', 'up', { offset: { x: -0.03, y: -0.04 } }),
     },
     {
       seconds: 2.4,
+      breath: 'inhale',
+      stance: CORNER_BOW,
+      weight: [25, 75],
+      waist: -8,
+      leftHand: placeHand('ribs', 'nearCenter', ['down', 'back'], {
+        offset: { x: -0.03, y: 0.02, z: 0.02 },
+      }),
+      rightHand: placeHand('shoulder', 'wide', 'up', { offset: { x: -0.12, y: -0.05 } }),
+      gaze: { turn: -25 },
+    },
+    {
+      seconds: 2.2,
       breath: 'exhale',
       cue: `${TEXT}.cues.press`,
-      stance: BOW,
-      weight: [70, 30],
+      ...FORWARD,
       leftHand: placeHand('chest', 'farCenter', 'back', {
-        offset: { x: -0.03, y: 0.04, z: -0.01 },
+        offset: { y: 0.04, z: -0.02 },
         elbow: ['outward', 'down'],
       }),
       rightHand: placeHand('chest', 'midCenter', 'front', {
-        offset: { x: -0.02, y: 0.05 },
+        offset: { x: -0.05, y: 0.05, z: 0.01 },
       }),
     },
     {
       seconds: 1,
       breath: 'inhale',
       cue: `${TEXT}.cues.push`,
-      stance: BOW,
+      ...FORWARD,
       weight: [60, 40],
       leftHand: placeHand('shoulder', 'far', 'down', { offset: { y: -0.02, z: -0.02 } }),
     },
     {
       seconds: 1.7,
       breath: 'inhale',
-      stance: HEEL,
+      stance: CORNER_HEEL,
       weight: [15, 85],
+      waist: 50,
       leftHand: placeHand('ribs', 'near', ['down', 'down', 'front'], { offset: { y: -0.03 } }),
+      gaze: FORWARD.gaze,
     },
     {
       seconds: 2,
       breath: 'exhale',
-      stance: BOW,
-      weight: [70, 30],
-      leftHand: placeHand('shoulder', 'far', 'front', { offset: { z: -0.03 } }),
+      ...FORWARD,
+      leftHand: placeHand('shoulder', 'far', 'front', { offset: { x: -0.02, z: -0.03 } }),
     },
   ],
-  neutralPose: { stance: HOME, sink: SOFT, leftHand: HANG },
-  easier: { adjustPose: shortenStep },
+  neutralPose: { stance: READY, sink: SOFT, leftHand: HANG },
+  easier: { adjustPose: shortenCornerStep },
 });

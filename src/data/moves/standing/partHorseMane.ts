@@ -1,8 +1,8 @@
 import { defineMove } from '../defineMove';
 import { createSidedCue } from '../moveDefinition';
-import { shortenStep } from '../vocabulary/adjustments';
+import { shortenCornerStep } from '../vocabulary/adjustments';
 import { BALL_BOTTOM, BALL_TOP, BESIDE_HIP, HANG, placeHand } from '../vocabulary/hands';
-import { BOW, HEEL, HOME, SOFT, T_STEP } from '../vocabulary/stances';
+import { CORNER_BOW, CORNER_HEEL, READY, READY_T_STEP, SOFT } from '../vocabulary/stances';
 
 const TEXT = 'movesStanding.partHorseMane';
 
@@ -12,66 +12,69 @@ export const PART_HORSE_MANE = defineMove({
   traditionalName: { chinese: '野马分鬃', pinyin: 'yě mǎ fēn zōng' },
   position: 'standing',
   pattern: 'alternating',
-  bestAngle: 'side',
+  bestAngle: 'front',
   defaultSec: 72,
   loads: ['knees', 'hips', 'shoulders', 'balance'],
   poses: [
     {
       seconds: 1.5,
       breath: 'exhale',
-      stance: T_STEP,
+      stance: READY_T_STEP,
       weight: [0, 100],
-      waist: -20,
+      waist: -15,
       leftHand: BALL_BOTTOM,
       rightHand: BALL_TOP,
-      gaze: 'rightHand',
+      gaze: { turn: -15, nod: 6 },
     },
     {
       seconds: 2.5,
       breath: 'inhale',
       cue: createSidedCue(`${TEXT}.cues.step`),
-      stance: HEEL,
+      stance: CORNER_HEEL,
       weight: [5, 95],
-      waist: -10,
-      leftHand: placeHand('ribs', 'nearCenter', 'up', { offset: { y: -0.02 } }),
+      waist: 18,
+      leftHand: placeHand('ribs', 'nearCenter', ['up', 'up', 'back'], {
+        offset: { y: -0.02, z: 0.02 },
+      }),
       rightHand: placeHand('chest', 'nearCenter', 'down'),
+      gaze: { turn: 40 },
     },
     {
       seconds: 3,
       breath: 'exhale',
       cue: `${TEXT}.cues.part`,
       isStill: true,
-      stance: BOW,
+      stance: CORNER_BOW,
       weight: [70, 30],
-      waist: 10,
-      leftHand: placeHand('shoulder', 'far', ['up', 'up', 'back'], {
-        offset: { y: 0.02, z: -0.02 },
+      waist: 42,
+      leftHand: placeHand('face', 'far', ['up', 'up', 'back'], {
+        offset: { x: 0.03, y: -0.03, z: -0.04 },
       }),
       rightHand: BESIDE_HIP,
-      gaze: 'leftHand',
+      gaze: { turn: 55 },
     },
     {
       seconds: 2.5,
       breath: 'inhale',
       cue: `${TEXT}.cues.sitBack`,
-      stance: HEEL,
+      stance: CORNER_HEEL,
       weight: [15, 85],
-      waist: 10,
-      leftHand: placeHand('chest', 'mid', 'down'),
-      rightHand: placeHand('belly', 'near', 'up'),
-      gaze: 'leftHand',
+      waist: 32,
+      leftHand: placeHand('chest', 'mid', 'down', { offset: { y: 0.04 } }),
+      rightHand: placeHand('belly', 'near', ['up', 'inward'], { offset: { y: -0.03 } }),
+      gaze: { turn: 40, nod: 4 },
     },
     {
       seconds: 2.5,
       breath: 'exhale',
       cue: `${TEXT}.cues.gather`,
-      stance: HOME,
-      waist: 15,
-      leftHand: BALL_TOP,
-      rightHand: BALL_BOTTOM,
-      gaze: 'leftHand',
+      stance: READY,
+      waist: 20,
+      leftHand: placeHand('chest', 'near', 'down', { offset: { x: -0.06, y: 0.035, z: 0.03 } }),
+      rightHand: placeHand('belly', 'near', 'up', { offset: { x: -0.06, y: -0.01 } }),
+      gaze: { turn: 22, nod: 6 },
     },
   ],
-  neutralPose: { stance: HOME, sink: SOFT, leftHand: HANG },
-  easier: { adjustPose: shortenStep },
+  neutralPose: { stance: READY, sink: SOFT, leftHand: HANG },
+  easier: { adjustPose: shortenCornerStep },
 });

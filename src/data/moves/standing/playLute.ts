@@ -1,9 +1,11 @@
 import { defineMove } from '../defineMove';
 import { createSidedCue } from '../moveDefinition';
 import { BESIDE_HIP, HANG, placeHand } from '../vocabulary/hands';
-import { HEEL_EMPTY, HOME, SOFT, SOLE_FLAT, T_STEP } from '../vocabulary/stances';
+import { CORNER_HEEL, READY, READY_T_STEP, SOFT, SOLE_FLAT } from '../vocabulary/stances';
 
 const TEXT = 'movesStanding.playLute';
+
+const SHORT_STEP = { x: 0.17, z: 0.07 };
 
 export const PLAY_LUTE = defineMove({
   id: 'play-lute',
@@ -11,57 +13,63 @@ export const PLAY_LUTE = defineMove({
   traditionalName: { chinese: '手挥琵琶', pinyin: 'shǒu huī pí pá' },
   position: 'standing',
   pattern: 'sided',
-  bestAngle: 'profile',
+  bestAngle: 'front',
   defaultSec: 48,
   loads: ['knees', 'shoulders', 'balance'],
   poses: [
     {
       seconds: 2.5,
       breath: 'exhale',
-      stance: T_STEP,
+      stance: READY_T_STEP,
       weight: [0, 100],
+      waist: 40,
       leftHand: BESIDE_HIP,
-      rightHand: placeHand('chest', 'far', 'front', { offset: { z: -0.04 } }),
+      rightHand: placeHand('chest', 'farCenter', 'front', { offset: { x: -0.04, y: 0.04 } }),
+      gaze: { turn: 45 },
     },
     {
       seconds: 2.5,
       breath: 'inhale',
       cue: createSidedCue(`${TEXT}.cues.lift`),
-      stance: T_STEP,
+      stance: READY_T_STEP,
       weight: [0, 100],
-      waist: -20,
-      leftHand: placeHand('chest', 'far', 'down', { offset: { x: 0.12, y: 0.02, z: -0.03 } }),
+      waist: 8,
+      leftHand: placeHand('chest', 'diagonal', 'down', { offset: { x: 0.05, y: 0.02, z: -0.04 } }),
       rightHand: placeHand('chest', 'near', 'down', { offset: { z: 0.03 } }),
+      gaze: { turn: 35 },
     },
     {
       seconds: 3,
       breath: 'inhale',
       cue: createSidedCue(`${TEXT}.cues.hold`),
       isStill: true,
-      stance: HEEL_EMPTY,
+      stance: CORNER_HEEL,
+      leftFoot: SHORT_STEP,
       weight: [10, 90],
-      waist: -10,
+      waist: 42,
       leftHand: placeHand('face', 'far', 'inward', {
-        offset: { y: -0.02 },
+        offset: { x: 0.09, y: -0.02, z: -0.02 },
         fingers: ['up', 'front'],
       }),
-      rightHand: placeHand('chest', 'nearCenter', 'inward', {
-        offset: { y: -0.02, z: 0.04 },
-        fingers: ['up', 'front'],
+      rightHand: placeHand('chest', 'nearAcross', ['inward', 'back'], {
+        offset: { x: 0.02, y: -0.01, z: 0.03 },
+        fingers: ['up', 'front', 'inward'],
       }),
-      gaze: 'leftHand',
-      easier: { leftFoot: { ...SOLE_FLAT, z: 0.16 }, weight: [30, 70] },
+      gaze: { turn: 56 },
+      easier: { leftFoot: { ...SHORT_STEP, ...SOLE_FLAT }, weight: [30, 70] },
     },
     {
       seconds: 2.5,
       breath: 'exhale',
       cue: createSidedCue(`${TEXT}.cues.release`),
-      stance: T_STEP,
+      stance: READY_T_STEP,
       weight: [0, 100],
+      waist: 15,
       leftHand: placeHand('ribs', 'mid', 'down', { offset: { x: 0.03 } }),
-      rightHand: placeHand('chest', 'near', 'down', { offset: { z: 0.04 } }),
+      rightHand: placeHand('chest', 'near', ['down', 'front'], { offset: { z: 0.02 } }),
+      gaze: { turn: 35 },
     },
   ],
-  neutralPose: { stance: HOME, sink: SOFT, leftHand: HANG },
+  neutralPose: { stance: READY, sink: SOFT, leftHand: HANG },
   easier: { adjustPose: () => ({ sink: SOFT }) },
 });

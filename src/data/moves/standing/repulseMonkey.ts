@@ -5,10 +5,12 @@ import { BACK, BALL_ONLY, HOME, SOFT, SOLE_FLAT, T_STEP } from '../vocabulary/st
 
 const TEXT = 'movesStanding.repulseMonkey';
 
-/** Points to room front while the chest is turned about 45 degrees toward the other hand. */
+/** Points a little outside room front while the chest is turned toward the other hand. */
 const PALM_UP_AHEAD = placeHand('shoulder', 'diagonal', 'up', {
-  offset: { x: 0.03, y: -0.01, z: 0.015 },
+  offset: { x: 0.08, y: -0.02, z: -0.04 },
 });
+/** Aimed a little outward, so that the step shows at the `front` angle. */
+const WIDE_BACK = { ...BACK, left: { ...BACK.left, x: 0.115, z: -0.19 } };
 
 export const REPULSE_MONKEY = defineMove({
   id: 'repulse-monkey',
@@ -16,7 +18,7 @@ export const REPULSE_MONKEY = defineMove({
   traditionalName: { chinese: '倒卷肱', pinyin: 'dào juǎn gōng' },
   position: 'standing',
   pattern: 'alternating',
-  bestAngle: 'profile',
+  bestAngle: 'front',
   defaultSec: 60,
   loads: ['knees', 'shoulders', 'balance'],
   poses: [
@@ -25,20 +27,20 @@ export const REPULSE_MONKEY = defineMove({
       breath: 'exhale',
       stance: T_STEP,
       weight: [0, 100],
-      waist: -50,
+      waist: -35,
       leftHand: PALM_UP_AHEAD,
-      rightHand: placeHand('face', 'wide', 'up', { offset: { y: -0.03, z: -0.08 } }),
-      gaze: { turn: -70 },
+      rightHand: placeHand('face', 'wide', 'up', { offset: { x: -0.02, y: -0.03, z: -0.03 } }),
+      gaze: { turn: -55 },
     },
     {
       seconds: 2.7,
       breath: 'inhale',
       cue: createSidedCue(`${TEXT}.cues.step`),
       isStill: true,
-      stance: BACK,
+      stance: WIDE_BACK,
       leftFoot: BALL_ONLY,
       weight: [5, 95],
-      waist: -42,
+      waist: -25,
       leftHand: PALM_UP_AHEAD,
       rightHand: placeHand('face', 'side', ['front', 'inward'], {
         offset: { x: 0.06, y: 0.03, z: -0.03 },
@@ -49,32 +51,33 @@ export const REPULSE_MONKEY = defineMove({
       seconds: 1.9,
       breath: 'exhale',
       cue: createSidedCue(`${TEXT}.cues.push`),
-      stance: BACK,
+      stance: WIDE_BACK,
       weight: [60, 40],
       waist: -10,
-      leftHand: placeHand('chest', 'mid', 'up', { offset: { y: -0.02, z: 0.03 } }),
-      rightHand: placeHand('shoulder', 'mid', ['front', 'front', 'down'], { offset: { x: -0.03 } }),
+      leftHand: placeHand('chest', 'mid', 'up', { offset: { x: 0.08, y: -0.03 } }),
+      rightHand: placeHand('shoulder', 'mid', ['front', 'front', 'down'], {
+        offset: { x: 0.04, y: 0.03 },
+      }),
     },
     {
       seconds: 1.8,
       breath: 'exhale',
-      stance: BACK,
+      stance: WIDE_BACK,
       rightFoot: BALL_ONLY,
       weight: [90, 10],
       waist: 10,
       leftHand: AT_WAIST,
-      rightHand: placeHand('shoulder', 'far', 'front', { offset: { x: 0.03, y: 0.02 } }),
-      gaze: 'rightHand',
+      rightHand: placeHand('shoulder', 'far', 'front', { offset: { x: 0.12, y: 0.02, z: -0.03 } }),
     },
     {
       seconds: 3,
       breath: 'inhale',
       cue: `${TEXT}.cues.shift`,
-      stance: BACK,
+      stance: WIDE_BACK,
       weight: [25, 75],
-      waist: 30,
+      waist: 20,
       leftHand: placeHand('belly', 'wide', ['up', 'front'], { offset: { x: -0.08, z: -0.1 } }),
-      rightHand: placeHand('shoulder', 'far', 'up', { offset: { x: 0.14, y: -0.02 } }),
+      rightHand: placeHand('shoulder', 'diagonal', 'up', { offset: { x: 0.03, y: -0.02 } }),
       easier: { cue: `${TEXT}.cues.turn` },
     },
     {
@@ -82,8 +85,8 @@ export const REPULSE_MONKEY = defineMove({
       breath: 'exhale',
       cue: createSidedCue(`${TEXT}.cues.gather`),
       stance: HOME,
-      waist: 45,
-      leftHand: placeHand('chest', 'wide', 'up', { offset: { y: 0.03, z: -0.09 } }),
+      waist: 30,
+      leftHand: placeHand('chest', 'wide', 'up', { offset: { y: 0.03, z: -0.05 } }),
       rightHand: PALM_UP_AHEAD,
       gaze: { turn: 40 },
       easier: { cue: createSidedCue(`${TEXT}.cues.open`) },

@@ -1,10 +1,13 @@
 import type { Pose } from '@/figure/pose';
+import { lerp } from '@/figure/vector';
 
-import { SOFT } from './stances';
+import { READY, SOFT } from './stances';
 
 // Common values for an easier version's `adjustPose`.
 
 const SHORT_STEP_SCALE = 0.6;
+
+export const FACING_FRONT: Partial<Pose> = { waist: 0, pelvisTurn: 0, gaze: {} };
 
 /** Shortens a standing pose's stance, and sinks less. */
 export function shortenStep({ stance }: Pose): Partial<Pose> {
@@ -16,6 +19,12 @@ export function shortenStep({ stance }: Pose): Partial<Pose> {
       sink: SOFT,
     },
   };
+}
+
+/** Draws the left foot of a step to the corner closer to `READY`, and sinks less. */
+export function shortenCornerStep({ stance: { left, right } }: Pose): Partial<Pose> {
+  const x = lerp(READY.left.x, left.x, SHORT_STEP_SCALE);
+  return { stance: { left: { ...left, x, z: left.z * SHORT_STEP_SCALE }, right, sink: SOFT } };
 }
 
 export function halveTurn({ waist = 0, gaze }: Pose): Partial<Pose> {

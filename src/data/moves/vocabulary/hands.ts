@@ -97,31 +97,37 @@ export function placeHandOnThigh(fraction: number): HandTarget {
 
 /** A palm on a wall that is `wallZ` ahead, at `height` above the floor. */
 export function placeHandOnWall(wallZ: number, height: number): HandTarget {
-  const position = { x: 0.125, y: height, z: wallZ - PALM_THICKNESS };
+  const position = { x: 0.14, y: height, z: wallZ - PALM_THICKNESS };
   return anchorHand('room', position, 'front', { fingers: 'up', shape: 'flat' });
 }
 
 /** Only the fingertips touch a wall that is `wallZ` ahead. */
 export function placeFingertipsOnWall(wallZ: number, height: number): HandTarget {
-  const position = { x: 0.125, y: height, z: wallZ - 0.05 };
+  const position = { x: 0.14, y: height, z: wallZ - 0.05 };
   return anchorHand('room', position, ['front', 'down'], { fingers: ['front', 'up'] });
 }
+
+/** Lets the fingers slope toward the floor, which eases the bend of a low wrist. */
+const SOFTLY_DOWN: Direction = ['down', 'down', 'down', 'back'];
 
 export const HANG = anchorHand('chest', { x: 0.145, y: 0.43, z: 0.03 }, [
   'inward',
   'inward',
   'back',
 ]);
-export const FLOAT = placeHand('hip', 'side', 'down', {
-  offset: { x: 0.04, z: 0.03 },
+export const FLOAT = placeHand('hip', 'side', SOFTLY_DOWN, {
+  offset: { x: 0.04, z: 0.04 },
   fingers: ['front', 'outward'],
 });
-export const BESIDE_HIP = placeHand('hip', 'side', 'down', { offset: { z: 0.04 } });
+export const BESIDE_HIP = placeHand('hip', 'side', SOFTLY_DOWN, {
+  offset: { x: 0.025, y: 0.01, z: 0.04 },
+  fingers: ['front', 'front', 'outward'],
+});
 export const BALL_TOP = placeHand('chest', 'nearCenter', 'down', { offset: { y: 0.025 } });
 export const BALL_BOTTOM = placeHand('belly', 'nearCenter', 'up', { offset: { z: -0.02 } });
 export const BESIDE_EAR = anchorHand(
   'chest',
-  { x: 0.15, y: 0.87, z: 0.1 },
+  { x: 0.19, y: 0.88, z: 0.07 },
   ['front', 'inward', 'down'],
   { elbow: ['down', 'down', 'outward'] },
 );
@@ -153,7 +159,7 @@ export const ON_SIDE_COUNTER = anchorHand(
 /** With a counter whose `placement` is `front`. */
 export const ON_FRONT_COUNTER = anchorHand(
   'room',
-  { x: 0.12, y: COUNTER.height + PALM_THICKNESS, z: COUNTER.distance + 0.025 },
+  { x: 0.15, y: COUNTER.height + PALM_THICKNESS, z: COUNTER.distance + 0.025 },
   'down',
   { shape: 'flat' },
 );

@@ -68,10 +68,20 @@ export const HEEL: Stance = { ...BOW, left: { ...BOW.left, ...HEEL_ONLY } };
 export const TOE_EMPTY: Stance = { ...HOME, left: { ...placeFoot(0.11, 0.14, 25), pitch: -30 } };
 export const HEEL_EMPTY: Stance = { ...HOME, left: { ...placeFoot(0.045, 0.21), ...HEEL_ONLY } };
 export const BACK: Stance = { ...HOME, left: placeFoot(0.075, -0.21, 30) };
+
+// A step to the corner is seen from the side at the `front` angle, on both sides alike.
+// In these stances the right foot stays where it is in READY.
+export const READY = createEvenStance(placeFoot(0.05, 0, 8), SUNK);
+export const READY_T_STEP: Stance = { ...READY, left: { ...READY.left, ...BALL_ONLY } };
+export const CORNER_BOW: Stance = { ...READY, left: placeFoot(0.21, 0.06, 58) };
+export const CORNER_HEEL: Stance = { ...READY, left: { ...CORNER_BOW.left, ...HEEL_ONLY } };
 export const ONE_LEG: Stance = {
-  ...HOME,
-  left: { ...placeFoot(0.045, 0.19, 5), pitch: -25, lift: 0.13 },
+  ...READY,
+  left: { ...placeFoot(0.11, 0.12, 40), pitch: -25, lift: 0.11 },
   sink: SOFT,
 };
 
-export const SEATED: Stance = { ...createEvenStance(placeFoot(0.07, 0.245, 6), 0), isSeated: true };
+export const SEATED: Stance = {
+  ...createEvenStance(placeFoot(0.066, 0.245, 4), 0),
+  isSeated: true,
+};

@@ -41,6 +41,7 @@ export const WALK_SIDE_SHIFT = defineMove({
   ],
   easier: {
     prop: { kind: 'counter', placement: 'front' },
+    bestAngle: 'back',
     setupKey: `${TEXT}.easierSetup`,
     adjustPose: () => ({ sink: SOFT, leftHand: ON_FRONT_COUNTER }),
   },

@@ -76,6 +76,7 @@ export const WALK_SIDE_STEP = defineMove({
   ],
   easier: {
     prop: { kind: 'counter', placement: 'front' },
+    bestAngle: 'back',
     setupKey: `${TEXT}.easierSetup`,
     adjustPose: (pose) => ({ ...narrowStep(pose), leftHand: ON_FRONT_COUNTER }),
   },

@@ -4,9 +4,9 @@ import { createSidedCue, type PoseRow } from '../moveDefinition';
 import { BALL_ONLY, createEvenStance, placeFoot, SOFT, UPRIGHT } from '../vocabulary/stances';
 
 const TEXT = 'movesWall.wallCalfStretch';
-const NEAR_WALL = createEvenStance(placeFoot(0.06, 0.08), UPRIGHT);
-const LONG_STEP = { ...NEAR_WALL, left: placeFoot(0.06, -0.14), sink: SOFT };
-const SHORT_STEP = { ...LONG_STEP, left: placeFoot(0.06, -0.07) };
+const FEET_LEVEL = createEvenStance(placeFoot(0.06, 0.03), UPRIGHT);
+const LONG_STEP = { ...FEET_LEVEL, left: placeFoot(0.06, -0.19), sink: SOFT };
+const SHORT_STEP = { ...LONG_STEP, left: placeFoot(0.06, -0.12) };
 const BALL_BEHIND: Omit<PoseRow, 'seconds'> = {
   stance: LONG_STEP,
   leftFoot: BALL_ONLY,
@@ -20,7 +20,7 @@ export const WALL_CALF_STRETCH = defineMove({
   text: TEXT,
   position: 'wall',
   pattern: 'sided',
-  bestAngle: 'profile',
+  bestAngle: 'pastProfile',
   defaultSec: 48,
   loads: ['knees', 'wrists'],
   prop: FRONT_WALL,
@@ -28,7 +28,7 @@ export const WALL_CALF_STRETCH = defineMove({
     {
       seconds: 2,
       breath: 'exhale',
-      stance: NEAR_WALL,
+      stance: FEET_LEVEL,
       leftHand: PALM_ON_WALL,
     },
     {
@@ -47,7 +47,7 @@ export const WALL_CALF_STRETCH = defineMove({
       stance: LONG_STEP,
       weight: [35, 65],
       pelvisForward: 0.01,
-      hinge: 12,
+      hinge: 10,
       leftHand: PALM_ON_WALL,
       easier: { stance: SHORT_STEP, hinge: 7 },
     },

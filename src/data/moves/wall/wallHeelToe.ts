@@ -3,7 +3,7 @@ import { defineMove } from '../defineMove';
 
 const TEXT = 'movesWall.wallHeelToe';
 const HEEL_RAISED = { pitch: -30 };
-const TOES_RAISED = { pitch: 16 };
+const TOES_RAISED = { pitch: 14 };
 const HEEL_HALF_RAISED = { pitch: -15 };
 const TOES_HALF_RAISED = { pitch: 7 };
 
@@ -12,7 +12,7 @@ export const WALL_HEEL_TOE = defineMove({
   text: TEXT,
   position: 'wall',
   pattern: 'symmetric',
-  bestAngle: 'profile',
+  bestAngle: 'pastProfile',
   defaultSec: 48,
   loads: ['balance'],
   prop: FRONT_WALL,

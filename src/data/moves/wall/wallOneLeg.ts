@@ -10,7 +10,7 @@ export const WALL_ONE_LEG = defineMove({
   text: TEXT,
   position: 'wall',
   pattern: 'alternating',
-  bestAngle: 'profile',
+  bestAngle: 'pastProfile',
   defaultSec: 64,
   loads: ['balance', 'hips', 'knees'],
   isOneLegged: true,

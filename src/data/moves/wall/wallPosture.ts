@@ -8,15 +8,10 @@ const TEXT = 'movesWall.wallPosture';
 const AGAINST_WALL = leanOnBackWall(0.06, 0.008);
 
 function placeHandOnRibs(expansion: number): HandTarget {
-  return anchorHand(
-    'chest',
-    { x: 0.062 + expansion, y: 0.665, z: 0.072 },
-    ['back', 'back', 'inward'],
-    {
-      fingers: ['inward', 'inward', 'front'],
-      elbow: ['outward', 'outward', 'down'],
-    },
-  );
+  return anchorHand('chest', { x: 0.085 + expansion, y: 0.66, z: 0.052 }, ['back', 'inward'], {
+    fingers: ['inward', 'inward', 'front', 'front', 'down'],
+    elbow: ['outward', 'outward', 'back'],
+  });
 }
 
 export const WALL_POSTURE = defineMove({
@@ -37,7 +32,7 @@ export const WALL_POSTURE = defineMove({
       isStill: true,
       ...AGAINST_WALL,
       arch: 3,
-      leftHand: placeHandOnRibs(0.022),
+      leftHand: placeHandOnRibs(0.012),
     },
     {
       seconds: 4,

@@ -10,7 +10,7 @@ export const WALL_SIDE_LEG = defineMove({
   text: TEXT,
   position: 'wall',
   pattern: 'sided',
-  bestAngle: 'front',
+  bestAngle: 'back',
   defaultSec: 60,
   loads: ['hips', 'balance'],
   isOneLegged: true,

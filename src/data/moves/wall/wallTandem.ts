@@ -12,7 +12,7 @@ export const WALL_TANDEM = defineMove({
   text: TEXT,
   position: 'wall',
   pattern: 'alternating',
-  bestAngle: 'profile',
+  bestAngle: 'pastProfile',
   defaultSec: 64,
   loads: ['balance', 'hips'],
   prop: FRONT_WALL,

@@ -16,7 +16,6 @@ export const CHAIR_ANKLE_PUMP = defineMove({
   bestAngle: 'profile',
   defaultSec: 48,
   loads: ['knees'],
-  framing: 'lowerBody',
   poses: [
     {
       seconds: 1.5,

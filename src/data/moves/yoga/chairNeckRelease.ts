@@ -24,8 +24,8 @@ export const CHAIR_NECK_RELEASE = defineMove({
       stance: SEATED,
       leftHand: LAP,
       rightHand: BESIDE_THIGH,
-      gaze: { tilt: 25 },
-      easier: { gaze: { tilt: 12 } },
+      gaze: { tilt: 19 },
+      easier: { gaze: { tilt: 9 } },
     },
     {
       seconds: 2.5,
@@ -39,8 +39,8 @@ export const CHAIR_NECK_RELEASE = defineMove({
         shape: 'spread',
         offset: { x: 0.03, y: -0.02, z: -0.02 },
       }),
-      gaze: { tilt: 30 },
-      easier: { cue: `${TEXT}.cues.soften`, gaze: { tilt: 15 } },
+      gaze: { tilt: 21 },
+      easier: { cue: `${TEXT}.cues.soften`, gaze: { tilt: 11 } },
     },
     {
       seconds: 2.5,

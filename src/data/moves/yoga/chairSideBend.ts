@@ -41,13 +41,13 @@ export const CHAIR_SIDE_BEND = defineMove({
       cue: createSidedCue(`${TEXT}.cues.lean`),
       isStill: true,
       stance: SEATED,
-      sideBend: -22,
+      sideBend: -15,
       leftHand: placeHand('overhead', 'side', ['inward', 'inward', 'down'], {
         elbow: 'outward',
         offset: { x: -0.12, y: 0.015, z: -0.02 },
       }),
       rightHand: SEAT_EDGE,
-      easier: { sideBend: -14, leftHand: ELBOW_OUT },
+      easier: { sideBend: -10, leftHand: ELBOW_OUT },
     },
     {
       seconds: 2,

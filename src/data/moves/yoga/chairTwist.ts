@@ -27,6 +27,7 @@ export const CHAIR_TWIST = defineMove({
   bestAngle: 'front',
   defaultSec: 40,
   loads: ['back', 'neck'],
+  framing: 'upperBody',
   poses: [
     { seconds: 5, breath: 'inhale', cue: `${TEXT}.cues.center`, stance: SEATED, ...ARMS_CROSSED },
     {
@@ -34,9 +35,9 @@ export const CHAIR_TWIST = defineMove({
       breath: 'exhale',
       cue: createSidedCue(`${TEXT}.cues.turn`),
       stance: SEATED,
-      waist: 22,
+      waist: 15,
       ...ARMS_CROSSED,
-      gaze: { turn: 27 },
+      gaze: { turn: 18 },
     },
     {
       seconds: 2.5,
@@ -44,9 +45,9 @@ export const CHAIR_TWIST = defineMove({
       cue: `${TEXT}.cues.knees`,
       isStill: true,
       stance: SEATED,
-      waist: 38,
+      waist: 26,
       ...ARMS_CROSSED,
-      gaze: { turn: 55 },
+      gaze: { turn: 38 },
     },
   ],
   easier: {
