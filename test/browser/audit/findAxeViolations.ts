@@ -14,8 +14,12 @@ export async function findAxeViolations(page: Page) {
     await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
   }
   return page.evaluate(async (options) => {
-    const root = [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? document.body;
-    const { violations, incomplete } = await axe.run(root, options);
+    const modal = [...document.querySelectorAll('[aria-modal=true]')].at(-1);
+    // axe measures no contrast where lines of text cover different elements, even under a panel.
+    const coveredScreen = modal && document.getElementById('root');
+    coveredScreen?.style.setProperty('visibility', 'hidden');
+    const { violations, incomplete } = await axe.run(modal ?? document.body, options);
+    coveredScreen?.style.removeProperty('visibility');
     // axe files text of the same color as its background, or under a wrapper, as incomplete.
     const unverifiedContrast = incomplete.filter(({ id }) => id.startsWith('color-contrast'));
     return [...violations, ...unverifiedContrast].flatMap(({ id, nodes }) =>
