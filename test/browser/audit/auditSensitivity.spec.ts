@@ -7,7 +7,7 @@ import { launchApp } from '../support/app';
 // Each case damages the real Today screen, to prove that the audit can fail there.
 
 for (const [name, css] of [
-  ['5:1 contrast', 'h1 { color: #6b6b6b !important }'],
+  ['5:1 contrast', 'h1 { color: #6b6b6b !important; font-size: 16px !important }'],
   ['text of the background color', 'h1 { color: #F6F8FA !important }'],
 ]) {
   test(`the audit reports ${name}`, async ({ page }) => {
