@@ -71,6 +71,17 @@ test('stays paused after a return from the background, until Play keeps the scre
   expect(mockKeepAwakeTags.size).toBe(1);
 });
 
+test('ends a run that stayed in the background for over two hours', async () => {
+  const { services, listLogs } = await resumeSession();
+  await emitAppState('change', 'background');
+
+  services.clock.advanceTime(121 * 60 * 1000);
+  await emitAppState('change', 'active');
+
+  expect(listLogs()).toMatchObject([{ status: 'partial', completedMoves: 2 }]);
+  expect(screen.queryByRole('timer')).toBeNull();
+});
+
 test('pauses for a call', async () => {
   await resumeSession();
 

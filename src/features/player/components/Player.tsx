@@ -10,6 +10,7 @@ import { EndView } from './EndView';
 import { ExitDialog } from './ExitDialog';
 import { OptionsSheet } from './OptionsSheet';
 import { PlaybackView } from './PlaybackView';
+import { useInterruptions } from '../hooks/useInterruptions';
 import { usePlayback } from '../hooks/usePlayback';
 import { usePlayer, usePlayerSelector } from '../hooks/usePlayer';
 
@@ -32,6 +33,7 @@ export function Player(): ReactElement {
   }
 
   usePlayback();
+  useInterruptions();
   usePreventRemove(isRunActive, () => openModal('exit'));
 
   // An effect, so that `usePreventRemove` has lifted its guard before the navigation.
