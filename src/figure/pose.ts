@@ -87,8 +87,12 @@ export type Prop =
   /** A counter on the `left` stays there on both sides, so the hands do not swap. */
   | { kind: 'counter'; placement: 'front' | 'left' };
 
-/** At `pastProfile` and `back`, a wall or counter that she faces is beyond her and hides nothing. */
-export type ViewAngle = 'front' | 'threeQuarter' | 'side' | 'profile' | 'pastProfile' | 'back';
+/**
+ * `corner` is `front` with a side view that suits a step to the corner.
+ * At `pastProfile` and `back`, a wall or counter that she faces is beyond her and hides nothing.
+ */
+export type ViewAngle =
+  'front' | 'corner' | 'threeQuarter' | 'side' | 'profile' | 'pastProfile' | 'back';
 export type Framing = 'wholeBody' | 'upperBody' | 'lowerBody';
 
 export interface Choreography {

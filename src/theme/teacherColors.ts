@@ -1,8 +1,9 @@
 import type { Paint, TeacherColor } from '@/figure/drawing/slots';
 
-export type TeacherPalette = Record<TeacherColor, string>;
+export type TeacherPalette = Record<TeacherColor | 'closeUpBackdrop', string>;
 
 const light: TeacherPalette = {
+  closeUpBackdrop: '#D9EDE7',
   glow: '#F0B24F',
   trail: '#E8961E',
   sole: '#FFFDF7',
@@ -24,7 +25,7 @@ const light: TeacherPalette = {
   eyes: '#4A352F',
   hair: '#D9DDE3',
   hairLine: '#97A0AD',
-  floor: '#CFE7DF',
+  floor: '#CAE4DB',
   wood: '#CFA274',
   woodShade: '#AD8055',
   cabinet: '#E6C9A3',
@@ -33,11 +34,12 @@ const light: TeacherPalette = {
   wall: '#EFE7D8',
   wallShade: '#DDD1BB',
   translucentWall: '#EFE7D847',
-  mortar: '#CFC1A7',
+  mortar: '#C6B698',
 };
 
 const dark: TeacherPalette = {
   ...light,
+  closeUpBackdrop: '#123833',
   glow: '#C98F2E',
   trail: '#FFC65C',
   sole: '#5C6B7E',
@@ -58,7 +60,7 @@ const dark: TeacherPalette = {
   wall: '#3B4441',
   wallShade: '#48514D',
   translucentWall: '#7B858033',
-  mortar: '#59625D',
+  mortar: '#69736D',
 };
 
 export const TEACHER_PALETTES = { light, dark };

@@ -45,10 +45,15 @@ export function AnimatedTeacher({
     view,
   );
   const { camera } = stage;
+  const isCloseUp = move.versions[version].choreography.framing !== 'wholeBody';
   const frame = useDerivedValue(() => drawFrame(motion, camera, schedule, elapsedSec.get()));
 
   return (
-    <TeacherContainer mirrored={mirrored} testID="animated-teacher">
+    <TeacherContainer
+      mirrored={mirrored}
+      backdropColor={isCloseUp ? palette.closeUpBackdrop : undefined}
+      testID="animated-teacher"
+    >
       <ShapeLayer stage={stage} shapes={stage.background} />
       <Svg width="100%" height="100%" viewBox={getViewBox(stage)} style={StyleSheet.absoluteFill}>
         {SLOTS.map(({ name, paint }, index) => (

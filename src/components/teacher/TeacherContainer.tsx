@@ -1,8 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { RADIUS } from '@/theme/metrics';
+
 interface TeacherContainerProps {
   mirrored: boolean;
+  /** Outlines a picture that crops the teacher, so that the crop reads as a close-up. */
+  backdropColor?: string;
   testID: string;
   children: ReactNode;
 }
@@ -10,11 +14,20 @@ interface TeacherContainerProps {
 /** Fills its parent. Screen readers skip it: the move's name and cues say what it shows. */
 export function TeacherContainer({
   mirrored,
+  backdropColor,
   testID,
   children,
 }: TeacherContainerProps): ReactElement {
   return (
-    <View aria-hidden testID={testID} style={[styles.container, mirrored && styles.mirrored]}>
+    <View
+      aria-hidden
+      testID={testID}
+      style={[
+        styles.container,
+        mirrored && styles.mirrored,
+        backdropColor !== undefined && [styles.backdrop, { backgroundColor: backdropColor }],
+      ]}
+    >
       {children}
     </View>
   );
@@ -30,5 +43,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     pointerEvents: 'none',
   },
+  backdrop: { borderRadius: RADIUS.sm },
   mirrored: { transform: [{ scaleX: -1 }] },
 });

@@ -12,6 +12,9 @@ const ELBOW_RADIUS = 0.025;
 const SLEEVE_FULLNESS = 0.004;
 /** A limb beside the trunk counts as in front, so that it does not flicker in the front view. */
 const FRONT_THRESHOLD = -0.2;
+/** These raise the threshold of a segment that points away from the viewer, so its root covers it. */
+const UPPER_ARM_BIAS = 0.45;
+const FOREARM_BIAS = 0.8;
 
 export interface ArmDrawing {
   upperArm: string;
@@ -25,10 +28,10 @@ export interface ArmDrawing {
 }
 
 /**
- * Tests the plane that separates the segment from the trunk. The result changes only when that
- * plane is edge-on, where the two do not overlap in the picture.
+ * From -1 behind the trunk to 1 in front of it: how far the plane that separates the segment from
+ * the trunk faces the viewer. At 0 that plane is edge-on, and the two do not overlap in the picture.
  */
-function isInFrontOfTrunk(chest: Transform, camera: Camera, start: Vector, end: Vector): boolean {
+function getFrontness(chest: Transform, camera: Camera, start: Vector, end: Vector): number {
   'worklet';
   const from = toLocalPoint(chest, start);
   const to = toLocalPoint(chest, end);
@@ -44,7 +47,7 @@ function isInFrontOfTrunk(chest: Transform, camera: Camera, start: Vector, end: 
   const normalX = (fromX + deltaX * closest) / BODY.trunkHalfWidth;
   const normalZ = (fromZ + deltaZ * closest) / BODY.trunkHalfDepth;
   const facing = normalX * dot(chest.left, camera.near) + normalZ * dot(chest.forward, camera.near);
-  return facing > FRONT_THRESHOLD * Math.hypot(normalX, normalZ);
+  return facing / Math.hypot(normalX, normalZ);
 }
 
 export function drawArm(skeleton: Skeleton, camera: Camera, sideSign: SideSign): ArmDrawing {
@@ -58,6 +61,8 @@ export function drawArm(skeleton: Skeleton, camera: Camera, sideSign: SideSign):
   const forearmAxis = scale(subtract(hand.origin, elbow), 1 / BODY.forearm);
   const cuffStart = lerpVector(elbow, hand.origin, 0.74);
   const cuffEnd = lerpVector(elbow, hand.origin, 0.93);
+  const upperArmRecession = Math.max(0, (shoulder.z - elbow.z) / BODY.upperArm);
+  const forearmRecession = Math.max(0, -forearmAxis.z) * camera.near.z ** 2;
 
   const armhole = projectEllipsoid(projectTransform(camera, chest), [
     0.076 * sideSign,
@@ -82,8 +87,12 @@ export function drawArm(skeleton: Skeleton, camera: Camera, sideSign: SideSign):
     ),
     hand: drawHand(hand, arm.fingers, lerpVector(elbow, hand.origin, 0.98)),
     palm: drawPalm(hand, arm.fingers),
-    isUpperArmInFront: isInFrontOfTrunk(chest, camera, arm.shoulder, arm.elbow),
-    isForearmInFront: isInFrontOfTrunk(chest, camera, arm.elbow, arm.hand.origin),
-    nearness: hand.origin.z + hand.up.z * BODY.wristToPalm,
+    isUpperArmInFront:
+      getFrontness(chest, camera, arm.shoulder, arm.elbow) >
+      FRONT_THRESHOLD + UPPER_ARM_BIAS * upperArmRecession,
+    isForearmInFront:
+      getFrontness(chest, camera, arm.elbow, arm.hand.origin) >
+      FRONT_THRESHOLD + FOREARM_BIAS * forearmRecession,
+    nearness: hand.origin.z,
   };
 }

@@ -10,8 +10,8 @@ import { clamp, lerp } from '../vector';
 const FINGERS = [
   { x: 0.0148, y: 0.05, length: 0.042, droop: 0, isIndex: true },
   { x: 0.0048, y: 0.052, length: 0.046, droop: 0, isIndex: false },
-  { x: -0.005, y: 0.051, length: 0.043, droop: 0.9, isIndex: false },
-  { x: -0.0145, y: 0.047, length: 0.035, droop: 1.9, isIndex: false },
+  { x: -0.005, y: 0.051, length: 0.043, droop: 0.5, isIndex: false },
+  { x: -0.0145, y: 0.047, length: 0.035, droop: 1.1, isIndex: false },
 ];
 const WRIST_RADIUS = 0.008;
 const PALM: Ellipsoid = [0, 0.028, 0.001, 0.016, 0.022, 0.005];

@@ -22,7 +22,7 @@ interface FootDrawing {
   sole: string;
 }
 
-export interface LegDrawing extends FootDrawing {
+interface LegDrawing extends FootDrawing {
   thigh: string;
   shin: string;
 }
@@ -36,16 +36,15 @@ function drawFoot(foot: Foot, sockTop: Point, camera: Camera): FootDrawing {
   const toe = project(camera, lerpVector(foot.ball, foot.toe, 0.62));
   const ankle = project(camera, foot.ankle);
   const instep = addScaled(lerpVector(heel, ball, 0.75), up, 0.023);
-  const soleCenter = addScaled(ball, up, 0.0155);
   return {
     shoe:
       drawEllipse(instep, 0.0195, 0.0195) +
-      drawOpenCapsule(instep, 0.0195, addScaled(heel, up, 0.02), 0.016) +
-      drawOpenCapsule(instep, 0.0195, addScaled(toe, up, 0.016), 0.0125),
+      drawOpenCapsule(instep, 0.0195, addScaled(heel, up, 0.02), 0.0165, 0.001) +
+      drawOpenCapsule(instep, 0.0195, addScaled(toe, up, 0.017), 0.014, 0.002),
     sole:
       drawOpenCapsule(sockTop, SOCK_RADIUS, addScaled(ankle, up, -0.008), SOCK_RADIUS) +
-      drawOpenCapsule(soleCenter, 0.019, addScaled(heel, up, 0.012), 0.0155) +
-      drawOpenCapsule(soleCenter, 0.019, addScaled(toe, up, 0.0105), 0.0135),
+      drawOpenCapsule(addScaled(ball, up, 0.0155), 0.019, addScaled(heel, up, 0.012), 0.0155) +
+      drawOpenCapsule(addScaled(instep, up, -0.0075), 0.019, addScaled(toe, up, 0.0115), 0.0148),
   };
 }
 
@@ -69,10 +68,10 @@ export function drawLeg(leg: Leg, camera: Camera): LegDrawing {
   };
 }
 
-/** Closes the gap between seated thighs that are seen from the front. */
+/** Closes the gap between seated thighs that are seen end-on. */
 export function drawLap(pelvis: Transform, camera: Camera): string {
   'worklet';
-  return drawEllipse(project(camera, transformPoint(pelvis, 0, -0.008, 0.1)), 0.075, 0.05);
+  return drawEllipse(project(camera, transformPoint(pelvis, 0, -0.012, 0.06)), 0.075, 0.05);
 }
 
 /** A pool of light on the floor, sized by the foot's `weightShare` from 0 to 1. */

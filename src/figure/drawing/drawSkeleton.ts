@@ -14,7 +14,7 @@ type ForearmPaths = Pick<ArmDrawing, 'forearm' | 'cuff' | 'hand' | 'palm'>;
 const NO_FOREARM: ForearmPaths = { forearm: '', cuff: '', hand: '', palm: '' };
 /** The camera's `near.z` below which the trunk covers the space in which the hands move. */
 const BACK_TURNED_THRESHOLD = -0.3;
-const HEAD_ON_THRESHOLD = 0.9;
+const END_ON_THRESHOLD = 0.9;
 
 export function drawSkeleton(skeleton: Skeleton, camera: Camera, trails: string): Frame {
   'worklet';
@@ -37,30 +37,32 @@ export function drawSkeleton(skeleton: Skeleton, camera: Camera, trails: string)
   const middle = farArm.isForearmInFront ? farArm : NO_FOREARM;
   const nearBack = nearArm.isForearmInFront ? NO_FOREARM : nearArm;
   const farBack = farArm.isForearmInFront ? NO_FOREARM : farArm;
+  const coveredUpperArms =
+    (farArm.isUpperArmInFront ? '' : farArm.upperArm) +
+    (nearArm.isUpperArmInFront ? '' : nearArm.upperArm);
   const standing = 1 - trunk.seated;
   // These depend only on the camera, so trails and trouser shades never swap mid-move.
   const isBackTurned = camera.near.z < BACK_TURNED_THRESHOLD;
   const farLeg = drawLeg(camera.near.x < 0 ? leftLeg : rightLeg, camera);
   const nearLeg = drawLeg(camera.near.x < 0 ? rightLeg : leftLeg, camera);
-  // Seated and seen from the front, both shins are nearer than both thighs.
-  const areShinsInFront = trunk.seated === 1 && camera.near.z > HEAD_ON_THRESHOLD;
+  const areThighsEndOn = trunk.seated === 1 && Math.abs(camera.near.z) > END_ON_THRESHOLD;
+  const areShinsInFront = areThighsEndOn && !isBackTurned;
+  const lap = areThighsEndOn ? drawLap(pelvis, camera) : '';
 
   return {
     glow:
       drawWeightGlow(leftLeg.foot, feet.leftWeight * standing, camera) +
       drawWeightGlow(rightLeg.foot, (1 - feet.leftWeight) * standing, camera),
     backTrails: isBackTurned ? trails : '',
-    backUpperArms:
-      (farArm.isUpperArmInFront ? '' : farArm.upperArm) +
-      (nearArm.isUpperArmInFront ? '' : nearArm.upperArm),
+    backUpperArms: isBackTurned ? '' : coveredUpperArms,
     backForearms: farBack.forearm + nearBack.forearm,
     backCuffs: farBack.cuff + nearBack.cuff,
     backHands: farBack.hand + nearBack.hand,
     backPalms: farBack.palm + nearBack.palm,
+    middleUpperArms: isBackTurned ? coveredUpperArms : '',
     farSole: farLeg.sole,
     farShoe: farLeg.shoe,
-    farLeg:
-      farLeg.thigh + (areShinsInFront ? nearLeg.thigh + drawLap(pelvis, camera) : farLeg.shin),
+    farLeg: lap + farLeg.thigh + (areShinsInFront ? nearLeg.thigh : farLeg.shin),
     nearSole: nearLeg.sole,
     nearShoe: nearLeg.shoe,
     nearLeg: nearLeg.shin + (areShinsInFront ? farLeg.shin : nearLeg.thigh),

@@ -61,6 +61,7 @@ export const SLOTS = [
   { name: 'backCuffs', paint: CUFF },
   { name: 'backHands', paint: HAND },
   { name: 'backPalms', paint: { fill: 'palm' } },
+  { name: 'middleUpperArms', paint: SLEEVE },
   { name: 'farSole', paint: SOLE },
   { name: 'farShoe', paint: { fill: 'farShoe' } },
   { name: 'farLeg', paint: { fill: 'farTrouser' } },

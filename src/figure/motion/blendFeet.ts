@@ -46,7 +46,7 @@ function moveFoot(from: FootPlacement, to: FootPlacement, progress: number): Foo
     z: lerp(from.z, to.z, eased),
     turnOut: lerp(from.turnOut, to.turnOut, eased),
     pitch: lerp(from.pitch, to.pitch, eased),
-    lift: lerp(from.lift, to.lift, eased) + clearance * Math.sin(Math.PI * progress),
+    lift: lerp(from.lift, to.lift, eased) + clearance * Math.sin(Math.PI * eased),
   };
 }
 

@@ -5,11 +5,12 @@ import { createTransform, type Transform, transformPoint } from '../transform';
 import { addScaled, lerp, RADIANS_PER_DEGREE, type Vector } from '../vector';
 
 const MAX_LEG_REACH = BODY.thigh + BODY.shin - 0.0005;
+const HEIGHT_BLEND_DISTANCE = 0.003;
 const ANKLE_TO_BALANCE_POINT = 0.015;
 const SEATED_WEIGHT_SHIFT = 0.06;
 const INHALE_SPINE_GROWTH = 0.022;
 
-export interface Torso {
+interface Torso {
   /** The spine, from the hip joints up to the shoulder line. */
   pelvis: Transform;
   waist: Transform;
@@ -40,6 +41,12 @@ function getMaxPelvisHeight(
   return foot.ankle.y + Math.sqrt(Math.max(0, heightSquared));
 }
 
+/** Never exceeds `a` or `b`. Unlike `Math.min`, it does not snap a straightening knee. */
+function getSmoothMinimum(a: number, b: number): number {
+  'worklet';
+  return (a + b - Math.hypot(a - b, HEIGHT_BLEND_DISTANCE)) / 2;
+}
+
 export function locatePelvis(
   trunk: TrunkRig,
   feet: FeetRig,
@@ -56,11 +63,12 @@ export function locatePelvis(
 
   const x = lerp(standingX, bias * SEATED_WEIGHT_SHIFT, trunk.seated);
   const z = lerp(standingZ, 0, trunk.seated) + trunk.pelvisForward;
-  const y = Math.min(
-    lerp(BODY.hipHeight + heelRise, CHAIR.hipHeight, trunk.seated) - trunk.sink,
+  const maxHeight = Math.min(
     getMaxPelvisHeight(x, z, trunk.pelvisTurn, leftFoot, 1),
     getMaxPelvisHeight(x, z, trunk.pelvisTurn, rightFoot, -1),
   );
+  const height = lerp(BODY.hipHeight + heelRise, CHAIR.hipHeight, trunk.seated) - trunk.sink;
+  const y = getSmoothMinimum(height, maxHeight);
   return { x, y, z };
 }
 

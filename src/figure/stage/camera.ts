@@ -2,7 +2,7 @@ import type { TeacherView } from '@/domain/records/profile';
 
 import type { Choreography, ViewAngle } from '../pose';
 import type { Transform } from '../transform';
-import { RADIANS_PER_DEGREE, scale, sumScaled, type Vector } from '../vector';
+import { lerp, RADIANS_PER_DEGREE, scale, sumScaled, type Vector } from '../vector';
 
 /** Picture units per body height: large enough for integer coordinates to move smoothly. */
 export const PICTURE_SCALE = 10_000;
@@ -10,17 +10,19 @@ export const PICTURE_SCALE = 10_000;
 const UP: Vector = { x: 0, y: 1, z: 0 };
 
 /** Degrees above the horizon. */
-const TILT = 10;
+const FRONT_TILT = 10;
+const PROFILE_TILT = 6;
 const EYE_LEVEL_TILT = 1;
 
 /** Degrees by which the teacher is turned toward the left of the screen. */
 const VIEW_YAWS: Record<ViewAngle, Record<TeacherView, number>> = {
   front: { facing: 0, side: 84, behind: 0 },
+  corner: { facing: 0, side: 32, behind: 0 },
   threeQuarter: { facing: 42, side: 84, behind: 30 },
   side: { facing: 67, side: 88, behind: 56 },
   profile: { facing: 83, side: 89, behind: 60 },
   pastProfile: { facing: 97, side: 91, behind: 56 },
-  back: { facing: 10, side: 97, behind: 0 },
+  back: { facing: 0, side: 97, behind: 20 },
 };
 
 /** The picture's axes in room coordinates. */
@@ -56,8 +58,10 @@ export function createCamera(view: TeacherView, { bestAngle, prop }: Choreograph
   // Turning the other way puts a counter on her left beyond her.
   const turnsRight = isFromBehind && prop?.kind === 'counter' && prop.placement === 'left';
   const yaw = VIEW_YAWS[bestAngle][view] * (turnsRight ? -1 : 1);
+  // A lower camera keeps a lifted near foot clear of the far one.
+  const tilt = lerp(FRONT_TILT, PROFILE_TILT, Math.abs(yaw) / 90);
   return {
-    ...createProjection(yaw, TILT, isFromBehind),
+    ...createProjection(yaw, tilt, isFromBehind),
     eyeLevel: createProjection(yaw, EYE_LEVEL_TILT, isFromBehind),
   };
 }

@@ -55,7 +55,8 @@ function getCorners({ x, y, width, height }: Bounds): Point[] {
 
 /** The extremities that `framing` must keep in the picture. */
 export function getLandmarks(skeleton: Skeleton, framing: Framing): Vector[] {
-  const { body, head, leftArm, rightArm } = skeleton;
+  const { body, head, leftArm, rightArm, rig } = skeleton;
+  const legs = [body.leftLeg, body.rightLeg];
   const upperBody = [
     transformPoint(head, 0, 0.075, -0.05),
     transformPoint(head, 0, 0.06, 0.05),
@@ -65,8 +66,8 @@ export function getLandmarks(skeleton: Skeleton, framing: Framing): Vector[] {
       hand.origin,
       transformPoint(hand, 0, 0.09, 0),
     ]),
+    ...(rig.trunk.seated === 1 ? legs.map(({ knee }) => knee) : []),
   ];
-  const legs = [body.leftLeg, body.rightLeg];
   const lowerBody = [
     body.waist.origin,
     ...legs.flatMap(({ hip, knee, foot }) => [hip, knee, foot.heel, foot.toe]),

@@ -1,12 +1,13 @@
 import { describe, expect, it } from 'vitest';
 
-import { getMove } from '@/data/moves/catalog';
+import { getMove, MOVES } from '@/data/moves/catalog';
 import { createLoopSchedule } from '@/domain/movement/moveSchedule';
-import type { TeacherView } from '@/domain/records/profile';
+import { MOVE_VERSIONS } from '@/domain/movement/moveTiming';
+import { TEACHER_VIEWS, type TeacherView } from '@/domain/records/profile';
 import { drawFrame } from '@/figure/drawFrame';
 import { sampleSkeleton } from '@/figure/motion/motion';
 import { createAnimatedScene } from '@/figure/scene';
-import { project } from '@/figure/stage/camera';
+import { createCamera, project } from '@/figure/stage/camera';
 
 describe.each(['facing', 'behind'] as const)('in the %s view', (view) => {
   it.each([
@@ -44,3 +45,28 @@ describe('hands held before the chest', () => {
     });
   });
 });
+
+it('draws the hand trails under the trunk from behind', () => {
+  const { versions, timing } = getMove('cloud-hands');
+  const { motion, stage } = createAnimatedScene(versions.standard.choreography, timing, 'behind');
+
+  const frame = drawFrame(motion, stage.camera, createLoopSchedule(timing, 'left'), 1);
+
+  expect(frame).toMatchObject({ backTrails: expect.stringMatching(/^M/), frontTrails: '' });
+});
+
+it.each(TEACHER_VIEWS)(
+  'puts no counter between the viewer and the teacher in the %s view',
+  (view) => {
+    const obstructedMoves = MOVES.filter((move) =>
+      MOVE_VERSIONS.some((version) => {
+        const { choreography } = move.versions[version];
+        const { prop } = choreography;
+        const { near } = createCamera(view, choreography);
+        return prop?.kind === 'counter' && (prop.placement === 'front' ? near.z : near.x) > 0;
+      }),
+    );
+
+    expect(obstructedMoves.map((move) => move.id)).toEqual([]);
+  },
+);

@@ -14,7 +14,7 @@ function turnFoot(pitch: number, turnOut: number): PoseRow {
     ...SUPPORTED,
     weight: [0, 100],
     leftFoot: suspendFoot(ANKLE, pitch, turnOut),
-    easier: { leftFoot: { ...pivotOnBall(placeFoot(0.06, 0.03), turnOut), pitch: pitch / 2 - 30 } },
+    easier: { leftFoot: { ...pivotOnBall(placeFoot(0.06, 0.12), turnOut), pitch: pitch / 2 - 30 } },
   };
 }
 

@@ -23,7 +23,7 @@ export const SEATED_BRUSH_KNEE = defineMove({
       weight: [45, 55],
       waist: -25,
       leftHand: placeHand('chest', 'nearAcross', 'down'),
-      rightHand: placeHand('face', 'wide', 'up', { offset: { x: -0.04, y: -0.03 } }),
+      rightHand: placeHand('face', 'wide', 'up', { offset: { x: -0.1, y: -0.03 } }),
       gaze: { turn: -38 },
     },
     {
@@ -68,7 +68,7 @@ export const SEATED_BRUSH_KNEE = defineMove({
       cue: createSidedCue(`${TEXT}.cues.turn`),
       stance: SEATED,
       waist: 22,
-      leftHand: placeHand('ribs', 'wide', 'up', { offset: { x: -0.06 } }),
+      leftHand: placeHand('ribs', 'wide', 'up', { offset: { x: -0.11 } }),
       rightHand: placeHand('chest', 'midCenter', 'inward', { offset: { y: 0.04 } }),
       gaze: { turn: 32 },
     },

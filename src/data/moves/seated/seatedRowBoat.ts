@@ -10,7 +10,7 @@ export const SEATED_ROW_BOAT = defineMove({
   traditionalName: { chinese: '湖心划船', pinyin: 'hú xīn huá chuán' },
   position: 'chair',
   pattern: 'symmetric',
-  bestAngle: 'threeQuarter',
+  bestAngle: 'side',
   defaultSec: 48,
   loads: ['shoulders'],
   poses: [
@@ -25,7 +25,7 @@ export const SEATED_ROW_BOAT = defineMove({
       breath: 'inhale',
       cue: `${TEXT}.cues.lift`,
       stance: SEATED,
-      leftHand: placeHand('chest', 'wide', ['up', 'front']),
+      leftHand: placeHand('chest', 'wide', ['up', 'front'], { offset: { x: -0.05, z: 0.08 } }),
       easier: { leftHand: placeHand('belly', 'wide', 'front') },
     },
     {
@@ -34,7 +34,7 @@ export const SEATED_ROW_BOAT = defineMove({
       isStill: true,
       stance: SEATED,
       arch: 3,
-      leftHand: placeHand('brow', 'near', 'front', { offset: { x: 0.14, y: 0.06, z: -0.02 } }),
+      leftHand: placeHand('brow', 'near', 'front', { offset: { x: 0.07, y: 0.04, z: 0.06 } }),
       easier: { leftHand: placeHand('chest', 'near', ['front', 'down'], { offset: { x: 0.06 } }) },
     },
     {

@@ -12,7 +12,7 @@ export const BRUSH_KNEE = defineMove({
   traditionalName: { chinese: '搂膝拗步', pinyin: 'lōu xī ào bù' },
   position: 'standing',
   pattern: 'alternating',
-  bestAngle: 'front',
+  bestAngle: 'corner',
   defaultSec: 72,
   loads: ['knees', 'hips', 'shoulders', 'balance'],
   poses: [

@@ -25,12 +25,12 @@ export const CLOUD_HANDS = defineMove({
       waist: -35,
       leftHand: placeHand('shoulder', 'midAcross', 'back'),
       rightHand: placeHand('ribs', 'mid', ['down', 'down', 'front'], {
-        offset: { x: 0.07, y: 0.02 },
+        offset: { x: 0.1, y: 0.02, z: -0.03 },
       }),
       gaze: 'leftHand',
       easier: {
         leftHand: placeHand('chest', 'midAcross', 'back'),
-        rightHand: placeHand('belly', 'mid', 'down', { offset: { x: 0.07, y: 0.03 } }),
+        rightHand: placeHand('belly', 'mid', 'down', { offset: { x: 0.1, y: 0.03, z: -0.03 } }),
       },
     },
     {
@@ -51,10 +51,14 @@ export const CLOUD_HANDS = defineMove({
       stance: HORSE,
       weight: [75, 25],
       waist: 35,
-      leftHand: placeHand('face', 'mid', ['front', 'inward'], { offset: { x: 0.03, y: -0.04 } }),
+      leftHand: placeHand('face', 'mid', ['front', 'inward'], {
+        offset: { x: 0.06, y: -0.04, z: -0.02 },
+      }),
       rightHand: placeHand('ribs', 'nearAcross', ['back', 'up'], { offset: { y: -0.03 } }),
       gaze: 'leftHand',
-      easier: { leftHand: placeHand('chest', 'mid', ['down', 'inward']) },
+      easier: {
+        leftHand: placeHand('chest', 'mid', ['down', 'inward'], { offset: { x: 0.06, y: 0.02 } }),
+      },
     },
   ],
   neutralPose: { stance: HORSE, sink: SOFT, leftHand: HANG },

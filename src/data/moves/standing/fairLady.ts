@@ -1,7 +1,14 @@
 import { defineMove } from '../defineMove';
 import { createSidedCue } from '../moveDefinition';
 import { shortenCornerStep } from '../vocabulary/adjustments';
-import { BALL_BOTTOM, BALL_TOP, HANG, placeHand } from '../vocabulary/hands';
+import {
+  BALL_BOTTOM,
+  BALL_TOP,
+  HANG,
+  placeHand,
+  WIDE_BALL_BOTTOM,
+  WIDE_BALL_TOP,
+} from '../vocabulary/hands';
 import { CORNER_BOW, CORNER_HEEL, READY, READY_T_STEP, SOFT } from '../vocabulary/stances';
 
 const TEXT = 'movesStanding.fairLady';
@@ -12,7 +19,7 @@ export const FAIR_LADY = defineMove({
   traditionalName: { chinese: '玉女穿梭', pinyin: 'yù nǚ chuān suō' },
   position: 'standing',
   pattern: 'alternating',
-  bestAngle: 'front',
+  bestAngle: 'corner',
   defaultSec: 72,
   loads: ['knees', 'hips', 'shoulders', 'balance'],
   poses: [
@@ -74,7 +81,7 @@ export const FAIR_LADY = defineMove({
       weight: [15, 85],
       waist: 25,
       leftHand: placeHand('shoulder', 'mid', 'down', { offset: { x: 0.06, y: -0.02 } }),
-      rightHand: placeHand('belly', 'mid', 'up', { offset: { x: -0.04, y: 0.03, z: -0.03 } }),
+      rightHand: placeHand('belly', 'mid', 'up', { offset: { y: 0.03, z: -0.03 } }),
       gaze: 'leftHand',
     },
     {
@@ -83,8 +90,8 @@ export const FAIR_LADY = defineMove({
       cue: `${TEXT}.cues.gather`,
       stance: READY,
       waist: 20,
-      leftHand: BALL_TOP,
-      rightHand: BALL_BOTTOM,
+      leftHand: WIDE_BALL_TOP,
+      rightHand: WIDE_BALL_BOTTOM,
       gaze: 'leftHand',
     },
   ],

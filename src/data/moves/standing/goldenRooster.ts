@@ -65,7 +65,6 @@ export const GOLDEN_ROOSTER = defineMove({
   ],
   easier: {
     prop: { kind: 'counter', placement: 'left' },
-    bestAngle: 'side',
     setupKey: `${TEXT}.easierSetup`,
     adjustPose: ({ leftHand }) => ({
       ...FACING_FRONT,

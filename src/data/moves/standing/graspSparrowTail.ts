@@ -14,7 +14,7 @@ export const GRASP_SPARROW_TAIL = defineMove({
   traditionalName: { chinese: '揽雀尾', pinyin: 'lǎn què wěi' },
   position: 'standing',
   pattern: 'sided',
-  bestAngle: 'front',
+  bestAngle: 'corner',
   defaultSec: 72,
   loads: ['knees', 'hips', 'shoulders', 'wrists', 'balance'],
   poses: [
@@ -73,7 +73,7 @@ export const GRASP_SPARROW_TAIL = defineMove({
         elbow: ['outward', 'down'],
       }),
       rightHand: placeHand('chest', 'midCenter', 'front', {
-        offset: { x: -0.05, y: 0.05, z: 0.01 },
+        offset: { x: -0.01, y: 0.05, z: 0.01 },
       }),
     },
     {

@@ -1,10 +1,23 @@
 import { defineMove } from '../defineMove';
 import { createSidedCue } from '../moveDefinition';
 import { shortenCornerStep } from '../vocabulary/adjustments';
-import { BALL_BOTTOM, BALL_TOP, BESIDE_HIP, HANG, placeHand } from '../vocabulary/hands';
+import {
+  BALL_BOTTOM,
+  BALL_TOP,
+  HANG,
+  placeHand,
+  WIDE_BALL_BOTTOM,
+  WIDE_BALL_TOP,
+} from '../vocabulary/hands';
 import { CORNER_BOW, CORNER_HEEL, READY, READY_T_STEP, SOFT } from '../vocabulary/stances';
 
 const TEXT = 'movesStanding.partHorseMane';
+
+/** Level with the hip, where it shows beside the turned trunk. */
+const TRAILING_HAND = placeHand('hip', 'side', 'down', {
+  offset: { x: 0.06, y: 0.01, z: -0.06 },
+  fingers: ['outward', 'outward', 'front'],
+});
 
 export const PART_HORSE_MANE = defineMove({
   id: 'part-horse-mane',
@@ -12,7 +25,7 @@ export const PART_HORSE_MANE = defineMove({
   traditionalName: { chinese: '野马分鬃', pinyin: 'yě mǎ fēn zōng' },
   position: 'standing',
   pattern: 'alternating',
-  bestAngle: 'front',
+  bestAngle: 'corner',
   defaultSec: 72,
   loads: ['knees', 'hips', 'shoulders', 'balance'],
   poses: [
@@ -50,7 +63,7 @@ export const PART_HORSE_MANE = defineMove({
       leftHand: placeHand('face', 'far', ['up', 'up', 'back'], {
         offset: { x: 0.03, y: -0.03, z: -0.04 },
       }),
-      rightHand: BESIDE_HIP,
+      rightHand: TRAILING_HAND,
       gaze: { turn: 55 },
     },
     {
@@ -60,7 +73,7 @@ export const PART_HORSE_MANE = defineMove({
       stance: CORNER_HEEL,
       weight: [15, 85],
       waist: 32,
-      leftHand: placeHand('chest', 'mid', 'down', { offset: { y: 0.04 } }),
+      leftHand: placeHand('chest', 'mid', 'down', { offset: { x: 0.02, y: 0.05, z: 0.02 } }),
       rightHand: placeHand('belly', 'near', ['up', 'inward'], { offset: { y: -0.03 } }),
       gaze: { turn: 40, nod: 4 },
     },
@@ -70,8 +83,8 @@ export const PART_HORSE_MANE = defineMove({
       cue: `${TEXT}.cues.gather`,
       stance: READY,
       waist: 20,
-      leftHand: placeHand('chest', 'near', 'down', { offset: { x: -0.06, y: 0.035, z: 0.03 } }),
-      rightHand: placeHand('belly', 'near', 'up', { offset: { x: -0.06, y: -0.01 } }),
+      leftHand: WIDE_BALL_TOP,
+      rightHand: WIDE_BALL_BOTTOM,
       gaze: { turn: 22, nod: 6 },
     },
   ],

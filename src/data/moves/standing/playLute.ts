@@ -13,7 +13,7 @@ export const PLAY_LUTE = defineMove({
   traditionalName: { chinese: '手挥琵琶', pinyin: 'shǒu huī pí pá' },
   position: 'standing',
   pattern: 'sided',
-  bestAngle: 'front',
+  bestAngle: 'corner',
   defaultSec: 48,
   loads: ['knees', 'shoulders', 'balance'],
   poses: [

@@ -19,7 +19,7 @@ export const SINGLE_WHIP = defineMove({
   traditionalName: { chinese: '单鞭', pinyin: 'dān biān' },
   position: 'standing',
   pattern: 'sided',
-  bestAngle: 'front',
+  bestAngle: 'corner',
   defaultSec: 60,
   loads: ['knees', 'hips', 'shoulders', 'wrists', 'balance'],
   poses: [

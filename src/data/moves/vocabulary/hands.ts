@@ -125,6 +125,13 @@ export const BESIDE_HIP = placeHand('hip', 'side', SOFTLY_DOWN, {
 });
 export const BALL_TOP = placeHand('chest', 'nearCenter', 'down', { offset: { y: 0.025 } });
 export const BALL_BOTTOM = placeHand('belly', 'nearCenter', 'up', { offset: { z: -0.02 } });
+/** On the way to `BALL_TOP` and `BALL_BOTTOM`, so that the hands keep moving as the weight shifts. */
+export const WIDE_BALL_TOP = placeHand('chest', 'near', 'down', {
+  offset: { x: -0.04, y: 0.04, z: 0.03 },
+});
+export const WIDE_BALL_BOTTOM = placeHand('belly', 'near', 'up', {
+  offset: { x: -0.05, y: -0.015 },
+});
 export const BESIDE_EAR = anchorHand(
   'chest',
   { x: 0.19, y: 0.88, z: 0.07 },
@@ -136,9 +143,9 @@ export const AT_WAIST = anchorHand('chest', { x: 0.115, y: 0.61, z: 0.09 }, 'up'
 });
 export const ON_HIP = anchorHand(
   'pelvis',
-  { x: 0.092, y: 0.59, z: 0.025 },
+  { x: 0.092, y: 0.59, z: 0.032 },
   ['inward', 'inward', 'down'],
-  { fingers: ['front', 'down'], elbow: ['outward', 'outward', 'back'] },
+  { fingers: ['front', 'down'], elbow: ['outward', 'outward', 'outward', 'back'] },
 );
 export const LAP = placeHandOnThigh(0.62);
 export const SEAT_EDGE = anchorHand(

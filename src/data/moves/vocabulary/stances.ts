@@ -4,7 +4,7 @@ import { solveFoot } from '@/figure/skeleton/leg';
 import { RADIANS_PER_DEGREE, subtract, type Vector } from '@/figure/vector';
 
 // Values for a pose's `sink`.
-export const UPRIGHT = 0.003;
+export const UPRIGHT = 0.002;
 export const SOFT = 0.012;
 export const SUNK = 0.028;
 
@@ -69,7 +69,7 @@ export const TOE_EMPTY: Stance = { ...HOME, left: { ...placeFoot(0.11, 0.14, 25)
 export const HEEL_EMPTY: Stance = { ...HOME, left: { ...placeFoot(0.045, 0.21), ...HEEL_ONLY } };
 export const BACK: Stance = { ...HOME, left: placeFoot(0.075, -0.21, 30) };
 
-// A step to the corner is seen from the side at the `front` angle, on both sides alike.
+// A step to the corner is seen from the side at the `corner` angle, on both sides alike.
 // In these stances the right foot stays where it is in READY.
 export const READY = createEvenStance(placeFoot(0.05, 0, 8), SUNK);
 export const READY_T_STEP: Stance = { ...READY, left: { ...READY.left, ...BALL_ONLY } };

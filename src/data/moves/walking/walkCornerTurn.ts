@@ -22,8 +22,8 @@ const HALF_FACING_CORNER = { ...LEFT_HALF_TURNED_OUT, right: placeFoot(0.04, 0.0
 
 /** Hands carried ahead of the chest show which way it faces. */
 const AROUND_BALL = placeHand('ribs', 'mid', 'back', {
-  offset: { x: -0.01, y: 0.04, z: -0.02 },
-  elbow: ['down', 'outward', 'outward'],
+  offset: { x: 0.02, y: 0.04, z: 0.01 },
+  elbow: ['down', 'outward'],
 });
 
 export const WALK_CORNER_TURN = defineMove({

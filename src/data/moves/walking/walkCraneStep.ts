@@ -15,7 +15,7 @@ export const WALK_CRANE_STEP = defineMove({
   text: TEXT,
   position: 'walking',
   pattern: 'alternating',
-  bestAngle: 'front',
+  bestAngle: 'corner',
   defaultSec: 48,
   loads: ['hips', 'knees', 'balance'],
   isOneLegged: true,
@@ -73,11 +73,11 @@ export const WALK_CRANE_STEP = defineMove({
     prop: { kind: 'counter', placement: 'left' },
     bestAngle: 'profile',
     setupKey: `${TEXT}.easierSetup`,
-    adjustPose: ({ leftHand }) => ({
+    adjustPose: () => ({
       ...FACING_FRONT,
       sink: SOFT,
       leftHand: ON_SIDE_COUNTER,
-      rightHand: leftHand,
+      rightHand: FLOAT,
     }),
   },
 });

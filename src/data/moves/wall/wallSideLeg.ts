@@ -1,9 +1,15 @@
-import { FACING_WALL, FRONT_WALL } from './wallPoses';
+import { FACING_WALL, FRONT_WALL, PALM_ON_WALL } from './wallPoses';
 import { defineMove } from '../defineMove';
 import { createSidedCue } from '../moveDefinition';
 import { BALL_ONLY } from '../vocabulary/stances';
 
 const TEXT = 'movesWall.wallSideLeg';
+
+/** The hands show on both sides of the trunk at the `back` angle. */
+const HANDS_WIDE = {
+  ...FACING_WALL,
+  leftHand: { ...PALM_ON_WALL, position: { ...PALM_ON_WALL.position, x: 0.17, y: 0.8 } },
+};
 
 export const WALL_SIDE_LEG = defineMove({
   id: 'wall-side-leg',
@@ -20,7 +26,7 @@ export const WALL_SIDE_LEG = defineMove({
       seconds: 3,
       breath: 'inhale',
       cue: `${TEXT}.cues.return`,
-      ...FACING_WALL,
+      ...HANDS_WIDE,
       leftFoot: BALL_ONLY,
       weight: [5, 95],
     },
@@ -29,11 +35,11 @@ export const WALL_SIDE_LEG = defineMove({
       breath: 'exhale',
       cue: createSidedCue(`${TEXT}.cues.lift`),
       isStill: true,
-      ...FACING_WALL,
+      ...HANDS_WIDE,
       leftFoot: { x: 0.185, lift: 0.04 },
       weight: [0, 100],
       easier: { cue: createSidedCue(`${TEXT}.cues.tap`), leftFoot: { x: 0.165, ...BALL_ONLY } },
     },
   ],
-  neutralPose: FACING_WALL,
+  neutralPose: HANDS_WIDE,
 });

@@ -10,7 +10,12 @@ const TOWARD_OPPOSITE_SHOULDER = {
   elbow: ['down', 'down', 'outward', 'front'],
 } as const;
 const ARMS_CROSSED = {
-  leftHand: anchorHand('chest', { x: -0.045, y: 0.765, z: 0.1 }, 'back', TOWARD_OPPOSITE_SHOULDER),
+  leftHand: anchorHand(
+    'chest',
+    { x: -0.045, y: 0.765, z: 0.108 },
+    'back',
+    TOWARD_OPPOSITE_SHOULDER,
+  ),
   rightHand: anchorHand(
     'chest',
     { x: -0.045, y: 0.765, z: 0.078 },

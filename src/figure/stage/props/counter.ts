@@ -30,6 +30,7 @@ const HANDLE_Y: Range = [0.455, 0.455];
 export function createCounter(placement: keyof typeof LENGTHS, camera: Camera): PropPart[] {
   const length = LENGTHS[placement];
   const doorAxis = placement === 'front' ? 'z' : 'x';
+  const endAxis = placement === 'front' ? 'x' : 'z';
 
   function createBox(y: Range, inset: number, span: Range = length): Box {
     const depth = insetRange([COUNTER.distance, COUNTER.distance + COUNTER.depth], inset);
@@ -43,6 +44,11 @@ export function createCounter(placement: keyof typeof LENGTHS, camera: Camera): 
     );
   }
 
+  const endPanel = createBox(
+    [DOOR_Y[0], DRAWER_Y[1]],
+    3 * OVERHANG,
+    insetRange(length, -2 * OVERHANG),
+  );
   return [
     ...createBoxParts(
       createBox(PLINTH_Y, 2 * OVERHANG),
@@ -55,6 +61,7 @@ export function createCounter(placement: keyof typeof LENGTHS, camera: Camera): 
       camera,
     ),
     { polygons: [...createPanels(DOOR_Y, 0), ...createPanels(DRAWER_Y, 0)], paint: PANEL },
+    { polygons: [getVisibleFace(endPanel, endAxis, camera)], paint: PANEL },
     { polygons: createPanels(HANDLE_Y, 0.06), paint: HANDLE },
     ...createBoxParts(
       createBox(TOP_Y, 0),
