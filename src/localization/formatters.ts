@@ -1,6 +1,6 @@
 import type { Language } from '@/domain/language';
 import type { LocalDate } from '@/domain/time/localDate';
-import type { LocalTime } from '@/domain/time/timeZone';
+import { type LocalTime, normalizeMidnightHour } from '@/domain/time/timeZone';
 
 const DATE_FORMATS = {
   /** Thursday, January 7 */
@@ -64,11 +64,12 @@ function createFormatters(language: Language): Formatters {
   ): string {
     // `hour12: false` would format midnight as 24 in English.
     const deviceHourCycle = uses24HourClock ? 'h23' : 'h12';
-    return getDateTimeFormat({
+    const formattedTime = getDateTimeFormat({
       hour: 'numeric',
       minute,
       hourCycle: uses24HourClock === null ? undefined : deviceHourCycle,
     }).format(Date.parse(`2000-01-01T${time}:00Z`));
+    return normalizeMidnightHour(formattedTime);
   }
 
   return {

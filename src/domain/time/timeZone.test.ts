@@ -6,6 +6,8 @@ describe('convertToEpochMs', () => {
   it.each([
     ['Asia/Kathmandu', '2027-01-08', '09:00', '2027-01-08T03:15Z'],
     ['Pacific/Kiritimati', '2027-01-08', '09:00', '2027-01-07T19:00Z'],
+    ['GMT+05:30', '2027-01-08', '09:00', '2027-01-08T03:30Z'],
+    ['GMT-03:00', '2027-01-08', '21:30', '2027-01-09T00:30Z'],
     ['UTC', '2027-01-08', '00:00', '2027-01-08T00:00Z'],
   ])('applies the offset of %s', (timeZone, date, time, expected) => {
     expect(convertToEpochMs({ date, time }, timeZone)).toBe(Date.parse(expected));

@@ -5,6 +5,9 @@ export type LocalTime = string;
 
 export type LocalDateTime = { date: LocalDate; time: LocalTime };
 
+/** Android can report a fixed offset as its time zone, which Hermes's Intl rejects. */
+const FIXED_OFFSET_ZONE_PATTERN = /^GMT([+-]\d{2}:\d{2})$/;
+
 const formatterByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
@@ -23,10 +26,21 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
   return formatter;
 }
 
+/** On Android, Hermes formats the hour after midnight as 24, even with `hourCycle: 'h23'`. */
+export function normalizeMidnightHour(formattedTime: string): string {
+  return formattedTime.replace(/^24/, '00');
+}
+
 /** Takes an explicit `timeZone` because Hermes keeps the launch-time zone in `Date`. */
 export function convertToLocalDateTime(epochMs: number, timeZone: string): LocalDateTime {
+  const fixedOffset = FIXED_OFFSET_ZONE_PATTERN.exec(timeZone)?.[1];
+  if (fixedOffset) {
+    const offsetMs = -Date.parse(`1970-01-01T00:00:00${fixedOffset}`);
+    return convertToLocalDateTime(epochMs + offsetMs, 'UTC');
+  }
+
   const [month, day, year, hour, minute] = getFormatter(timeZone).format(epochMs).split(/\D+/);
-  return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+  return { date: `${year}-${month}-${day}`, time: normalizeMidnightHour(`${hour}:${minute}`) };
 }
 
 function parseAsUtc({ date, time }: LocalDateTime): number {

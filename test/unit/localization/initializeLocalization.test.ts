@@ -46,3 +46,15 @@ test.each(['<b>&</b>', '{{name}}', '$t(common.back)', '$& $1'])(
     expect(i18next.t('common.save', { name })).toBe(`Save ${name}`);
   },
 );
+
+test.each(['{{count, number}}', '{{other}}', '{{- other}}', '{{', '$t(common.back'])(
+  'the interpolated value %s stays text before and after other placeholders',
+  (name) => {
+    initializeLocalization(createLocaleFiles(), 'en');
+    const defaultValue = '{{name}} ({{count, number}} {{other}}) {{name}}';
+
+    const text = i18next.t('missingKey', { defaultValue, name, count: 1200, other: 'kcal' });
+
+    expect(text).toBe(`${name} (1,200 kcal) ${name}`);
+  },
+);
