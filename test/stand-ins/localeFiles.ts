@@ -11,8 +11,10 @@ export const localeFiles = createRequireContext('src/localization/locales', (fil
   JSON.parse(readFileSync(filePath, 'utf8')),
 );
 
-/** Initializes i18next from the real locale files and returns its `t` for `language`. */
+/** Loads `language` from the real locale files and returns a `t` that is fixed to it. */
 export function loadTranslator(language: Language) {
-  initializeLocalization(localeFiles, language);
+  // Initializing again would discard the resources of the translators returned earlier.
+  if (!i18next.isInitialized) initializeLocalization(localeFiles, language);
+  void i18next.changeLanguage(language);
   return i18next.getFixedT(language);
 }
