@@ -14,6 +14,7 @@ import { SPACING } from '@/theme/metrics';
 import { StorageNotice } from '../storage/StorageNotice';
 import { ScrollArea } from '../ui/ScrollArea';
 import { Snackbar } from '../ui/Snackbar';
+import { useHasRoomForFooter } from '../ui/useKeyboard';
 
 export type ScreenContentProps = PropsWithChildren<{
   /** Pass false when `children` scroll by themselves, as a `ScreenList` does. */
@@ -45,6 +46,7 @@ export function ScreenBody({
 }: ScreenBodyProps): ReactElement {
   const styles = useStyles();
   const isFocused = useIsFocused();
+  const hasRoomForFooter = useHasRoomForFooter();
   const contentInset = footer ? 0 : bottomInset;
   const paddingBottom = contentInset + SCROLL_END_PADDING;
 
@@ -63,7 +65,7 @@ export function ScreenBody({
         )}
         {isFocused && <Snackbar bottomOffset={contentInset + SPACING.sm} />}
       </View>
-      {footer && (
+      {footer && hasRoomForFooter && (
         <View style={[styles.footer, { paddingBottom: bottomInset + SPACING.md }]}>{footer}</View>
       )}
     </>

@@ -10,6 +10,7 @@ import { Heading } from './Heading';
 import { IconButton } from './IconButton';
 import { ModalPanel } from './ModalPanel';
 import { ScrollArea } from './ScrollArea';
+import { useHasRoomForFooter } from './useKeyboard';
 
 type SheetProps = PropsWithChildren<{
   title: string;
@@ -33,6 +34,7 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const { height: windowHeight } = useWindowDimensions();
+  const hasRoomForFooter = useHasRoomForFooter();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const requestClose = hasUnsavedChanges ? () => setIsConfirmingDiscard(true) : onClose;
 
@@ -47,7 +49,7 @@ export function Sheet({
       ) : (
         <View style={[styles.fullHeightContent, { height: windowHeight }]}>{children}</View>
       )}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && hasRoomForFooter && <View style={styles.footer}>{footer}</View>}
       {isConfirmingDiscard && (
         <DiscardDialog onDiscard={onClose} onCancel={() => setIsConfirmingDiscard(false)} />
       )}

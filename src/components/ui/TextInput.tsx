@@ -36,6 +36,8 @@ export function TextInput({
       placeholderTextColor={colors.secondaryText}
       // Without a return key type, an iOS number pad has no key that closes it.
       returnKeyType={inputProps.multiline ? undefined : 'done'}
+      // iOS scrolls a multiline input clear of the keyboard only if the input itself cannot scroll.
+      scrollEnabled={!inputProps.multiline}
       onFocus={(event) => {
         setIsFocused(true);
         onFocus?.(event);

@@ -6,6 +6,7 @@ import { NotFoundScreen } from '@/components/navigation/NotFoundScreen';
 import { StackScreen } from '@/components/navigation/StackScreen';
 import { navigateBack } from '@/components/navigation/navigate';
 import { Button } from '@/components/ui/Button';
+import { useIsKeyboardVisible } from '@/components/ui/useKeyboard';
 import type { MealSlot } from '@/domain/nutrition/mealEntryDraft';
 import { sumNutrients } from '@/domain/nutrition/nutrients';
 import { addCalendarDays } from '@/domain/time/localDate';
@@ -15,7 +16,6 @@ import { useFormatters } from '@/localization/useFormatters';
 import { FoodPicker } from '../components/FoodPicker';
 import { formatCalories } from '../foodText';
 import { useFoods } from '../hooks/useFoods';
-import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useMealEntries } from '../hooks/useMealEntries';
 import { useMealSlotParams } from '../hooks/useMealSlotParams';
 
