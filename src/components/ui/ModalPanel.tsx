@@ -1,25 +1,42 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { createContext, type PropsWithChildren, type ReactElement, use, useEffect } from 'react';
+import { KeyboardAvoidingView, Modal, type ModalProps, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '@/theme/createStylesHook';
 import { MAX_SHEET_WIDTH, RADIUS, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
-type ModalPanelProps = PropsWithChildren<{
-  /** The accessible name. */
-  label: string;
-  placement: 'bottom' | 'center';
-  /** Called for Android's Back, the screen reader's escape gesture and a tap on the scrim. */
-  onClose: () => void;
-}>;
+import { registerOpenModal } from './openModals';
+
+export type ModalPanelProps = Pick<ModalProps, 'visible' | 'onDismiss'> &
+  PropsWithChildren<{
+    /** The accessible name. */
+    label: string;
+    placement: 'bottom' | 'center';
+    /** Called for Android's Back, the screen reader's escape gesture and a tap on the scrim. */
+    onClose: () => void;
+  }>;
+
+const IsInsideModalContext = createContext(false);
+
+export function useIsInsideModal(): boolean {
+  return use(IsInsideModalContext);
+}
 
 /** The base of `Sheet` and `Dialog`. It is open for as long as it is mounted. */
-export function ModalPanel({ label, placement, onClose, children }: ModalPanelProps): ReactElement {
+export function ModalPanel({
+  label,
+  placement,
+  onClose,
+  children,
+  ...modalProps
+}: ModalPanelProps): ReactElement {
   const { reduceMotion } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isAtBottom = placement === 'bottom';
+
+  useEffect(() => registerOpenModal(), []);
 
   return (
     <Modal
@@ -30,6 +47,7 @@ export function ModalPanel({ label, placement, onClose, children }: ModalPanelPr
       animationType={reduceMotion ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onClose}
+      {...modalProps}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View
@@ -38,6 +56,8 @@ export function ModalPanel({ label, placement, onClose, children }: ModalPanelPr
           onResponderRelease={onClose}
         />
         <View
+          // A flattened view would not receive VoiceOver's escape gesture.
+          collapsable={false}
           onAccessibilityEscape={onClose}
           style={[
             styles.frame,
@@ -53,7 +73,7 @@ export function ModalPanel({ label, placement, onClose, children }: ModalPanelPr
               isAtBottom && { paddingBottom: insets.bottom },
             ]}
           >
-            {children}
+            <IsInsideModalContext value>{children}</IsInsideModalContext>
           </View>
         </View>
       </KeyboardAvoidingView>
