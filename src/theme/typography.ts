@@ -31,6 +31,8 @@ const TEXT_VARIANTS = {
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
+export type SizedTextStyle = TextStyle & { fontSize: number };
+
 export function getTextScale(largeText: boolean, systemFontScale: number): number {
   const appScale = largeText ? LARGE_TEXT_SCALE : 1;
   return Math.min(appScale * Math.max(systemFontScale, 1), MAX_TEXT_SCALE);
@@ -41,7 +43,7 @@ export function getTextStyle(
   variant: TextVariant,
   textScale: number,
   usesSystemFont: boolean,
-): TextStyle {
+): SizedTextStyle {
   const { fontSize, lineHeight, fontWeight, growthRate } = TEXT_VARIANTS[variant];
   const scale = 1 + (textScale - 1) * growthRate;
   return {

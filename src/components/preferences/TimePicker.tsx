@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import type { LocalTime } from '@/domain/time/timeZone';
 import { SPACING } from '@/theme/metrics';
@@ -25,10 +25,12 @@ export function TimePicker({ value, onChange }: TimePickerProps): ReactElement {
   const { formatHour } = useTimeFormatters();
   const selectedHour = value.slice(0, 2);
   const selectedMinute = value.slice(3);
+  // Two stacked iOS wheels would overflow the sheet and capture the drags that scroll it.
+  const isRow = !isCompact || Platform.OS === 'ios';
 
   return (
-    <View style={[styles.fields, !isCompact && styles.row]}>
-      <View style={!isCompact && styles.column}>
+    <View style={[styles.fields, isRow && styles.row]}>
+      <View style={isRow && styles.hourColumn}>
         <PickerField
           label={t('reminders.hour')}
           options={HOURS.map((hour) => ({ value: hour, label: formatHour(`${hour}:00`) }))}
@@ -36,7 +38,7 @@ export function TimePicker({ value, onChange }: TimePickerProps): ReactElement {
           onChange={(hour) => onChange(`${hour}:${selectedMinute}`)}
         />
       </View>
-      <View style={!isCompact && styles.column}>
+      <View style={isRow && styles.minuteColumn}>
         <PickerField
           label={t('reminders.minute')}
           options={MINUTE_OPTIONS}
@@ -51,5 +53,6 @@ export function TimePicker({ value, onChange }: TimePickerProps): ReactElement {
 const styles = StyleSheet.create({
   fields: { gap: SPACING.md },
   row: { flexDirection: 'row' },
-  column: { flex: 1 },
+  hourColumn: { flex: 3 },
+  minuteColumn: { flex: 2 },
 });

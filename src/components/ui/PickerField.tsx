@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createStylesHook } from '@/theme/createStylesHook';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/theme/metrics';
@@ -20,6 +20,12 @@ export function PickerField<Value extends string | number>({
   const { colors } = useTheme();
   const styles = useStyles();
   const textStyle = useInputTextStyle();
+  // Android multiplies an item's size by the system's font scale, which `textStyle` includes.
+  const androidItemStyle = {
+    ...textStyle,
+    fontSize: textStyle.fontSize / useWindowDimensions().fontScale,
+    backgroundColor: colors.card,
+  };
 
   // The index identifies the option, because the reported value can lose its type.
   function selectOption(index: number): void {
@@ -49,7 +55,7 @@ export function PickerField<Value extends string | number>({
               label={option.label}
               value={option.value}
               color={colors.text}
-              style={{ ...textStyle, backgroundColor: colors.card }}
+              style={androidItemStyle}
             />
           ))}
         </Picker>
