@@ -1,6 +1,8 @@
 import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
+import { AccessibilityInfo, View } from 'react-native';
 
+import { ListCell } from '@/components/navigation/ListCell';
 import { selectStepEntriesByDate } from '@/state/stepEntries';
 import { selectWeightEntries } from '@/state/weightEntries';
 
@@ -50,4 +52,24 @@ test('a weight is saved on the date picked in the calendar', async () => {
   expect(selectWeightEntries(store.getState())).toMatchObject([
     { date: '2027-01-04', weightKg: 93.5 },
   ]);
+});
+
+test('a screen reader is told of the day that the date switcher selects', async () => {
+  await renderApp('/progress');
+
+  await fireEventAsync.press(getButton('Previous day'));
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Thursday, January 7',
+  );
+});
+
+test('a layout event that arrives after its row was deleted is ignored', async () => {
+  const weightEntries = [{ id: 'weight', date: TODAY, weightKg: 70 }];
+  await renderApp('/progress?section=weight', { weightEntries });
+  const { onLayout } = screen.UNSAFE_getByType(ListCell).findByType(View).props;
+
+  await fireEventAsync.press(screen.getByRole('button', { name: /^Delete/ }));
+
+  expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 80 } } })).not.toThrow();
 });

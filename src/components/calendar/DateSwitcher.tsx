@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { addCalendarDays, countCalendarDays, type LocalDate } from '@/domain/time/localDate';
 import { useFormatters } from '@/localization/useFormatters';
@@ -22,15 +22,20 @@ export function DateSwitcher({ date, today, onChange }: DateSwitcherProps): Reac
   const dayName = relativeDayNames[daysAgo] ?? formatDate(date, 'weekdayName');
   const fullDate = formatDate(date, 'long');
 
+  function changeDate(nextDate: LocalDate): void {
+    AccessibilityInfo.announceForAccessibility(formatDate(nextDate, 'weekdayLong'));
+    onChange(nextDate);
+  }
+
   return (
     <View>
       <View style={styles.row}>
         <IconButton
           icon={ChevronLeft}
           label={t('calendar.previousDay')}
-          onPress={() => onChange(addCalendarDays(date, -1))}
+          onPress={() => changeDate(addCalendarDays(date, -1))}
         />
-        <View accessible aria-live="polite" style={styles.date}>
+        <View accessible style={styles.date}>
           <Text variant="subheading" align="center">
             {dayName}
           </Text>
@@ -42,11 +47,11 @@ export function DateSwitcher({ date, today, onChange }: DateSwitcherProps): Reac
           icon={ChevronRight}
           label={t('calendar.nextDay')}
           disabled={daysAgo <= 0}
-          onPress={() => onChange(addCalendarDays(date, 1))}
+          onPress={() => changeDate(addCalendarDays(date, 1))}
         />
       </View>
       {daysAgo > 1 && (
-        <Button label={t('calendar.showToday')} variant="plain" onPress={() => onChange(today)} />
+        <Button label={t('calendar.showToday')} variant="plain" onPress={() => changeDate(today)} />
       )}
     </View>
   );

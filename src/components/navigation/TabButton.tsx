@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import type { Tab } from './tabs';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable, type TouchableProps } from '../ui/Touchable';
+
+// iOS has no trait for `tab`, so VoiceOver would read it as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 type TabButtonProps = Pick<TouchableProps, 'onPress' | 'onLayout'> & {
   tab: Tab;
@@ -22,7 +25,7 @@ export function TabButton({
   const { t } = useTranslation();
   const color = isSelected ? 'onFloating' : 'onFloatingSecondary';
   return (
-    <Touchable role="tab" aria-selected={isSelected} style={styles.tab} {...touchableProps}>
+    <Touchable role={TAB_ROLE} aria-selected={isSelected} style={styles.tab} {...touchableProps}>
       <Icon icon={tab.icon} color={color} />
       <Text variant="tabLabel" color={color} maxScale={maxLabelScale}>
         {t(tab.labelKey)}
