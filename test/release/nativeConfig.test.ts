@@ -73,6 +73,10 @@ describe('the Android configuration', () => {
     });
   });
 
+  it('keeps the activity when the system font size changes', () => {
+    expect(application.activity[0].$['android:configChanges'].split('|')).toContain('fontScale');
+  });
+
   it('declares only the audio settings and vibration permissions', () => {
     const declaredNames = permissions
       .filter((permission) => permission.$['tools:node'] !== 'remove')
