@@ -37,5 +37,5 @@ export function Countdown({ size }: { size: number }): ReactElement {
 
 const styles = StyleSheet.create({
   countdown: { alignItems: 'center', justifyContent: 'center' },
-  number: { fontVariant: ['tabular-nums'] },
+  number: { fontVariant: ['tabular-nums'], zIndex: 1 },
 });
