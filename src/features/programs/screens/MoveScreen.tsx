@@ -6,12 +6,12 @@ import { NotFoundScreen } from '@/components/navigation/NotFoundScreen';
 import { StackScreen } from '@/components/navigation/StackScreen';
 import { findMove } from '@/data/moves/catalog';
 import { MOVE_VERSIONS } from '@/domain/movement/moveTiming';
-import { joinPhrases } from '@/localization/formatters';
 import { useAppSelector } from '@/state/hooks';
 import { getInitialVersion } from '@/state/practicePlan';
 import { selectProfile } from '@/state/profile';
 
 import { MoveLesson } from '../components/lesson/MoveLesson';
+import { formatMoveSubtitle } from '../moveSubtitle';
 
 export function MoveScreen(): ReactElement {
   const { t } = useTranslation();
@@ -20,18 +20,12 @@ export function MoveScreen(): ReactElement {
   const move = findMove(params.id);
   if (!move) return <NotFoundScreen />;
 
-  const { traditionalName } = move;
   const version =
     MOVE_VERSIONS.find((candidate) => candidate === params.version) ??
     getInitialVersion(move, profile);
 
   return (
-    <StackScreen
-      title={t(move.nameKey)}
-      subtitle={
-        traditionalName ? joinPhrases(traditionalName.chinese, traditionalName.pinyin) : undefined
-      }
-    >
+    <StackScreen title={t(move.nameKey)} subtitle={formatMoveSubtitle(move, t)}>
       <MoveLesson
         key={move.id}
         move={move}
