@@ -58,6 +58,20 @@ describe('matching', () => {
     expect(searchNames(['Kiwi', name], query, language)).toEqual([name]);
   });
 
+  it.each([
+    ['es', 'pechuga de pollo', 'Pollo, pechuga'],
+    ['fr', 'côte d’agneau', 'Agneau, côte'],
+    ['it', 'petto di pollo', 'Pollo, petto'],
+    ['pt', 'peito de frango', 'Frango, peito'],
+  ])('ignores a preposition between two words in %s: %s finds %s', (language, query, name) => {
+    expect(searchNames(['Kiwi', name], query, language)).toEqual([name]);
+  });
+
+  it('matches a final preposition as the prefix of a word', () => {
+    const names = ['Leche, entera', 'Leche, descremada'];
+    expect(searchNames(names, 'leche de', 'es')).toEqual(['Leche, descremada']);
+  });
+
   it('matches a Korean syllable that is still being composed', () => {
     expect(searchNames(['김밥', '김치'], '김ㅊ', 'ko')).toEqual(['김치']);
   });

@@ -3,7 +3,7 @@ import { type Token, tokenizeText } from './tokenize';
 import type { Language } from '../language';
 
 export type SearchIndex<Item> = {
-  /** Returns the items that match every word of `query`, best first. A blank query matches all. */
+  /** Returns the items that match `query`, best first. A blank query matches all. */
   search(query: string): Item[];
 };
 
@@ -21,6 +21,21 @@ type RankedItem<Item> = {
   extraLength: number;
   headWordCount: number;
 };
+
+// An inverted name omits the preposition: "pechuga de pollo" must find "Pollo, pechuga".
+const OPTIONAL_TERMS: Partial<Record<Language, readonly string[]>> = {
+  es: ['de'],
+  fr: ['de', 'd'],
+  it: ['di', 'd'],
+  pt: ['de'],
+};
+
+function listRequiredTerms(terms: readonly Token[], language: Language): Token[] {
+  // The last term is always required, because it can be the prefix of a longer word.
+  return terms.filter(
+    (term, index) => index === terms.length - 1 || !OPTIONAL_TERMS[language]?.includes(term.text),
+  );
+}
 
 function createIndexEntry<Item>(item: Item, name: string, language: Language): IndexEntry<Item> {
   const [head = '', ...qualifiers] = name.split(/[,(，、（]/);
@@ -68,7 +83,7 @@ export function createSearchIndex<Item>(
     search(query) {
       const terms = tokenizeText(query, language);
       if (terms.length === 0) return [...items];
-      const matchers = terms.map(createTermMatcher);
+      const matchers = listRequiredTerms(terms, language).map(createTermMatcher);
       return entries
         .map((entry) => rankEntry(entry, terms, matchers))
         .filter((rankedItem) => rankedItem !== undefined)
