@@ -31,3 +31,15 @@ test('every route has a scenario', () => {
 
   expect(uncoveredRouteFiles).toEqual([]);
 });
+
+test('a reminder tap that is delivered during a cold start opens Today', async () => {
+  const services = createTestServices();
+  services.reminders.addTapListener = (listener) => {
+    listener();
+    return () => undefined;
+  };
+
+  await renderApp('/', {}, services);
+
+  expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+});
