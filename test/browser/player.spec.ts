@@ -68,7 +68,7 @@ test('a session plays to its end hands-free, is saved and leads back to Today', 
   await getButton(page, 'Start').click();
 
   await playToEnd(page);
-  await expect(getVisibleText(page, 'Saved to your calendar')).toBeVisible();
+  await expect(getVisibleText(page, 'Saved automatically')).toBeVisible();
 
   await getButton(page, 'Back to Today').click();
   await expect(page.getByRole('heading', { name: 'Today', exact: true })).toBeVisible();
@@ -159,7 +159,7 @@ test('Reduce Motion shows a still pose, the steps as text and a plain number', a
   await openMove(page, { reduceMotion: true });
 
   await expect(page.getByTestId('teacher-still')).toBeVisible();
-  await expect(page.getByTestId('caption')).toHaveText(/^1\. .+2\. /s);
+  await expect(page.getByTestId('caption')).toHaveText(/^1\..+2\./s);
   await expect(getCountdown(page)).toHaveText(/^\d+$/);
   await expect(page.getByTestId(/animated-teacher|countdown-ring/)).toHaveCount(0);
 });

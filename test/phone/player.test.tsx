@@ -114,7 +114,7 @@ test('finishing releases the screen', async () => {
 
   await advanceTime(300);
 
-  expect(screen.getByText('Saved to your calendar')).toBeOnTheScreen();
+  expect(screen.getByText('Saved automatically')).toBeOnTheScreen();
   expect(mockKeepAwakeTags.size).toBe(0);
 });
 

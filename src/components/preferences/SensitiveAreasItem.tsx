@@ -6,10 +6,10 @@ import { useAppSelector } from '@/state/hooks';
 import { selectProfile } from '@/state/profile';
 
 import { SensitiveAreasSheet } from './SensitiveAreasSheet';
-import { ListItem } from '../ui/ListItem';
+import { ListItem, type ListItemProps } from '../ui/ListItem';
 
 /** Summarizes the "Go easy on" setting and opens its sheet. */
-export function SensitiveAreasItem(): ReactElement {
+export function SensitiveAreasItem({ leading }: Pick<ListItemProps, 'leading'>): ReactElement {
   const { t } = useTranslation();
   const { sensitiveAreas } = useAppSelector(selectProfile);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -18,6 +18,7 @@ export function SensitiveAreasItem(): ReactElement {
   return (
     <>
       <ListItem
+        leading={leading}
         title={t('preferences.sensitiveAreas.title')}
         detail={joinPhrases(...areaNames) || t('preferences.sensitiveAreas.none')}
         onPress={() => setIsSheetOpen(true)}

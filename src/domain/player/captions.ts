@@ -35,3 +35,22 @@ export function listCurrentCueTexts(script: CoachScript, elapsedSec: number): st
   const cues = script.cues.filter((cue) => cue.repetitionIndex === repetitionIndex);
   return [...new Set(cues.map(({ text }) => text))];
 }
+
+/**
+ * The one of `instructions` that the coach has reached. If she has no time to say them all, they
+ * share `durationSec` equally, so that each is still shown.
+ */
+export function getInstructionCaption(
+  instructions: readonly string[],
+  { lines }: CoachScript,
+  elapsedSec: number,
+  durationSec: number,
+): string {
+  const spokenLines = lines.filter(({ text }) => instructions.includes(text));
+  const startTimesSec =
+    spokenLines.length === instructions.length
+      ? spokenLines.map(({ startSec }) => startSec)
+      : instructions.map((_, index) => (index * durationSec) / instructions.length);
+  const index = startTimesSec.findLastIndex((startSec) => startSec <= elapsedSec);
+  return instructions[Math.max(index, 0)] ?? '';
+}

@@ -3,14 +3,16 @@ import type { ReactElement } from 'react';
 import { FittedText, type FittedTextProps } from './FittedText';
 import { usePlayerLayout } from '../hooks/usePlayerLayout';
 
-const LIST_HEIGHT_RATIO = 1.8;
+const TALL_HEIGHT_RATIO = 1.8;
 const LANDSCAPE_FONT_SCALE = 1.5;
 
-type CaptionProps = Pick<FittedTextProps, 'text' | 'alternateTexts'> & { isList?: boolean };
+type CaptionProps = Pick<FittedTextProps, 'text' | 'alternateTexts' | 'isNumbered'> & {
+  isTall?: boolean;
+};
 
-export function Caption({ isList, ...textProps }: CaptionProps): ReactElement {
+export function Caption({ isTall, ...textProps }: CaptionProps): ReactElement {
   const { isLandscape, captionFontSize, captionHeight } = usePlayerLayout();
-  const height = isList ? captionHeight * LIST_HEIGHT_RATIO : captionHeight;
+  const height = isTall ? captionHeight * TALL_HEIGHT_RATIO : captionHeight;
   return (
     <FittedText
       testID="caption"

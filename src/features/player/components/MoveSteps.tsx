@@ -8,12 +8,11 @@ import { usePlayerSelector } from '../hooks/usePlayer';
 
 /** Replaces the changing caption under Reduce Motion: all cues of a repetition, numbered. */
 export function MoveSteps(): ReactElement {
-  const text = usePlayerSelector((timeline, script) => {
-    const elapsedSec = getPhaseElapsedSec(timeline);
-    const steps = listCurrentCueTexts(script, elapsedSec).map(
-      (cue, index) => `${index + 1}. ${cue}`,
-    );
-    return findAnnouncement(script, elapsedSec) ?? steps.join('\n');
-  });
-  return <Caption isList text={text} />;
+  const announcement = usePlayerSelector((timeline, script) =>
+    findAnnouncement(script, getPhaseElapsedSec(timeline)),
+  );
+  const cueLines = usePlayerSelector((timeline, script) =>
+    listCurrentCueTexts(script, getPhaseElapsedSec(timeline)).join('\n'),
+  );
+  return <Caption isTall isNumbered={!announcement} text={announcement ?? cueLines} />;
 }

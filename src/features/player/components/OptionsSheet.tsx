@@ -1,17 +1,14 @@
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { SegmentedButtons } from '@/components/ui/SegmentedButtons';
+import { SegmentedField } from '@/components/ui/SegmentedField';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchItem } from '@/components/ui/SwitchItem';
-import { Text } from '@/components/ui/Text';
 import { PACES, TEACHER_VIEWS } from '@/domain/records/profile';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { selectProfile, updateProfile } from '@/state/profile';
-import { SPACING } from '@/theme/metrics';
 
 import { useCurrentStep, usePlayer } from '../hooks/usePlayer';
 
@@ -30,28 +27,18 @@ export function OptionsSheet({ onContinue, onClose }: OptionsSheetProps): ReactE
       footer={<Button icon={Play} label={t('player.options.continue')} onPress={onContinue} />}
       onClose={onClose}
     >
-      <View style={styles.field}>
-        <Text variant="captionStrong" aria-hidden>
-          {t('catalog.view.label')}
-        </Text>
-        <SegmentedButtons
-          label={t('catalog.view.label')}
-          options={TEACHER_VIEWS.map((value) => ({ value, label: t(`catalog.view.${value}`) }))}
-          value={teacherView}
-          onChange={(value) => dispatch(updateProfile({ teacherView: value }))}
-        />
-      </View>
-      <View style={styles.field}>
-        <Text variant="captionStrong" aria-hidden>
-          {t('catalog.pace.label')}
-        </Text>
-        <SegmentedButtons
-          label={t('catalog.pace.label')}
-          options={PACES.map((value) => ({ value, label: t(`catalog.pace.${value}`) }))}
-          value={pace}
-          onChange={player.setPace}
-        />
-      </View>
+      <SegmentedField
+        label={t('catalog.view.label')}
+        options={TEACHER_VIEWS.map((value) => ({ value, label: t(`catalog.view.${value}`) }))}
+        value={teacherView}
+        onChange={(value) => dispatch(updateProfile({ teacherView: value }))}
+      />
+      <SegmentedField
+        label={t('catalog.pace.label')}
+        options={PACES.map((value) => ({ value, label: t(`catalog.pace.${value}`) }))}
+        value={pace}
+        onChange={player.setPace}
+      />
       <SwitchItem
         title={t('player.options.easier')}
         detail={t(move.easierKey)}
@@ -61,7 +48,3 @@ export function OptionsSheet({ onContinue, onClose }: OptionsSheetProps): ReactE
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { gap: SPACING.xs },
-});

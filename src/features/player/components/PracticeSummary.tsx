@@ -42,9 +42,12 @@ export function PracticeSummary({ log }: { log: PracticeLog }): ReactElement {
       ) : (
         <View style={styles.status}>
           <Icon icon={CalendarCheck} color="accent" />
-          <Text variant="bodyStrong" color="accent" style={styles.statusText}>
-            {t('player.end.saved')}
-          </Text>
+          <View style={styles.statusText}>
+            <Text variant="bodyStrong">{t('player.end.saveToCalendar')}</Text>
+            <Text variant="caption" color="secondaryText">
+              {t('player.end.saved')}
+            </Text>
+          </View>
         </View>
       )}
     </Card>

@@ -13,45 +13,35 @@ import { Stage } from './Stage';
 import { TeacherFrame } from './TeacherFrame';
 import { useCurrentStep, usePlayerSelector } from '../hooks/usePlayer';
 import { usePlayerLayout } from '../hooks/usePlayerLayout';
-import { listSafetyInstructions } from '../model/phaseScript';
 
-/** The height of each safety instruction relative to the teacher's. */
-const SAFETY_LINE_FLEX = 0.25;
-
-/** Previews the next move. The lead-in adds how to set up safely, which a small stage shows alone. */
+/** Previews the next move. The lead-in also says when to stop. */
 export function RestStage(): ReactElement {
   const { t } = useTranslation();
-  const { isMinimal, stageFontSize } = usePlayerLayout();
+  const { labelRowHeight, stageFontSize } = usePlayerLayout();
   const { teacherView } = useAppSelector(selectProfile);
   const { move, version } = useCurrentStep();
   const mirrored = usePlayerSelector(({ run }) => run.mirrored);
-  const steps = usePlayerSelector(({ run }) => run.steps);
   const showsSafety = usePlayerSelector(({ run }) => isLeadIn(run));
-  const showsTeacher = !showsSafety || !isMinimal;
-  const safetyLines = listSafetyInstructions(steps, t);
-  const safetyText = safetyLines.join('\n');
-  const flexGrow = showsTeacher ? safetyLines.length * SAFETY_LINE_FLEX : 1;
 
   return (
     <Stage>
-      {showsTeacher && (
-        <TeacherFrame move={move}>
-          <TeacherStill move={move} version={version} view={teacherView} mirrored={mirrored} />
-        </TeacherFrame>
-      )}
       {showsSafety && (
         <FittedText
           variant="bodyStrong"
+          color="accent"
           align="center"
-          text={safetyText}
+          text={t('player.safety.stop')}
           maxFontSize={stageFontSize}
-          boxStyle={[styles.safety, { flexGrow }]}
+          boxStyle={[styles.safety, { height: labelRowHeight }]}
         />
       )}
+      <TeacherFrame move={move}>
+        <TeacherStill move={move} version={version} view={teacherView} mirrored={mirrored} />
+      </TeacherFrame>
     </Stage>
   );
 }
 
 const styles = StyleSheet.create({
-  safety: { flexBasis: 0, marginHorizontal: SPACING.xs },
+  safety: { flexGrow: 0, flexShrink: 0 },
 });

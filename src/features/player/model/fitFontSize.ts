@@ -54,10 +54,16 @@ export function estimateHeight(text: string, width: number, fontSize: number): n
   return lineCount * getLineHeight(fontSize);
 }
 
-/** The largest size at which each of `texts` fits `box`, but at least `MIN_FONT_SIZE`. */
-export function fitFontSize(texts: readonly string[], box: Box, maxFontSize: number): number {
+/** The largest size at which each of `texts` fits `box` after `indentEm`, but at least `MIN_FONT_SIZE`. */
+export function fitFontSize(
+  texts: readonly string[],
+  box: Box,
+  maxFontSize: number,
+  indentEm = 0,
+): number {
   for (let fontSize = maxFontSize; fontSize > MIN_FONT_SIZE; fontSize--) {
-    if (texts.every((text) => estimateHeight(text, box.width, fontSize) <= box.height)) {
+    const width = box.width - indentEm * fontSize;
+    if (texts.every((text) => estimateHeight(text, width, fontSize) <= box.height)) {
       return fontSize;
     }
   }

@@ -13,12 +13,13 @@ import { getCurrentMove } from './currentMove';
 
 type CoachSettings = Pick<Profile, 'locale' | 'pace'>;
 
+export function listEquipmentInstructions(steps: readonly PlayerStep[], t: TFunction): string[] {
+  const lines = listEquipment(steps).map((equipment) => t(`player.safety.${equipment}`));
+  return lines.length > 0 ? lines : [t('player.safety.none')];
+}
+
 export function listSafetyInstructions(steps: readonly PlayerStep[], t: TFunction): string[] {
-  const setupLines = listEquipment(steps).map((equipment) => t(`player.safety.${equipment}`));
-  return [
-    t('player.safety.stop'),
-    ...(setupLines.length > 0 ? setupLines : [t('player.safety.none')]),
-  ];
+  return [t('player.safety.stop'), ...listEquipmentInstructions(steps, t)];
 }
 
 function listCountWords(t: TFunction): string[] {

@@ -4,7 +4,7 @@ import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SensitiveAreasSheet } from '@/components/preferences/SensitiveAreasSheet';
+import { SensitiveAreasItem } from '@/components/preferences/SensitiveAreasItem';
 import { ListCard } from '@/components/ui/ListCard';
 import { Section } from '@/components/ui/Section';
 import { joinPhrases } from '@/localization/formatters';
@@ -12,14 +12,13 @@ import { useAppSelector } from '@/state/hooks';
 import { selectProfile } from '@/state/profile';
 
 import { LinkItem } from './LinkItem';
-import { ModalItem } from './ModalItem';
 import { ProfileSwitch } from './ProfileSwitch';
+import { SettingIcon } from './SettingIcon';
 
 export function PracticeSection(): ReactElement {
   const { t } = useTranslation();
-  const { comfort, energy, sensitiveAreas } = useAppSelector(selectProfile);
+  const { comfort, energy } = useAppSelector(selectProfile);
   const energyName = energy ? t(`preferences.energy.${energy}.name`) : '';
-  const areaNames = sensitiveAreas.map((area) => t(`preferences.bodyAreas.${area}`));
 
   return (
     <Section title={t('settings.practice.title')}>
@@ -30,12 +29,7 @@ export function PracticeSection(): ReactElement {
           title={t('preferences.findYourFit')}
           detail={joinPhrases(t(`preferences.comfort.${comfort}.name`), energyName)}
         />
-        <ModalItem
-          icon={HeartHandshake}
-          title={t('preferences.sensitiveAreas.title')}
-          detail={joinPhrases(...areaNames) || t('preferences.sensitiveAreas.none')}
-          renderModal={(onClose) => <SensitiveAreasSheet onClose={onClose} />}
-        />
+        <SensitiveAreasItem leading={<SettingIcon icon={HeartHandshake} />} />
         <ProfileSwitch
           field="mirrorDefault"
           icon={ArrowLeftRight}
