@@ -6,11 +6,12 @@ import { findSeason, type Season } from '@/data/seasons';
 import { SUGGESTED_SESSION_BY_COMFORT } from '@/data/sessions/programs';
 import type { SessionId } from '@/data/sessions/sessionMoves';
 import { findSession } from '@/data/sessions/sessions';
+import { hasSeasonEnded } from '@/domain/enrollments';
 import { chooseMoveVersion, type VersionPreferences } from '@/domain/practice/moveVersion';
 import type { PracticePlan } from '@/domain/practice/practicePlan';
 import type { MoveVersion, PlayerStep } from '@/domain/records/playerState';
 import type { PracticeSource } from '@/domain/records/practiceLog';
-import { getWeekdayIndex } from '@/domain/time/localDate';
+import { getWeekdayIndex, type LocalDate } from '@/domain/time/localDate';
 
 import { selectProfile } from './profile';
 import { selectRoutineById } from './routines';
@@ -43,6 +44,14 @@ export function selectPlannedSessionId(state: RootState): SessionId | null {
   const season = selectActiveSeason(state);
   if (!season) return SUGGESTED_SESSION_BY_COMFORT[comfort];
   return season.weekPattern[comfort][getWeekdayIndex(selectToday(state))] ?? null;
+}
+
+/** Whether the active season has a session on `date`. False for a past date: none shows as missed. */
+export function selectHasUpcomingSession(state: RootState, date: LocalDate): boolean {
+  const enrollment = selectActiveEnrollment(state);
+  if (!enrollment || date < selectToday(state) || hasSeasonEnded(enrollment, date)) return false;
+  const weekPattern = selectActiveSeason(state)?.weekPattern[selectProfile(state).comfort];
+  return Boolean(weekPattern?.[getWeekdayIndex(date)]);
 }
 
 const selectSessionPlan = createSelector(

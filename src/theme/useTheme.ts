@@ -10,6 +10,8 @@ export type Theme = {
   usesSystemFont: boolean;
   /** True when the window is too narrow at this text scale for two columns of text. */
   isCompact: boolean;
+  /** True when the content is wide enough at this text scale for two columns of cards. */
+  isWide: boolean;
   /** True when the app's setting or the system's is on. */
   reduceMotion: boolean;
 };
@@ -20,6 +22,7 @@ export const ThemeContext = createContext<Theme>({
   textScale: 1,
   usesSystemFont: true,
   isCompact: false,
+  isWide: false,
   reduceMotion: false,
 });
 

@@ -51,6 +51,21 @@ test('a partial practice marks the day without calling it done', async ({ page }
   await expect(page.getByText("Today's practice is done")).toHaveCount(0);
 });
 
+test('the week marks upcoming sessions and no missed one', async ({ page }) => {
+  const seasonEnrollments = [buildEnrollment({ seasonId: 'consistency', startDate: '2027-01-04' })];
+  await launchApp(page, { data: { seasonEnrollments } });
+
+  await expect(page.getByRole('img', { name: 'Session planned' })).toHaveText(['Fri', 'Sat']);
+});
+
+test("a completed practice replaces Start and keeps the day's session in reach", async ({ page }) => {
+  await launchApp(page, { data: { practiceLogs: [buildPracticeLog({ date: '2027-01-08' })] } });
+
+  await expect(page.getByRole('heading', { name: "Today's practice is done" })).toBeVisible();
+  await expect(getButton(page, 'Start')).toHaveCount(0);
+  await expect(getButton(page, 'Start Quiet Start')).toBeVisible();
+});
+
 test('a guide opens from Today and leads to its session', async ({ page }) => {
   await launchApp(page);
 

@@ -11,12 +11,15 @@ import { describeEquipment, describeLength } from './describePractice';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 
+const COVER_SIZE = { width: 112, height: 140 };
+const WIDE_COVER_SIZE = { width: 240, height: 200 };
+
 type PracticeSummaryProps = { plan: PracticePlan; description?: string };
 
 /** The length of a session or routine, and what to have at hand. */
 export function PracticeSummary({ plan, description }: PracticeSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const { isCompact } = useTheme();
+  const { isCompact, isWide } = useTheme();
   return (
     <Card variant="hero" style={styles.card}>
       <View style={styles.text}>
@@ -28,7 +31,7 @@ export function PracticeSummary({ plan, description }: PracticeSummaryProps): Re
           {describeEquipment(plan.steps, t).join('\n')}
         </Text>
       </View>
-      {!isCompact && <PracticeCover plan={plan} width={112} height={140} />}
+      {!isCompact && <PracticeCover plan={plan} {...(isWide ? WIDE_COVER_SIZE : COVER_SIZE)} />}
     </Card>
   );
 }

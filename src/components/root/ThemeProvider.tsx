@@ -7,12 +7,15 @@ import { useAppSelector } from '@/state/hooks';
 import { selectProfile } from '@/state/profile';
 import { COLORS_BY_SCHEME } from '@/theme/colors';
 import { SYSTEM_FONT_LANGUAGES } from '@/theme/fonts';
+import { MAX_CONTENT_WIDTH } from '@/theme/metrics';
 import { getTextScale } from '@/theme/typography';
 import { useSystemReduceMotion } from '@/theme/useSystemReduceMotion';
 import { type Theme, ThemeContext } from '@/theme/useTheme';
 
 /** The window width, divided by the text scale, below which layouts are compact. */
 const COMPACT_WIDTH = 340;
+/** The content width, divided by the text scale, from which layouts are wide. */
+const WIDE_WIDTH = 724;
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
   const profile = useAppSelector(selectProfile);
@@ -29,6 +32,7 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
     textScale,
     usesSystemFont: SYSTEM_FONT_LANGUAGES.includes(profile.locale),
     isCompact: width / textScale < COMPACT_WIDTH,
+    isWide: Math.min(width, MAX_CONTENT_WIDTH) / textScale >= WIDE_WIDTH,
     reduceMotion: profile.reduceMotion || systemReduceMotion,
   };
 

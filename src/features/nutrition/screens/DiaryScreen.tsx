@@ -5,16 +5,16 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DateSwitcher } from '@/components/calendar/DateSwitcher';
+import { useTabDate } from '@/components/calendar/useTabDate';
 import { TabScreen } from '@/components/navigation/TabScreen';
+import { CardGrid } from '@/components/ui/CardGrid';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListItem } from '@/components/ui/ListItem';
 import { Text } from '@/components/ui/Text';
 import { type MealEntry, MEALS } from '@/domain/records/mealEntry';
-import { addCalendarDays, type LocalDate } from '@/domain/time/localDate';
-import { useAppSelector } from '@/state/hooks';
-import { selectToday } from '@/state/today';
+import { addCalendarDays } from '@/domain/time/localDate';
 import { useTheme } from '@/theme/useTheme';
 
 import { DaySummaryCard } from '../components/DaySummaryCard';
@@ -29,11 +29,8 @@ function openMealPlan(): void {
 export function DiaryScreen(): ReactElement {
   const { t } = useTranslation();
   const { isCompact } = useTheme();
-  const today = useAppSelector(selectToday);
-  // Undefined while today is shown, so that the diary follows today across midnight.
-  const [pastDate, setPastDate] = useState<LocalDate>();
+  const { date, today, pastDate, selectDate } = useTabDate();
   const [editedEntry, setEditedEntry] = useState<MealEntry>();
-  const date = pastDate ?? today;
   const previousDate = addCalendarDays(date, -1);
   const { entries } = useMealEntries(date, date);
   const { entries: previousEntries } = useMealEntries(previousDate, previousDate);
@@ -50,10 +47,10 @@ export function DiaryScreen(): ReactElement {
       <DateSwitcher
         date={date}
         today={today}
-        onChange={(newDate) => setPastDate(newDate < today ? newDate : undefined)}
+        onChange={selectDate}
       />
       <DaySummaryCard entries={entries} />
-      {MEALS.map((meal) => (
+      <CardGrid>{MEALS.map((meal) => (
         <MealCard
           key={meal}
           slot={{ date, meal }}
@@ -64,7 +61,7 @@ export function DiaryScreen(): ReactElement {
           }
           onEditEntry={setEditedEntry}
         />
-      ))}
+      ))}</CardGrid>
       <ListCard>
         <ListItem
           title={t('mealPlan.title')}

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
+import { PracticeItem } from '@/components/practice/PracticeItem';
+import { CardGrid } from '@/components/ui/CardGrid';
 import { ListCard } from '@/components/ui/ListCard';
 import { Section } from '@/components/ui/Section';
 import { PROGRAMS } from '@/data/sessions/programs';
@@ -13,8 +15,6 @@ import { useAppSelector } from '@/state/hooks';
 import { selectPracticePlan } from '@/state/practicePlan';
 import type { RootState } from '@/state/types';
 
-import { CardGrid } from './CardGrid';
-import { PracticeItem } from './PracticeItem';
 import { ProgramCard } from './ProgramCard';
 import { type PanelProps, ScrollingPanel } from './ScrollingPanel';
 

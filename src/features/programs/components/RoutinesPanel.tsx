@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
+import { PracticeItem } from '@/components/practice/PracticeItem';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyMessage } from '@/components/ui/EmptyMessage';
@@ -15,7 +16,6 @@ import { selectPracticePlan } from '@/state/practicePlan';
 import { selectRoutines } from '@/state/routines';
 import type { RootState } from '@/state/types';
 
-import { PracticeItem } from './PracticeItem';
 import { type PanelProps, ScrollingPanel } from './ScrollingPanel';
 
 function selectRoutinePlans(state: RootState): PracticePlan[] {

@@ -8,6 +8,7 @@ import { NotFoundScreen } from '@/components/navigation/NotFoundScreen';
 import { StackScreen } from '@/components/navigation/StackScreen';
 import { describeLength } from '@/components/practice/describePractice';
 import { Card } from '@/components/ui/Card';
+import { CardGrid } from '@/components/ui/CardGrid';
 import { ListCard } from '@/components/ui/ListCard';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -15,7 +16,6 @@ import { PROGRAMS } from '@/data/sessions/programs';
 import { getSession } from '@/data/sessions/sessions';
 
 import { AdviceItem } from '../components/AdviceItem';
-import { CardGrid } from '../components/CardGrid';
 import { CoverCard } from '../components/CoverCard';
 
 export function ProgramScreen(): ReactElement {

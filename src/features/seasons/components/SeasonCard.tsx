@@ -35,7 +35,7 @@ export function SeasonCard({ season, detail }: { season: Season; detail: string 
 }
 
 const styles = StyleSheet.create({
-  card: { padding: SPACING.md },
+  card: { flexGrow: 1, padding: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center' },
   text: { flexShrink: 1, gap: 2 },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { StackScreen } from '@/components/navigation/StackScreen';
 import { describeSeasonProgress } from '@/components/seasons/describeSeasonProgress';
+import { CardGrid } from '@/components/ui/CardGrid';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { SEASONS } from '@/data/seasons';
@@ -31,13 +32,13 @@ export function SeasonsScreen(): ReactElement {
         </Section>
       )}
       <Section title={t(activeSeason ? 'seasons.others' : 'seasons.choose')}>
-        {SEASONS.filter((season) => season !== activeSeason).map((season) => (
+        <CardGrid>{SEASONS.filter((season) => season !== activeSeason).map((season) => (
           <SeasonCard
             key={season.id}
             season={season}
             detail={describeWeekPattern(season.weekPattern[comfort], t)}
           />
-        ))}
+        ))}</CardGrid>
       </Section>
     </StackScreen>
   );

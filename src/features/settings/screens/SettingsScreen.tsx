@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StackScreen } from '@/components/navigation/StackScreen';
+import { Column, Columns } from '@/components/ui/Columns';
 
 import { AboutSection } from '../components/AboutSection';
 import { DataSection } from '../components/DataSection';
@@ -16,13 +17,16 @@ export function SettingsScreen(): ReactElement {
 
   return (
     <StackScreen title={t('common.settings')}>
-      <DisplaySection />
+      <Columns><Column>
+<DisplaySection />
       <PracticeSection />
       <ReminderSection />
-      <SoundSection />
+      </Column><Column>
+<SoundSection />
       <MeasuresSection />
       <DataSection />
       <AboutSection />
-    </StackScreen>
+    </Column></Columns>
+</StackScreen>
   );
 }

@@ -1,11 +1,16 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Heading } from '@/components/ui/Heading';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
+
+/** The window height, divided by the text scale, that fits a picture above the text and Start. */
+const MIN_STACKED_WINDOW_HEIGHT = 560;
+const STACKED_PICTURE_HEIGHT_RATIO = 0.2;
+const WIDE_PICTURE_HEIGHT_RATIO = 0.38;
 
 type HeroCardProps = PropsWithChildren<{
   overline: string;
@@ -14,41 +19,62 @@ type HeroCardProps = PropsWithChildren<{
   illustration: ReactNode;
 }>;
 
-/** `children` are the actions. A compact layout omits the illustration to keep them in view. */
-export function HeroCard({
-  overline,
-  title,
-  details,
-  illustration,
-  children,
-}: HeroCardProps): ReactElement {
-  const { isCompact } = useTheme();
+/** `children` are the actions. A short, compact window omits the picture to keep them in view. */
+export function HeroCard({ overline, title, details, illustration, children }: HeroCardProps): ReactElement {
+  const { isCompact, isWide, textScale } = useTheme();
+  const { height } = useWindowDimensions();
+
+  const text = (
+    <View style={styles.stack}>
+      <Text variant={isWide ? 'bodyStrong' : 'captionStrong'} color="accent">{overline}</Text>
+      <Heading variant={isWide ? 'title' : 'heading'}>{title}</Heading>
+      <Text variant={isWide ? 'body' : 'caption'} color="secondaryText">{details.join('\n')}</Text>
+    </View>
+  );
+  const actions = children && <View style={styles.stack}>{children}</View>;
+
+  if (isWide) {
+    return (
+      <Card variant="hero" style={styles.wideCard}>
+        <View style={[styles.sharedWidth, styles.wideContent]}>
+          {text}
+          {actions}
+        </View>
+        <View aria-hidden style={[styles.sharedWidth, { height: height * WIDE_PICTURE_HEIGHT_RATIO }]}>
+          {illustration}
+        </View>
+      </Card>
+    );
+  }
+
+  if (isCompact) {
+    return (
+      <Card variant="hero">
+        {height / textScale >= MIN_STACKED_WINDOW_HEIGHT && (
+          <View aria-hidden style={{ height: height * STACKED_PICTURE_HEIGHT_RATIO }}>{illustration}</View>
+        )}
+        {text}
+        {actions}
+      </Card>
+    );
+  }
+
   return (
     <Card variant="hero">
       <View style={styles.row}>
-        <View style={styles.text}>
-          <Text variant="captionStrong" color="accent">
-            {overline}
-          </Text>
-          <Heading variant="heading">{title}</Heading>
-          <Text variant="caption" color="secondaryText">
-            {details.join('\n')}
-          </Text>
-        </View>
-        {!isCompact && (
-          <View aria-hidden style={styles.illustration}>
-            {illustration}
-          </View>
-        )}
+        <View style={styles.sharedWidth}>{text}</View>
+        <View aria-hidden style={styles.picture}>{illustration}</View>
       </View>
-      <View style={styles.actions}>{children}</View>
+      {actions}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  stack: { gap: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  text: { flex: 1, gap: SPACING.xs },
-  illustration: { width: '40%', maxWidth: 220, aspectRatio: 0.8 },
-  actions: { gap: SPACING.xs },
+  sharedWidth: { flex: 1 },
+  picture: { width: '40%', maxWidth: 220, aspectRatio: 0.8 },
+  wideCard: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.xxl },
+  wideContent: { gap: SPACING.lg },
 });

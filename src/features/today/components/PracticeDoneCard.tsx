@@ -1,28 +1,34 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconBadge } from '@/components/ui/IconBadge';
+import { PracticeItem } from '@/components/practice/PracticeItem';
 import { ListCard } from '@/components/ui/ListCard';
-import { ListItem } from '@/components/ui/ListItem';
 import { roundToMinutes } from '@/domain/practice/duration';
-import type { LocalDate } from '@/domain/time/localDate';
-import { useAppSelector } from '@/state/hooks';
-import { selectPracticeLogsByDate } from '@/state/practiceLogs';
+import type { PracticePlan } from '@/domain/practice/practicePlan';
 
-export function PracticeDoneCard({ today }: { today: LocalDate }): ReactElement | null {
+import { HeroCard } from './HeroCard';
+import { RestingTeacher } from './RestingTeacher';
+
+type PracticeDoneCardProps = {
+  practicedSec: number;
+  /** Undefined on a rest day. */
+  plan: PracticePlan | undefined;
+};
+
+export function PracticeDoneCard({ practicedSec, plan }: PracticeDoneCardProps): ReactElement {
   const { t } = useTranslation();
-  const logs = useAppSelector((state) => selectPracticeLogsByDate(state, today));
-  if (!logs.some((log) => log.status === 'completed')) return null;
-
-  const practicedSec = logs.reduce((total, log) => total + log.durationSec, 0);
   return (
-    <ListCard>
-      <ListItem
-        leading={<IconBadge icon={Check} />}
-        title={t('today.done.title')}
-        detail={t('today.done.minutes', { count: roundToMinutes(practicedSec) })}
-      />
-    </ListCard>
+    <HeroCard
+      overline={t('player.end.title')}
+      title={t('today.done.title')}
+      details={[t('today.done.minutes', { count: roundToMinutes(practicedSec) })]}
+      illustration={<RestingTeacher />}
+    >
+      {plan && (
+        <ListCard>
+          <PracticeItem plan={plan} showsCover={false} />
+        </ListCard>
+      )}
+    </HeroCard>
   );
 }

@@ -3,14 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { startPractice } from '@/components/practice/startPractice';
-import { TeacherStill } from '@/components/teacher/TeacherStill';
 import { Button } from '@/components/ui/Button';
-import { getMove } from '@/data/moves/catalog';
 import { SUGGESTED_SESSION_BY_COMFORT } from '@/data/sessions/programs';
 import { useAppSelector } from '@/state/hooks';
 import { selectProfile } from '@/state/profile';
 
 import { HeroCard } from './HeroCard';
+import { RestingTeacher } from './RestingTeacher';
 
 export function RestDayCard(): ReactElement {
   const { t } = useTranslation();
@@ -22,7 +21,7 @@ export function RestDayCard(): ReactElement {
       overline={t('today.restDay.overline')}
       title={t('seasons.restDay')}
       details={[t('today.restDay.message')]}
-      illustration={<TeacherStill move={getMove('seated-settle')} />}
+      illustration={<RestingTeacher />}
     >
       <Button
         label={t('today.restDay.action')}

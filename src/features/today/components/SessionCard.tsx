@@ -5,28 +5,23 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { describeEquipment, describeLength } from '@/components/practice/describePractice';
+import { getCoverStep } from '@/components/practice/getCoverStep';
 import { startPractice } from '@/components/practice/startPractice';
 import { TeacherStill } from '@/components/teacher/TeacherStill';
 import { Button } from '@/components/ui/Button';
 import { findMove } from '@/data/moves/catalog';
-import type { SessionId } from '@/data/sessions/sessionMoves';
-import { getSession } from '@/data/sessions/sessions';
-import { useAppSelector } from '@/state/hooks';
-import { selectPracticePlan } from '@/state/practicePlan';
+import { findSession } from '@/data/sessions/sessions';
+import type { PracticePlan } from '@/domain/practice/practicePlan';
 import { SPACING } from '@/theme/metrics';
 
 import { HeroCard } from './HeroCard';
 
-export function SessionCard({ sessionId }: { sessionId: SessionId }): ReactElement | null {
+export function SessionCard({ plan }: { plan: PracticePlan }): ReactElement | null {
   const { t } = useTranslation();
-  const plan = useAppSelector((state) =>
-    selectPracticePlan(state, { sourceType: 'session', sourceId: sessionId }),
-  );
-  if (!plan) return null;
+  const session = findSession(plan.sourceId);
+  if (!session) return null;
 
-  const session = getSession(sessionId);
-  // The middle step belongs to the main part, so it is characteristic of the session.
-  const coverStep = plan.steps[Math.floor(plan.steps.length / 2)];
+  const coverStep = getCoverStep(plan);
   const coverMove = coverStep && findMove(coverStep.moveId);
 
   return (
@@ -40,7 +35,7 @@ export function SessionCard({ sessionId }: { sessionId: SessionId }): ReactEleme
       <Button
         label={t('today.seeMoves')}
         variant="plain"
-        onPress={() => router.navigate({ pathname: '/sessions/[id]', params: { id: sessionId } })}
+        onPress={() => router.navigate({ pathname: '/sessions/[id]', params: { id: session.id } })}
         style={styles.lastButton}
       />
     </HeroCard>

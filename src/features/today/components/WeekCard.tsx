@@ -44,5 +44,5 @@ export function WeekCard({ today }: { today: LocalDate }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingTop: SPACING.xs },
+  card: { flexGrow: 1, justifyContent: 'space-evenly', gap: 0, paddingTop: SPACING.xs },
 });

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import PersonStanding from 'lucide-react-native/icons/person-standing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,6 +11,7 @@ import { joinPhrases } from '@/localization/formatters';
 import { useFormatters } from '@/localization/useFormatters';
 import { useAppSelector } from '@/state/hooks';
 import { selectPracticeLogsByDate } from '@/state/practiceLogs';
+import { selectHasUpcomingSession } from '@/state/practicePlan';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
@@ -20,12 +22,14 @@ function WeekDay({ date, isToday }: { date: LocalDate; isToday: boolean }): Reac
   const { isCompact } = useTheme();
   const styles = useStyles();
   const isPracticed = useAppSelector((state) => selectPracticeLogsByDate(state, date).length > 0);
+  const isPlanned = useAppSelector((state) => selectHasUpcomingSession(state, date)) && !isPracticed;
 
   const shortName = formatDate(date, isCompact ? 'weekdayInitial' : 'weekdayAbbreviation');
   const label = joinPhrases(
     formatDate(date, 'weekdayLong'),
     isToday ? t('common.tabs.today') : '',
     isPracticed ? t('today.practiced') : '',
+    isPlanned ? t('today.planned') : '',
   );
 
   return (
@@ -38,6 +42,7 @@ function WeekDay({ date, isToday }: { date: LocalDate; isToday: boolean }): Reac
       </Text>
       <View style={[styles.dot, isToday && styles.todayDot, isPracticed && styles.practicedDot]}>
         {isPracticed && <Icon icon={Check} color="onAccent" size={20} />}
+        {isPlanned && <Icon icon={PersonStanding} color="accent" size={20} />}
       </View>
     </View>
   );

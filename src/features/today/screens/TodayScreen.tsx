@@ -4,25 +4,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TabScreen } from '@/components/navigation/TabScreen';
+import { Column, Columns } from '@/components/ui/Columns';
 import { IconButton } from '@/components/ui/IconButton';
 import { useFormatters } from '@/localization/useFormatters';
 import { useAppSelector } from '@/state/hooks';
-import { selectPlannedSessionId } from '@/state/practicePlan';
 import { selectToday } from '@/state/today';
 
 import { DailySummaries } from '../components/DailySummaries';
 import { GuideCard } from '../components/GuideCard';
-import { PracticeDoneCard } from '../components/PracticeDoneCard';
-import { RestDayCard } from '../components/RestDayCard';
+import { PlanCard } from '../components/PlanCard';
 import { SeasonSummaryCard } from '../components/SeasonSummaryCard';
-import { SessionCard } from '../components/SessionCard';
 import { WeekCard } from '../components/WeekCard';
 
 export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const today = useAppSelector(selectToday);
-  const sessionId = useAppSelector(selectPlannedSessionId);
 
   return (
     <TabScreen
@@ -36,12 +33,14 @@ export function TodayScreen(): ReactElement {
         />
       }
     >
-      <PracticeDoneCard today={today} />
-      {sessionId ? <SessionCard sessionId={sessionId} /> : <RestDayCard />}
+      <PlanCard today={today} />
       <SeasonSummaryCard />
-      <WeekCard today={today} />
-      <DailySummaries today={today} />
+      <Columns><Column>
+<WeekCard today={today} />
+      </Column><Column>
+<DailySummaries today={today} />
       <GuideCard today={today} />
-    </TabScreen>
+    </Column></Columns>
+</TabScreen>
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { MonthCalendar } from '@/components/calendar/MonthCalendar';
 import { MIN_GRID_WIDTH } from '@/components/calendar/calendarLayout';
+import { useSelectedDate } from '@/components/calendar/useSelectedDate';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { EmptyMessage } from '@/components/ui/EmptyMessage';
@@ -18,7 +19,6 @@ import { SPACING } from '@/theme/metrics';
 import { DayPractices } from './DayPractices';
 import { MonthSummary } from './MonthSummary';
 import { NoteSheet } from './NoteSheet';
-import { useSelectedDate } from '../../hooks/useSelectedDate';
 import { SectionScrollArea } from '../SectionScrollArea';
 
 /** In a narrower window the grid needs the screen's padding, so the card spans the full width. */

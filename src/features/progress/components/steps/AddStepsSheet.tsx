@@ -2,6 +2,7 @@ import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DateField } from '@/components/calendar/DateField';
+import { useSelectedDate } from '@/components/calendar/useSelectedDate';
 import { useNumberField } from '@/components/forms/useNumberField';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
@@ -11,7 +12,6 @@ import { parseInteger } from '@/domain/numbers/parseNumber';
 import { STEP_ENTRY_RANGE } from '@/domain/records/stepEntry';
 import type { LocalDate } from '@/domain/time/localDate';
 
-import { useSelectedDate } from '../../hooks/useSelectedDate';
 
 /** An undefined date is today. */
 type AddStepsSheetProps = {

@@ -1,7 +1,8 @@
-import { useNavigation } from 'expo-router';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { DateSwitcher } from '@/components/calendar/DateSwitcher';
+import { useTabDate } from '@/components/calendar/useTabDate';
+import { Column, Columns } from '@/components/ui/Columns';
 import { sumSteps } from '@/domain/steps/stepTotals';
 import { getYearMonth, type LocalDate } from '@/domain/time/localDate';
 import { useAppSelector, useLoadedMonths } from '@/state/hooks';
@@ -11,23 +12,16 @@ import { AddStepsSheet } from './AddStepsSheet';
 import { DailyStepsCard } from './DailyStepsCard';
 import { StepEntryList } from './StepEntryList';
 import { WeeklyStepsCard } from './WeeklyStepsCard';
-import { useSelectedDate } from '../../hooks/useSelectedDate';
 import { useStepActions } from '../../hooks/useStepActions';
 import { SectionScrollArea } from '../SectionScrollArea';
 
 export function StepsSection(): ReactElement {
   const navigation = useNavigation();
-  const { date, today, pastDate, selectDate } = useSelectedDate();
+  const { date, today, pastDate, selectDate } = useTabDate();
   const loadStatus = useLoadedMonths('stepEntries', [getYearMonth(date)]);
   const entries = useAppSelector((state) => selectStepEntriesByDate(state, date));
   const { addSteps, deleteEntry } = useStepActions();
   const [isAddingSteps, setIsAddingSteps] = useState(false);
-
-  // The tab stays mounted, so without a reset the next visit would add steps to an earlier day.
-  useEffect(
-    () => navigation.addListener('blur', () => selectDate(undefined)),
-    [navigation, selectDate],
-  );
 
   function submitSteps(steps: number, entryDate?: LocalDate): void {
     addSteps(steps, entryDate);
@@ -37,16 +31,19 @@ export function StepsSection(): ReactElement {
   return (
     <SectionScrollArea>
       <DateSwitcher date={date} today={today} onChange={selectDate} />
-      <DailyStepsCard
+      <Columns><Column>
+<DailyStepsCard
         totalSteps={sumSteps(entries)}
         onQuickAdd={(steps) => addSteps(steps, pastDate)}
         onCustomAdd={() => setIsAddingSteps(true)}
       />
-      <WeeklyStepsCard today={today} selectedDate={date} />
+      </Column><Column>
+<WeeklyStepsCard today={today} selectedDate={date} />
       {(loadStatus === 'loaded' || entries.length > 0) && (
         <StepEntryList entries={entries} pastDate={pastDate} onDelete={deleteEntry} />
       )}
-      {isAddingSteps && (
+      </Column></Columns>
+{isAddingSteps && (
         <AddStepsSheet
           initialDate={pastDate}
           onSubmit={submitSteps}

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DateField } from '@/components/calendar/DateField';
+import { useSelectedDate } from '@/components/calendar/useSelectedDate';
 import { useMeasureFormatters } from '@/components/forms/useMeasureFormatters';
 import { useNumberField } from '@/components/forms/useNumberField';
 import { Button } from '@/components/ui/Button';
@@ -16,7 +17,6 @@ import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { selectProfile } from '@/state/profile';
 import { saveWeightEntry, selectWeightEntries } from '@/state/weightEntries';
 
-import { useSelectedDate } from '../../hooks/useSelectedDate';
 
 const INPUT_FRACTION_DIGITS = 2;
 

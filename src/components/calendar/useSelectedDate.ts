@@ -4,7 +4,7 @@ import type { LocalDate } from '@/domain/time/localDate';
 import { useAppSelector } from '@/state/hooks';
 import { selectToday } from '@/state/today';
 
-type SelectedDate = {
+export type SelectedDate = {
   date: LocalDate;
   today: LocalDate;
   /** Undefined while today is selected. A new record then takes its date from the clock. */
@@ -20,6 +20,6 @@ export function useSelectedDate(initialDate?: LocalDate): SelectedDate {
     date: pastDate ?? today,
     today,
     pastDate,
-    selectDate: (date) => setPastDate(date === today ? undefined : date),
+    selectDate: (date) => setPastDate(date && date < today ? date : undefined),
   };
 }

@@ -3,19 +3,22 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PracticeCover } from '@/components/practice/PracticeCover';
-import { describeLength } from '@/components/practice/describePractice';
-import { startPractice } from '@/components/practice/startPractice';
-import { usePracticeName } from '@/components/practice/usePracticeName';
-import { IconButton } from '@/components/ui/IconButton';
-import { ListItem } from '@/components/ui/ListItem';
 import type { PracticePlan } from '@/domain/practice/practicePlan';
 import { useTheme } from '@/theme/useTheme';
 
+import { PracticeCover } from './PracticeCover';
+import { describeLength } from './describePractice';
+import { startPractice } from './startPractice';
+import { usePracticeName } from './usePracticeName';
+import { IconButton } from '../ui/IconButton';
+import { ListItem } from '../ui/ListItem';
+
 const PATHNAME_BY_SOURCE_TYPE = { session: '/sessions/[id]', routine: '/routines/[id]' } as const;
 
+type PracticeItemProps = { plan: PracticePlan; showsCover?: boolean };
+
 /** A row that opens a session or routine, with a button that starts it at once. */
-export function PracticeItem({ plan }: { plan: PracticePlan }): ReactElement {
+export function PracticeItem({ plan, showsCover = true }: PracticeItemProps): ReactElement {
   const { t } = useTranslation();
   const { isCompact } = useTheme();
   const getPracticeName = usePracticeName();
@@ -26,7 +29,7 @@ export function PracticeItem({ plan }: { plan: PracticePlan }): ReactElement {
     <ListItem
       title={name}
       detail={describeLength(plan, t)}
-      leading={!isCompact && <PracticeCover plan={plan} width={64} height={76} />}
+      leading={showsCover && !isCompact && <PracticeCover plan={plan} width={64} height={76} />}
       action={
         <IconButton
           icon={Play}

@@ -4,22 +4,19 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
-/** At a text scale of 1. */
-const MIN_COLUMN_WIDTH = 340;
-
-/** One column on a phone, and two where the window is wide enough. */
+/** One column on a phone, and two in a wide layout. */
 export function CardGrid({ children }: PropsWithChildren): ReactElement {
-  const flexBasis = MIN_COLUMN_WIDTH * useTheme().textScale;
+  const width = useTheme().isWide ? '50%' : '100%';
   return (
     <View style={styles.grid}>
       {Children.map(children, (child) => (
-        <View style={[styles.cell, { flexBasis }]}>{child}</View>
+        <View style={[styles.cell, { width }]}>{child}</View>
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  cell: { flexGrow: 1, flexShrink: 1 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md, marginHorizontal: -SPACING.md / 2 },
+  cell: { paddingHorizontal: SPACING.md / 2 },
 });
