@@ -167,3 +167,13 @@ test('the meal plan stays vegetarian after a restart', async ({ page }) => {
 
   await expect(getVisibleText(page, 'Bean chili with a baked potato')).toBeVisible();
 });
+
+test('the diary returns to today after its tab is left', async ({ page }) => {
+  await launchDiary(page, { mealEntries: [buildMealEntry({ date: YESTERDAY })] });
+  await getButton(page, 'Previous day').click();
+
+  await page.getByRole('tab', { name: 'Today' }).click();
+  await getButton(page, /^Calories left/).click();
+
+  await expectCaloriesLeft(page, '1,800');
+});

@@ -58,7 +58,9 @@ test('the week marks upcoming sessions and no missed one', async ({ page }) => {
   await expect(page.getByRole('img', { name: 'Session planned' })).toHaveText(['Fri', 'Sat']);
 });
 
-test("a completed practice replaces Start and keeps the day's session in reach", async ({ page }) => {
+test("a completed practice replaces Start and keeps the day's session in reach", async ({
+  page,
+}) => {
   await launchApp(page, { data: { practiceLogs: [buildPracticeLog({ date: '2027-01-08' })] } });
 
   await expect(page.getByRole('heading', { name: "Today's practice is done" })).toBeVisible();

@@ -17,6 +17,11 @@ export function CardGrid({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md, marginHorizontal: -SPACING.md / 2 },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: SPACING.md,
+    marginHorizontal: -SPACING.md / 2,
+  },
   cell: { paddingHorizontal: SPACING.md / 2 },
 });

@@ -1,4 +1,4 @@
-import { createContext, type PropsWithChildren, type ReactElement, use, useEffect } from 'react';
+import { createContext, type PropsWithChildren, type ReactElement, use, useEffect, useId } from 'react';
 import { KeyboardAvoidingView, Modal, type ModalProps, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,6 +6,7 @@ import { createStylesHook } from '@/theme/createStylesHook';
 import { MAX_SHEET_WIDTH, RADIUS, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
+import { doubleTapGuard } from './doubleTapGuard';
 import { registerOpenModal } from './openModals';
 
 export type ModalPanelProps = Pick<ModalProps, 'visible' | 'onDismiss'> &
@@ -34,6 +35,7 @@ export function ModalPanel({
   const { reduceMotion } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const scrimId = useId();
   const isAtBottom = placement === 'bottom';
 
   useEffect(() => registerOpenModal(), []);
@@ -53,7 +55,10 @@ export function ModalPanel({
         <View
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onTouchStart={doubleTapGuard.recordTouch}
+          onResponderRelease={() => {
+            if (doubleTapGuard.acceptPress(scrimId)) onClose();
+          }}
         />
         <View
           // A flattened view would not receive VoiceOver's escape gesture.

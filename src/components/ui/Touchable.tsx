@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useId } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -9,10 +9,13 @@ import {
 
 import { MIN_TARGET_SIZE } from '@/theme/metrics';
 
+import { doubleTapGuard } from './doubleTapGuard';
+
 export type TouchableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
 
 /** The base of every control: a button role, the minimum target size and pressed feedback. */
-export function Touchable({ style, ...pressableProps }: TouchableProps): ReactElement {
+export function Touchable({ style, onPress, ...pressableProps }: TouchableProps): ReactElement {
+  const controlId = useId();
   return (
     <Pressable
       role="button"
@@ -22,6 +25,10 @@ export function Touchable({ style, ...pressableProps }: TouchableProps): ReactEl
         pressed && styles.pressed,
         pressableProps.disabled && styles.disabled,
       ]}
+      onTouchStart={doubleTapGuard.recordTouch}
+      onPress={(event) => {
+        if (doubleTapGuard.acceptPress(controlId)) onPress?.(event);
+      }}
       {...pressableProps}
     />
   );

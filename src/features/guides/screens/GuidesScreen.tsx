@@ -12,15 +12,17 @@ export function GuidesScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <StackScreen title={t('guides.title')}>
-      <CardGrid>{GUIDE_TOPICS.map((topic) => (
-        <Section key={topic} title={t(`guides.topics.${topic}`)}>
-          <ListCard>
-            {GUIDES.filter((guide) => guide.topic === topic).map((guide) => (
-              <GuideItem key={guide.id} guide={guide} />
-            ))}
-          </ListCard>
-        </Section>
-      ))}</CardGrid>
+      <CardGrid>
+        {GUIDE_TOPICS.map((topic) => (
+          <Section key={topic} title={t(`guides.topics.${topic}`)}>
+            <ListCard>
+              {GUIDES.filter((guide) => guide.topic === topic).map((guide) => (
+                <GuideItem key={guide.id} guide={guide} />
+              ))}
+            </ListCard>
+          </Section>
+        ))}
+      </CardGrid>
     </StackScreen>
   );
 }

@@ -44,24 +44,22 @@ export function DiaryScreen(): ReactElement {
         )
       }
     >
-      <DateSwitcher
-        date={date}
-        today={today}
-        onChange={selectDate}
-      />
+      <DateSwitcher date={date} today={today} onChange={selectDate} />
       <DaySummaryCard entries={entries} />
-      <CardGrid>{MEALS.map((meal) => (
-        <MealCard
-          key={meal}
-          slot={{ date, meal }}
-          entries={entries.filter((entry) => entry.meal === meal)}
-          previousEntries={previousEntries.filter((entry) => entry.meal === meal)}
-          onAddFood={() =>
-            router.navigate({ pathname: '/nutrition/add', params: { meal, date: pastDate } })
-          }
-          onEditEntry={setEditedEntry}
-        />
-      ))}</CardGrid>
+      <CardGrid>
+        {MEALS.map((meal) => (
+          <MealCard
+            key={meal}
+            slot={{ date, meal }}
+            entries={entries.filter((entry) => entry.meal === meal)}
+            previousEntries={previousEntries.filter((entry) => entry.meal === meal)}
+            onAddFood={() =>
+              router.navigate({ pathname: '/nutrition/add', params: { meal, date: pastDate } })
+            }
+            onEditEntry={setEditedEntry}
+          />
+        ))}
+      </CardGrid>
       <ListCard>
         <ListItem
           title={t('mealPlan.title')}

@@ -32,13 +32,15 @@ export function SeasonsScreen(): ReactElement {
         </Section>
       )}
       <Section title={t(activeSeason ? 'seasons.others' : 'seasons.choose')}>
-        <CardGrid>{SEASONS.filter((season) => season !== activeSeason).map((season) => (
-          <SeasonCard
-            key={season.id}
-            season={season}
-            detail={describeWeekPattern(season.weekPattern[comfort], t)}
-          />
-        ))}</CardGrid>
+        <CardGrid>
+          {SEASONS.filter((season) => season !== activeSeason).map((season) => (
+            <SeasonCard
+              key={season.id}
+              season={season}
+              detail={describeWeekPattern(season.weekPattern[comfort], t)}
+            />
+          ))}
+        </CardGrid>
       </Section>
     </StackScreen>
   );

@@ -17,16 +17,19 @@ export function SettingsScreen(): ReactElement {
 
   return (
     <StackScreen title={t('common.settings')}>
-      <Columns><Column>
-<DisplaySection />
-      <PracticeSection />
-      <ReminderSection />
-      </Column><Column>
-<SoundSection />
-      <MeasuresSection />
-      <DataSection />
-      <AboutSection />
-    </Column></Columns>
-</StackScreen>
+      <Columns>
+        <Column>
+          <DisplaySection />
+          <PracticeSection />
+          <ReminderSection />
+        </Column>
+        <Column>
+          <SoundSection />
+          <MeasuresSection />
+          <DataSection />
+          <AboutSection />
+        </Column>
+      </Columns>
+    </StackScreen>
   );
 }

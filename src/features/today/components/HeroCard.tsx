@@ -20,15 +20,25 @@ type HeroCardProps = PropsWithChildren<{
 }>;
 
 /** `children` are the actions. A short, compact window omits the picture to keep them in view. */
-export function HeroCard({ overline, title, details, illustration, children }: HeroCardProps): ReactElement {
+export function HeroCard({
+  overline,
+  title,
+  details,
+  illustration,
+  children,
+}: HeroCardProps): ReactElement {
   const { isCompact, isWide, textScale } = useTheme();
   const { height } = useWindowDimensions();
 
   const text = (
     <View style={styles.stack}>
-      <Text variant={isWide ? 'bodyStrong' : 'captionStrong'} color="accent">{overline}</Text>
+      <Text variant={isWide ? 'bodyStrong' : 'captionStrong'} color="accent">
+        {overline}
+      </Text>
       <Heading variant={isWide ? 'title' : 'heading'}>{title}</Heading>
-      <Text variant={isWide ? 'body' : 'caption'} color="secondaryText">{details.join('\n')}</Text>
+      <Text variant={isWide ? 'body' : 'caption'} color="secondaryText">
+        {details.join('\n')}
+      </Text>
     </View>
   );
   const actions = children && <View style={styles.stack}>{children}</View>;
@@ -40,7 +50,10 @@ export function HeroCard({ overline, title, details, illustration, children }: H
           {text}
           {actions}
         </View>
-        <View aria-hidden style={[styles.sharedWidth, { height: height * WIDE_PICTURE_HEIGHT_RATIO }]}>
+        <View
+          aria-hidden
+          style={[styles.sharedWidth, { height: height * WIDE_PICTURE_HEIGHT_RATIO }]}
+        >
           {illustration}
         </View>
       </Card>
@@ -51,7 +64,9 @@ export function HeroCard({ overline, title, details, illustration, children }: H
     return (
       <Card variant="hero">
         {height / textScale >= MIN_STACKED_WINDOW_HEIGHT && (
-          <View aria-hidden style={{ height: height * STACKED_PICTURE_HEIGHT_RATIO }}>{illustration}</View>
+          <View aria-hidden style={{ height: height * STACKED_PICTURE_HEIGHT_RATIO }}>
+            {illustration}
+          </View>
         )}
         {text}
         {actions}
@@ -63,7 +78,9 @@ export function HeroCard({ overline, title, details, illustration, children }: H
     <Card variant="hero">
       <View style={styles.row}>
         <View style={styles.sharedWidth}>{text}</View>
-        <View aria-hidden style={styles.picture}>{illustration}</View>
+        <View aria-hidden style={styles.picture}>
+          {illustration}
+        </View>
       </View>
       {actions}
     </Card>

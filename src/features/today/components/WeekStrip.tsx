@@ -22,7 +22,8 @@ function WeekDay({ date, isToday }: { date: LocalDate; isToday: boolean }): Reac
   const { isCompact } = useTheme();
   const styles = useStyles();
   const isPracticed = useAppSelector((state) => selectPracticeLogsByDate(state, date).length > 0);
-  const isPlanned = useAppSelector((state) => selectHasUpcomingSession(state, date)) && !isPracticed;
+  const isPlanned =
+    useAppSelector((state) => selectHasUpcomingSession(state, date)) && !isPracticed;
 
   const shortName = formatDate(date, isCompact ? 'weekdayInitial' : 'weekdayAbbreviation');
   const label = joinPhrases(

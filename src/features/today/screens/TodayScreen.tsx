@@ -35,12 +35,15 @@ export function TodayScreen(): ReactElement {
     >
       <PlanCard today={today} />
       <SeasonSummaryCard />
-      <Columns><Column>
-<WeekCard today={today} />
-      </Column><Column>
-<DailySummaries today={today} />
-      <GuideCard today={today} />
-    </Column></Columns>
-</TabScreen>
+      <Columns>
+        <Column>
+          <WeekCard today={today} />
+        </Column>
+        <Column>
+          <DailySummaries today={today} />
+          <GuideCard today={today} />
+        </Column>
+      </Columns>
+    </TabScreen>
   );
 }

@@ -12,7 +12,6 @@ import { parseInteger } from '@/domain/numbers/parseNumber';
 import { STEP_ENTRY_RANGE } from '@/domain/records/stepEntry';
 import type { LocalDate } from '@/domain/time/localDate';
 
-
 /** An undefined date is today. */
 type AddStepsSheetProps = {
   initialDate?: LocalDate;

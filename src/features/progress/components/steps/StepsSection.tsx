@@ -16,7 +16,6 @@ import { useStepActions } from '../../hooks/useStepActions';
 import { SectionScrollArea } from '../SectionScrollArea';
 
 export function StepsSection(): ReactElement {
-  const navigation = useNavigation();
   const { date, today, pastDate, selectDate } = useTabDate();
   const loadStatus = useLoadedMonths('stepEntries', [getYearMonth(date)]);
   const entries = useAppSelector((state) => selectStepEntriesByDate(state, date));
@@ -31,19 +30,22 @@ export function StepsSection(): ReactElement {
   return (
     <SectionScrollArea>
       <DateSwitcher date={date} today={today} onChange={selectDate} />
-      <Columns><Column>
-<DailyStepsCard
-        totalSteps={sumSteps(entries)}
-        onQuickAdd={(steps) => addSteps(steps, pastDate)}
-        onCustomAdd={() => setIsAddingSteps(true)}
-      />
-      </Column><Column>
-<WeeklyStepsCard today={today} selectedDate={date} />
-      {(loadStatus === 'loaded' || entries.length > 0) && (
-        <StepEntryList entries={entries} pastDate={pastDate} onDelete={deleteEntry} />
-      )}
-      </Column></Columns>
-{isAddingSteps && (
+      <Columns>
+        <Column>
+          <DailyStepsCard
+            totalSteps={sumSteps(entries)}
+            onQuickAdd={(steps) => addSteps(steps, pastDate)}
+            onCustomAdd={() => setIsAddingSteps(true)}
+          />
+        </Column>
+        <Column>
+          <WeeklyStepsCard today={today} selectedDate={date} />
+          {(loadStatus === 'loaded' || entries.length > 0) && (
+            <StepEntryList entries={entries} pastDate={pastDate} onDelete={deleteEntry} />
+          )}
+        </Column>
+      </Columns>
+      {isAddingSteps && (
         <AddStepsSheet
           initialDate={pastDate}
           onSubmit={submitSteps}

@@ -17,7 +17,6 @@ import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { selectProfile } from '@/state/profile';
 import { saveWeightEntry, selectWeightEntries } from '@/state/weightEntries';
 
-
 const INPUT_FRACTION_DIGITS = 2;
 
 type WeightSheetProps = { editedEntry?: WeightEntry; onClose: () => void };
