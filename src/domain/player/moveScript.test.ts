@@ -73,9 +73,15 @@ describe('createMoveScript', () => {
 
   it('spreads the cues of a quick move over later repetitions', () => {
     expect(listSpokenCues(buildScript('symmetric', 0.5))).toMatchObject([
-      { text: 'Set it down softly.' },
-      { text: 'Lift your left knee.', startSec: expect.closeTo(2, 0) },
+      { text: 'Lift your left knee.', startSec: 1 },
+      { text: 'Set it down softly.', startSec: expect.closeTo(2.5, 0) },
     ]);
+  });
+
+  it('opens a quick move with the first cue of a repetition, even after a long name', () => {
+    const script = buildScript('alternating', 1, { name: 'A Very Easy March' });
+
+    expect(listSpokenCues(script)[0]?.text).toBe('Lift your right knee.');
   });
 
   it('swaps the sides and keeps the timing when mirrored', () => {

@@ -8,6 +8,8 @@ import { getDisplayedSide, type Side, SIDES } from '../movement/moveTiming';
 const MAX_DELAY_RATIO = 0.5;
 /** The same for the first repetition, whose cues wait for the move's name. */
 const MAX_OPENING_DELAY_RATIO = 0.8;
+/** The longest silence after the name while the coach waits for a repetition to start. */
+const MAX_OPENING_WAIT_SEC = 4;
 
 export type MoveScriptInput = {
   schedule: MoveSchedule;
@@ -62,6 +64,16 @@ function getLatestStartSec(cue: ScriptCue, cues: ScriptCue[]): number {
   return cue.startSec + delayRatio * (cue.endSec - cue.startSec);
 }
 
+/** When the name outlasts the first cue of a quick move, cueing starts with the next repetition. */
+function getFirstCueSec(cues: ScriptCue[], nameEndSec: number): number {
+  const openingCue = cues.find(
+    (cue) => cue.cueIndex === 0 && getLatestStartSec(cue, cues) > nameEndSec,
+  );
+  return openingCue && openingCue.startSec - nameEndSec <= MAX_OPENING_WAIT_SEC
+    ? openingCue.startSec
+    : 0;
+}
+
 /** Decides what the coach says during one move. By their estimates, no two lines overlap. */
 export function createMoveScript(input: MoveScriptInput): CoachScript {
   const { durationSec, sideChangeSec } = input.schedule;
@@ -90,7 +102,10 @@ export function createMoveScript(input: MoveScriptInput): CoachScript {
   }
 
   addAnnouncement('name', input.name, 0);
-  cues.filter((cue) => cue.startSec <= halfwaySec).forEach(addCueIfDue);
+  const firstCueSec = getFirstCueSec(cues, getStartSec(0));
+  cues
+    .filter((cue) => cue.startSec >= firstCueSec && cue.startSec <= halfwaySec)
+    .forEach(addCueIfDue);
   if (sideChangeSec === null) addAnnouncement('halfway', input.halfwayText, halfwaySec);
   else addAnnouncement('sideChange', input.sideChangeText, sideChangeSec);
   cues.filter((cue) => cue.startSec > halfwaySec).forEach(addCueIfDue);

@@ -13,7 +13,7 @@ type RestScriptInput = {
   language: Language;
 };
 
-/** The lines of a rest or the lead-in. Instructions take precedence over the spoken count. */
+/** The lines of a rest or the lead-in. The count is spoken only if all of it fits after the instructions. */
 export function createRestScript(input: RestScriptInput): CoachLine[] {
   const lines: CoachLine[] = [];
   let startSec = FIRST_LINE_SEC;
@@ -26,5 +26,6 @@ export function createRestScript(input: RestScriptInput): CoachLine[] {
     startSec = endSec;
   }
   const countLines = createCountLines(input.countWords, input.durationSec);
-  return [...lines, ...countLines.filter((line) => line.startSec >= startSec)];
+  const isCountWhole = countLines.every((line) => line.startSec >= startSec);
+  return isCountWhole ? [...lines, ...countLines] : lines;
 }
