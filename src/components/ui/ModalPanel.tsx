@@ -1,4 +1,11 @@
-import { createContext, type PropsWithChildren, type ReactElement, use, useEffect, useId } from 'react';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  use,
+  useEffect,
+  useId,
+} from 'react';
 import { KeyboardAvoidingView, Modal, type ModalProps, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 

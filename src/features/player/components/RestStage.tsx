@@ -6,7 +6,6 @@ import { TeacherStill } from '@/components/teacher/TeacherStill';
 import { isLeadIn } from '@/domain/player/timeline';
 import { useAppSelector } from '@/state/hooks';
 import { selectProfile } from '@/state/profile';
-import { SPACING } from '@/theme/metrics';
 
 import { FittedText } from './FittedText';
 import { Stage } from './Stage';

@@ -72,7 +72,7 @@ const METRICS_BY_SIZE: Record<PlayerSize, PlayerMetrics> = {
 };
 
 export type PlayerLayout = PlayerMetrics & {
-  /** True on the smallest phones, where the stage cannot hold both a picture and text. */
+  /** True on the smallest phones, which get less padding and lower buttons. */
   isMinimal: boolean;
   isLandscape: boolean;
   /** The width of the column that holds the header, the words and the controls. */

@@ -8,7 +8,7 @@ import { SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
 /** The window height, divided by the text scale, that fits a picture above the text and Start. */
-const MIN_STACKED_WINDOW_HEIGHT = 560;
+const TALL_WINDOW_HEIGHT = 560;
 const STACKED_PICTURE_HEIGHT_RATIO = 0.2;
 const WIDE_PICTURE_HEIGHT_RATIO = 0.38;
 
@@ -29,14 +29,16 @@ export function HeroCard({
 }: HeroCardProps): ReactElement {
   const { isCompact, isWide, textScale } = useTheme();
   const { height } = useWindowDimensions();
+  const isTall = height / textScale >= TALL_WINDOW_HEIGHT;
+  const usesLargerType = isWide && isTall;
 
   const text = (
     <View style={styles.stack}>
-      <Text variant={isWide ? 'bodyStrong' : 'captionStrong'} color="accent">
+      <Text variant={usesLargerType ? 'bodyStrong' : 'captionStrong'} color="accent">
         {overline}
       </Text>
-      <Heading variant={isWide ? 'title' : 'heading'}>{title}</Heading>
-      <Text variant={isWide ? 'body' : 'caption'} color="secondaryText">
+      <Heading variant={usesLargerType ? 'title' : 'heading'}>{title}</Heading>
+      <Text variant={usesLargerType ? 'body' : 'caption'} color="secondaryText">
         {details.join('\n')}
       </Text>
     </View>
@@ -52,7 +54,7 @@ export function HeroCard({
         </View>
         <View
           aria-hidden
-          style={[styles.sharedWidth, { height: height * WIDE_PICTURE_HEIGHT_RATIO }]}
+          style={[styles.sharedWidth, { minHeight: height * WIDE_PICTURE_HEIGHT_RATIO }]}
         >
           {illustration}
         </View>
@@ -63,7 +65,7 @@ export function HeroCard({
   if (isCompact) {
     return (
       <Card variant="hero">
-        {height / textScale >= MIN_STACKED_WINDOW_HEIGHT && (
+        {isTall && (
           <View aria-hidden style={{ height: height * STACKED_PICTURE_HEIGHT_RATIO }}>
             {illustration}
           </View>
@@ -92,6 +94,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   sharedWidth: { flex: 1 },
   picture: { width: '40%', maxWidth: 220, aspectRatio: 0.8 },
-  wideCard: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.xxl },
-  wideContent: { gap: SPACING.lg },
+  wideCard: { flexDirection: 'row', paddingLeft: SPACING.xxl },
+  wideContent: { justifyContent: 'center', gap: SPACING.md },
 });
