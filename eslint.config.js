@@ -128,6 +128,16 @@ module.exports = defineConfig([
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {
+    files: ['**/*.test.*'],
+    rules: {
+      'no-restricted-globals': ['error', { name: 'it', message: 'Use `test`.' }],
+      'no-restricted-imports': [
+        'error',
+        { name: 'vitest', importNames: ['it'], message: 'Use `test`.' },
+      ],
+    },
+  },
+  {
     files: ['src/**/*.tsx'],
     plugins: { i18next },
     rules: {

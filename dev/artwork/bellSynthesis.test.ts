@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { synthesizeChime } from './bellSynthesis';
 import { CHIME_SCORES } from './chimeScores';
@@ -6,11 +6,11 @@ import { CHIME_SCORES } from './chimeScores';
 describe.each(Object.entries(CHIME_SCORES))('%s', (_, score) => {
   const magnitudes = synthesizeChime(score).map(Math.abs);
 
-  it('starts and ends near zero, so that it does not click', () => {
+  test('starts and ends near zero, so that it does not click', () => {
     expect(Math.max(...magnitudes.slice(0, 10), ...magnitudes.slice(-10))).toBeLessThan(0.005);
   });
 
-  it('does not clip', () => {
+  test('does not clip', () => {
     expect(magnitudes.every((magnitude) => magnitude < 1)).toBe(true);
   });
 });

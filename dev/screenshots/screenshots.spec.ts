@@ -1,6 +1,7 @@
-import { resolveLanguage } from '@/domain/language';
-import type { Profile } from '@/domain/records/profile';
 import { type Browser, test, type ViewportSize } from '@playwright/test';
+
+import { resolveLanguage } from '@/domain/localization/language';
+import type { Profile } from '@/domain/records/profile';
 
 import { openScenario } from '../../test/browser/support/app';
 import { listScenarios, type Scenario } from '../../test/scenarios/scenario';

@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { createBrowserReminders } from './browserReminders';
 import { showNotificationBanner } from './notificationBanner';
@@ -21,7 +21,7 @@ beforeEach(() => {
 afterEach(() => vi.useRealTimers());
 
 describe('createBrowserReminders', () => {
-  it.each([TODAY, DAY_56])(
+  test.each([TODAY, DAY_56])(
     'delivers the reminder of $date exactly when due',
     async (occurrence) => {
       await createBrowserReminders().replaceSchedule([occurrence], TEXT);
@@ -34,7 +34,7 @@ describe('createBrowserReminders', () => {
     },
   );
 
-  it('does not deliver a reminder of a replaced schedule', async () => {
+  test('does not deliver a reminder of a replaced schedule', async () => {
     const reminders = createBrowserReminders();
     await reminders.replaceSchedule([TODAY], TEXT);
 
@@ -44,7 +44,7 @@ describe('createBrowserReminders', () => {
     expect(showNotificationBanner).not.toHaveBeenCalled();
   });
 
-  it('reports a click on the banner as a tap', async () => {
+  test('reports a click on the banner as a tap', async () => {
     const reminders = createBrowserReminders();
     const listener = vi.fn();
     reminders.addTapListener(listener);
@@ -57,7 +57,7 @@ describe('createBrowserReminders', () => {
     expect(listener).toHaveBeenCalledOnce();
   });
 
-  it("dismisses only the given date's banner", async () => {
+  test("dismisses only the given date's banner", async () => {
     const reminders = createBrowserReminders();
     await reminders.replaceSchedule([TODAY], TEXT);
     vi.runAllTimers();
@@ -69,7 +69,7 @@ describe('createBrowserReminders', () => {
     expect(removeBanner).toHaveBeenCalledOnce();
   });
 
-  it.each([
+  test.each([
     [null, true],
     ['denied', false],
   ])('maps the stored permission %s to %s', async (storedValue, expected) => {

@@ -1,6 +1,6 @@
+import type { TranslationKey } from '@/domain/localization/translationKey';
 import type { Comfort } from '@/domain/records/profile';
 import { SEASON_LENGTH_DAYS } from '@/domain/records/seasonEnrollment';
-import type { TranslationKey } from '@/domain/translationKey';
 
 import type { SessionId } from './sessions/sessionMoves';
 

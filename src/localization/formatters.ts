@@ -1,4 +1,4 @@
-import type { Language } from '@/domain/language';
+import type { Language } from '@/domain/localization/language';
 import type { LocalDate } from '@/domain/time/localDate';
 import { type LocalTime, normalizeMidnightHour } from '@/domain/time/timeZone';
 

@@ -4,7 +4,7 @@ import 'intl-pluralrules';
 import i18next, { type BackendModule, type ResourceKey } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { FALLBACK_LANGUAGE, type Language } from '@/domain/language';
+import { FALLBACK_LANGUAGE, type Language } from '@/domain/localization/language';
 
 /** A `require.context` over `locales/`, whose paths have the form `./<language>/<name>.json`. */
 export type LocaleFiles = { keys(): string[]; (path: string): ResourceKey };

@@ -1,4 +1,4 @@
-import type { Language } from '@/domain/language';
+import type { Language } from '@/domain/localization/language';
 
 /** Each language's name in that language, which is the same in every locale. */
 export const LANGUAGE_NAMES: Record<Language, string> = {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { resolveLanguage } from '@/domain/language';
+import { resolveLanguage } from '@/domain/localization/language';
 
 import { type Formatters, getFormatters } from './formatters';
 

@@ -1,11 +1,11 @@
+import type { SeasonEnrollment } from '@/domain/records/seasonEnrollment';
 import {
   addPracticedDate,
   closeActiveEnrollment,
   getSeasonEndDate,
   hasSeasonEnded,
   startEnrollment,
-} from '@/domain/enrollments';
-import type { SeasonEnrollment } from '@/domain/records/seasonEnrollment';
+} from '@/domain/seasons/enrollments';
 import { listMonths, type LocalDate } from '@/domain/time/localDate';
 import { getCurrentDate } from '@/services/clock/clock';
 import { DOCUMENTS, getPage } from '@/storage/documents';

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { LANGUAGES } from '@/domain/language';
+import { LANGUAGES } from '@/domain/localization/language';
 import { RECORD_TYPES, type RecordByCollection } from '@/domain/records/collections';
 import { TimestampSchema } from '@/domain/records/fields';
 import { DEFAULT_GOALS, GoalsSchema } from '@/domain/records/goals';

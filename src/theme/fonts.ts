@@ -2,7 +2,7 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 
-import type { Language } from '@/domain/language';
+import type { Language } from '@/domain/localization/language';
 
 import { FONT_FAMILY_BY_WEIGHT } from './typography';
 

@@ -2,10 +2,11 @@ import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs'
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+
+import { findLanguage, LANGUAGES } from '@/domain/localization/language';
 
 import { runExpoCli } from './expoCli';
-import { findLanguage, LANGUAGES } from '../../src/domain/language';
 
 // Introspection skips plugins that write files, so these tests generate the project's sources.
 describe('the generated Android project', () => {
@@ -29,13 +30,13 @@ describe('the generated Android project', () => {
 
   afterAll(() => rmSync(projectDirectory, { recursive: true }));
 
-  it.each(['debug', 'debugOptimized'])('keeps INTERNET in a %s build', (buildType) => {
+  test.each(['debug', 'debugOptimized'])('keeps INTERNET in a %s build', (buildType) => {
     expect(readSourceFile(`${buildType}/AndroidManifest.xml`)).toContain(
       '<uses-permission android:name="android.permission.INTERNET" tools:node="replace"/>',
     );
   });
 
-  it('declares every shipped language', () => {
+  test('declares every shipped language', () => {
     const localeConfig = readSourceFile('main/res/xml/locales_config.xml');
     const languageTags = localeConfig.match(/(?<=<locale android:name=")[^"]+/g);
 

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 const EXPORT_DIRECTORY = 'dist/phone';
 
@@ -18,13 +18,13 @@ function listBundledModules(platform: string): string[] {
 describe.each(['ios', 'android'])('the %s release bundle', (platform) => {
   const modulePaths = listBundledModules(platform);
 
-  it('holds nothing from dev/ or test/ but the no-op usage sink', () => {
+  test('holds nothing from dev/ or test/ but the no-op usage sink', () => {
     const toolingPaths = modulePaths.filter((modulePath) => /^\/(dev|test)\//.test(modulePath));
 
     expect(toolingPaths).toEqual(['/dev/noOpUsageSink.ts']);
   });
 
-  it('holds the Expo adapters that the browser preview replaces', () => {
+  test('holds the Expo adapters that the browser preview replaces', () => {
     expect(modulePaths).toContain('/src/services/files/expoFiles.ts');
     expect(modulePaths).toContain('/src/services/reminders/expoReminders.ts');
   });

@@ -1,7 +1,8 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
+
+import { findLanguage, LANGUAGES } from '@/domain/localization/language';
 
 import { runExpoCli } from './expoCli';
-import { findLanguage, LANGUAGES } from '../../src/domain/language';
 
 type ManifestElement = { $: Record<string, string> };
 
@@ -11,15 +12,15 @@ const { android, ios } = config._internal.modResults;
 describe('the iOS configuration', () => {
   const { entitlements, infoPlist } = ios;
 
-  it('has the store identifier', () => {
+  test('has the store identifier', () => {
     expect(config.ios.bundleIdentifier).toBe('app.quietcrane.mobile');
   });
 
-  it('supports tablets', () => {
+  test('supports tablets', () => {
     expect(config.ios.supportsTablet).toBe(true);
   });
 
-  it('supports every orientation', () => {
+  test('supports every orientation', () => {
     expect(infoPlist.UISupportedInterfaceOrientations).toEqual([
       'UIInterfaceOrientationPortrait',
       'UIInterfaceOrientationPortraitUpsideDown',
@@ -28,27 +29,27 @@ describe('the iOS configuration', () => {
     ]);
   });
 
-  it('declares every shipped language', () => {
+  test('declares every shipped language', () => {
     expect(infoPlist.CFBundleLocalizations.map(findLanguage)).toEqual(LANGUAGES);
   });
 
-  it('disables right-to-left layout', () => {
+  test('disables right-to-left layout', () => {
     expect(infoPlist.ExpoLocalization_supportsRTL).toBe(false);
   });
 
-  it('requests neither the microphone nor any other protected resource', () => {
+  test('requests neither the microphone nor any other protected resource', () => {
     expect(Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'))).toEqual([]);
   });
 
-  it('has no background mode', () => {
+  test('has no background mode', () => {
     expect(infoPlist).not.toHaveProperty('UIBackgroundModes');
   });
 
-  it('has neither the push entitlement nor any other', () => {
+  test('has neither the push entitlement nor any other', () => {
     expect(entitlements).toEqual({});
   });
 
-  it('includes the records in the system backup', () => {
+  test('includes the records in the system backup', () => {
     expect(infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
   });
 });
@@ -58,26 +59,26 @@ describe('the Android configuration', () => {
   const [application] = manifest.application;
   const permissions: ManifestElement[] = manifest['uses-permission'];
 
-  it('has the store identifier', () => {
+  test('has the store identifier', () => {
     expect(config.android.package).toBe('app.quietcrane.mobile');
   });
 
-  it('supports every orientation', () => {
+  test('supports every orientation', () => {
     expect(application.activity[0].$['android:screenOrientation']).toBe('unspecified');
   });
 
-  it('disables right-to-left layout', () => {
+  test('disables right-to-left layout', () => {
     expect(android.strings.resources.string).toContainEqual({
       $: { name: 'ExpoLocalization_supportsRTL', translatable: 'false' },
       _: 'false',
     });
   });
 
-  it('keeps the activity when the system font size changes', () => {
+  test('keeps the activity when the system font size changes', () => {
     expect(application.activity[0].$['android:configChanges'].split('|')).toContain('fontScale');
   });
 
-  it('declares only the audio settings and vibration permissions', () => {
+  test('declares only the audio settings and vibration permissions', () => {
     const declaredNames = permissions
       .filter((permission) => permission.$['tools:node'] !== 'remove')
       .map((permission) => permission.$['android:name']);
@@ -88,7 +89,7 @@ describe('the Android configuration', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     'android.permission.INTERNET',
     'android.permission.READ_EXTERNAL_STORAGE',
     'android.permission.RECORD_AUDIO',
@@ -99,11 +100,11 @@ describe('the Android configuration', () => {
     expect(permissions).toContainEqual({ $: { 'android:name': name, 'tools:node': 'remove' } });
   });
 
-  it('has no background audio service', () => {
+  test('has no background audio service', () => {
     expect(application).not.toHaveProperty('service');
   });
 
-  it('raises the AsyncStorage capacity to 200 MB', () => {
+  test('raises the AsyncStorage capacity to 200 MB', () => {
     expect(android.gradleProperties).toContainEqual({
       type: 'property',
       key: 'AsyncStorage_db_size_in_MB',
@@ -111,7 +112,7 @@ describe('the Android configuration', () => {
     });
   });
 
-  it('includes the records in the system backup', () => {
+  test('includes the records in the system backup', () => {
     expect(application.$['android:allowBackup']).toBe('true');
   });
 });

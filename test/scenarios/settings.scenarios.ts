@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { TranslationKey } from '@/domain/translationKey';
+import type { TranslationKey } from '@/domain/localization/translationKey';
 
 import type { Scenario } from './scenario';
 import { denyNotifications } from '../browser/support/reminders';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Language } from '@/domain/language';
+import type { Language } from '@/domain/localization/language';
 import type { LocalDate } from '@/domain/time/localDate';
 import type { ChimeName } from '@/services/chimes/chimes';
 import type { RegionalSettings } from '@/services/device/device';

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import i18next from 'i18next';
 
-import type { Language } from '@/domain/language';
+import type { Language } from '@/domain/localization/language';
 import { initializeLocalization } from '@/localization/initializeLocalization';
 
 import { createRequireContext } from './requireContext';

@@ -1,19 +1,19 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { getAxisRange, projectPoints } from './lineGeometry';
 
 describe('getAxisRange', () => {
-  it('widens the range until its midpoint is an integer', () => {
+  test('widens the range until its midpoint is an integer', () => {
     expect(getAxisRange([70.2, 72.4])).toEqual({ min: 70, max: 74 });
   });
 
-  it('has a positive span when all values are equal', () => {
+  test('has a positive span when all values are equal', () => {
     expect(getAxisRange([70, 70])).toEqual({ min: 70, max: 72 });
   });
 });
 
 describe('projectPoints', () => {
-  it('scales points into the inset area with the y axis pointing down', () => {
+  test('scales points into the inset area with the y axis pointing down', () => {
     const points = [
       { x: 0, y: 70 },
       { x: 1, y: 71 },

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MOVES } from '@/data/moves/catalog';
 import { type Move, MOVE_POSITIONS, type MovePosition } from '@/data/moves/move';
-import { resolveLanguage } from '@/domain/language';
+import { resolveLanguage } from '@/domain/localization/language';
 import { SPACING } from '@/theme/metrics';
 
 import { MoveGrid } from './MoveGrid';

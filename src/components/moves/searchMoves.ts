@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Move } from '@/data/moves/move';
-import type { Language } from '@/domain/language';
+import type { Language } from '@/domain/localization/language';
 import { createSearchIndex } from '@/domain/search/searchIndex';
 
 function getKeywords({ position, loads, traditionalName }: Move, t: TFunction): string {

@@ -4,7 +4,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Utensils from 'lucide-react-native/icons/utensils';
 
-import type { TranslationKey } from '@/domain/translationKey';
+import type { TranslationKey } from '@/domain/localization/translationKey';
 
 export type Tab = { routeName: string; labelKey: TranslationKey; icon: LucideIcon };
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { LANGUAGES } from '@/domain/language';
+import { LANGUAGES } from '@/domain/localization/language';
 import { LANGUAGE_NAMES } from '@/localization/languageNames';
 import { useServices } from '@/services/useServices';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
-import { getSeasonDayNumber } from '@/domain/enrollments';
 import { SEASON_LENGTH_DAYS, type SeasonEnrollment } from '@/domain/records/seasonEnrollment';
+import { getSeasonDayNumber } from '@/domain/seasons/enrollments';
 import type { LocalDate } from '@/domain/time/localDate';
 
 /** Such as "Day 11 of 28" above "6 days practiced". A count of zero is omitted. */

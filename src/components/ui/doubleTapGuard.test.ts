@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { createDoubleTapGuard } from './doubleTapGuard';
 
@@ -14,7 +14,7 @@ function createGuardAfterPress() {
 }
 
 describe('a second press', () => {
-  it.each([
+  test.each([
     ['is rejected on a control that replaced the first', 'pause', buildTouch(250, 110), false],
     ['is accepted on the same control', 'start', buildTouch(250), true],
     ['is accepted at another position', 'pause', buildTouch(250, 160), true],
@@ -27,7 +27,7 @@ describe('a second press', () => {
     expect(guard.acceptPress(controlId)).toBe(expected);
   });
 
-  it('is accepted without a touch', () => {
+  test('is accepted without a touch', () => {
     expect(createGuardAfterPress().acceptPress('pause')).toBe(true);
   });
 });

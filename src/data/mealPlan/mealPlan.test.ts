@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { sumPortions } from '@/domain/nutrition/nutrients';
 import { MEALS, SERVING_OPTIONS } from '@/domain/records/mealEntry';
@@ -10,17 +10,17 @@ describe.each(MEAL_PLAN)('$variant day $day', (planDay) => {
   const portions = listPlannedPortions(planDay, MEALS);
   const totals = sumPortions(portions);
 
-  it('has 1,650 to 1,950 kcal', () => {
+  test('has 1,650 to 1,950 kcal', () => {
     expect(totals.kcal).toBeGreaterThanOrEqual(1650);
     expect(totals.kcal).toBeLessThanOrEqual(1950);
   });
 
-  it('has at least 60 g of protein and 25 g of fiber', () => {
+  test('has at least 60 g of protein and 25 g of fiber', () => {
     expect(totals.proteinG).toBeGreaterThanOrEqual(60);
     expect(totals.fiberG).toBeGreaterThanOrEqual(25);
   });
 
-  it('uses only servings that a meal entry accepts', () => {
+  test('uses only servings that a meal entry accepts', () => {
     expect(portions.filter(({ servings }) => !SERVING_OPTIONS.includes(servings))).toEqual([]);
   });
 });
@@ -28,16 +28,16 @@ describe.each(MEAL_PLAN)('$variant day $day', (planDay) => {
 describe.each(MEAL_PLAN_VARIANTS)('%s plan', (variant) => {
   const planDays = MEAL_PLAN.filter((planDay) => planDay.variant === variant);
 
-  it('has days 1 to 7', () => {
+  test('has days 1 to 7', () => {
     expect(planDays.map(({ day }) => day)).toEqual([1, 2, 3, 4, 5, 6, 7]);
   });
 
-  it('has 28 different dishes', () => {
+  test('has 28 different dishes', () => {
     expect(new Set(planDays.flatMap(({ dishIds }) => Object.values(dishIds))).size).toBe(28);
   });
 });
 
-it('has only vegetarian foods in the vegetarian plan', () => {
+test('has only vegetarian foods in the vegetarian plan', () => {
   const portions = MEAL_PLAN.filter(({ variant }) => variant === 'vegetarian').flatMap((planDay) =>
     listPlannedPortions(planDay, MEALS),
   );

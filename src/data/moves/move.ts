@@ -1,6 +1,6 @@
+import type { TranslationKey } from '@/domain/localization/translationKey';
 import type { MoveTiming, MoveVersion, Side } from '@/domain/movement/moveTiming';
 import type { BodyArea } from '@/domain/records/profile';
-import type { TranslationKey } from '@/domain/translationKey';
 import type { Choreography, Prop } from '@/figure/pose';
 
 import type { MoveId } from './moveIds';

@@ -1,5 +1,5 @@
+import type { TranslationKey } from '@/domain/localization/translationKey';
 import type { PoseTiming, SidePattern } from '@/domain/movement/moveTiming';
-import type { TranslationKey } from '@/domain/translationKey';
 import type { Framing, Pose, Prop, ViewAngle } from '@/figure/pose';
 
 import type { CueKeys, Move } from './move';

@@ -1,5 +1,5 @@
+import type { TranslationKey } from '@/domain/localization/translationKey';
 import type { Comfort } from '@/domain/records/profile';
-import type { TranslationKey } from '@/domain/translationKey';
 
 import type { SessionId } from './sessionMoves';
 import type { MoveId } from '../moves/moveIds';

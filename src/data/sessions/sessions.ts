@@ -1,4 +1,4 @@
-import type { TranslationKey } from '@/domain/translationKey';
+import type { TranslationKey } from '@/domain/localization/translationKey';
 
 import { type ProgramId, PROGRAMS } from './programs';
 import { COVER_MOVE_ID_BY_SESSION } from './sessionCovers';

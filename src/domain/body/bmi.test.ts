@@ -1,8 +1,8 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { calculateBmi } from './bmi';
 
-it.each([
+test.each([
   [70, 170, 24.2],
   [70, 167.64, 24.9],
 ])('%s kg at %s cm is a BMI of %s', (weightKg, heightCm, expectedBmi) => {

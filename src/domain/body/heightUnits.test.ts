@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { convertToFeetAndInches, parseImperialHeight, parseMetricHeight } from './heightUnits';
 import { HEIGHT_CM_RANGE } from '../records/profile';
@@ -7,7 +7,7 @@ import { HEIGHT_CM_RANGE } from '../records/profile';
 const heightArbitrary = fc.double({ ...HEIGHT_CM_RANGE, noNaN: true });
 
 describe('convertToFeetAndInches', () => {
-  it.each([
+  test.each([
     [167.64, 5, 6],
     [182, 5, 11.7],
     [182.8, 6, 0],
@@ -15,7 +15,7 @@ describe('convertToFeetAndInches', () => {
     expect(convertToFeetAndInches(heightCm)).toEqual({ feet, inches });
   });
 
-  it('always returns fewer than 12 inches', () => {
+  test('always returns fewer than 12 inches', () => {
     fc.assert(
       fc.property(heightArbitrary, (heightCm) => {
         expect(convertToFeetAndInches(heightCm).inches).toBeLessThan(12);
@@ -25,7 +25,7 @@ describe('convertToFeetAndInches', () => {
 });
 
 describe('parseMetricHeight', () => {
-  it.each([
+  test.each([
     ['100', 100],
     ['250', 250],
     ['167,64', 167.64],
@@ -35,13 +35,13 @@ describe('parseMetricHeight', () => {
     expect(parseMetricHeight(text)).toBe(expectedCm);
   });
 
-  it.each(['', '99.9', '250.1', '5.6', '170x'])('rejects %j', (text) => {
+  test.each(['', '99.9', '250.1', '5.6', '170x'])('rejects %j', (text) => {
     expect(parseMetricHeight(text)).toBeNull();
   });
 });
 
 describe('parseImperialHeight', () => {
-  it.each([
+  test.each([
     ['5', '6', 167.64],
     ['', '66', 167.64],
     ['6', '', 182.88],
@@ -50,7 +50,7 @@ describe('parseImperialHeight', () => {
     expect(parseImperialHeight(feetText, inchesText)).toBe(expectedCm);
   });
 
-  it.each([
+  test.each([
     ['', ''],
     ['5', '12'],
     ['5.6', ''],
@@ -61,7 +61,7 @@ describe('parseImperialHeight', () => {
     expect(parseImperialHeight(feetText, inchesText)).toBeNull();
   });
 
-  it('parses any displayed height, including the limits, to a height that displays the same', () => {
+  test('parses any displayed height, including the limits, to a height that displays the same', () => {
     fc.assert(
       fc.property(heightArbitrary, (heightCm) => {
         const { feet, inches } = convertToFeetAndInches(heightCm);

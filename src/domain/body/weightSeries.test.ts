@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { downsampleEntries, filterByPeriod, getDefaultPeriod } from './weightSeries';
 import { listDates } from '../time/localDate';
@@ -12,7 +12,7 @@ function buildEntries(dates: string[]) {
 describe('filterByPeriod', () => {
   const entries = buildEntries(['2026-01-07', '2026-01-08', '2026-12-07', '2026-12-08', TODAY]);
 
-  it.each([
+  test.each([
     ['month', '2026-12-08'],
     ['year', '2026-01-08'],
     ['all', '2026-01-07'],
@@ -22,7 +22,7 @@ describe('filterByPeriod', () => {
 });
 
 describe('getDefaultPeriod', () => {
-  it.each([
+  test.each([
     ['2027-01-01', 'month'],
     ['2026-06-01', 'year'],
     ['2020-06-01', 'all'],
@@ -34,15 +34,15 @@ describe('getDefaultPeriod', () => {
 describe('downsampleEntries', () => {
   const entries = buildEntries(listDates('2017-01-08', 3653));
 
-  it('keeps every entry up to maxCount', () => {
+  test('keeps every entry up to maxCount', () => {
     expect(downsampleEntries(entries.slice(0, 64), 64)).toEqual(entries.slice(0, 64));
   });
 
-  it.each([65, 126, 127, 3653])('reduces %s entries to at most maxCount', (entryCount) => {
+  test.each([65, 126, 127, 3653])('reduces %s entries to at most maxCount', (entryCount) => {
     expect(downsampleEntries(entries.slice(0, entryCount), 64).length).toBeLessThanOrEqual(64);
   });
 
-  it('keeps the first entry, the median of each bucket and the last entry', () => {
+  test('keeps the first entry, the median of each bucket and the last entry', () => {
     const weights = [80, 71, 79, 70, 60, 62, 61, 50];
     const input = weights.map((weightKg, index) => ({
       id: `${index}`,

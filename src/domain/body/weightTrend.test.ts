@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { getWeightTrend } from './weightTrend';
 
@@ -7,7 +7,7 @@ function buildEntries(weightKgByDate: Record<string, number>) {
 }
 
 describe('getWeightTrend', () => {
-  it.each([
+  test.each([
     [70.4, 'steady'],
     [70.45, 'up'],
     [69.8, 'steady'],
@@ -17,20 +17,20 @@ describe('getWeightTrend', () => {
     expect(getWeightTrend(entries)).toBe(expectedTrend);
   });
 
-  it('compares with the mean rather than the previous entry', () => {
+  test('compares with the mean rather than the previous entry', () => {
     const entries = buildEntries({ '2027-01-06': 72, '2027-01-07': 70, '2027-01-08': 71 });
     expect(getWeightTrend(entries)).toBe('steady');
   });
 
-  it('includes the seventh day before the latest entry', () => {
+  test('includes the seventh day before the latest entry', () => {
     expect(getWeightTrend(buildEntries({ '2027-01-01': 71, '2027-01-08': 70 }))).toBe('down');
   });
 
-  it('returns null when the previous entry is eight days older', () => {
+  test('returns null when the previous entry is eight days older', () => {
     expect(getWeightTrend(buildEntries({ '2026-12-31': 71, '2027-01-08': 70 }))).toBeNull();
   });
 
-  it('returns null with fewer than two entries', () => {
+  test('returns null with fewer than two entries', () => {
     expect(getWeightTrend([])).toBeNull();
     expect(getWeightTrend(buildEntries({ '2027-01-08': 70 }))).toBeNull();
   });

@@ -1,29 +1,29 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { convertFromKg, getWeightRange, parseWeight, WEIGHT_FRACTION_DIGITS } from './weightUnits';
-import { LANGUAGES } from '../language';
+import { LANGUAGES } from '../localization/language';
 import { UNIT_SYSTEMS } from '../records/profile';
 import { WEIGHT_KG_RANGE } from '../records/weightEntry';
 
 describe('convertFromKg', () => {
-  it('converts 70 kg to 154.3 lb', () => {
+  test('converts 70 kg to 154.3 lb', () => {
     expect(convertFromKg(70, 'imperial')).toBeCloseTo(154.3234, 4);
   });
 });
 
 describe('getWeightRange', () => {
-  it('rounds the limits in pounds as they are displayed', () => {
+  test('rounds the limits in pounds as they are displayed', () => {
     expect(getWeightRange('imperial')).toEqual({ min: 66.1, max: 661.4 });
   });
 });
 
 describe('parseWeight', () => {
-  it('keeps kilograms unrounded', () => {
+  test('keeps kilograms unrounded', () => {
     expect(parseWeight('70.05', 'metric')).toEqual({ success: true, value: 70.05 });
   });
 
-  it.each([
+  test.each([
     ['30', 'metric', 30],
     ['300', 'metric', 300],
     ['66.1', 'imperial', 30],
@@ -32,7 +32,7 @@ describe('parseWeight', () => {
     expect(parseWeight(text, units)).toEqual({ success: true, value: expectedKg });
   });
 
-  it.each([
+  test.each([
     ['29.9', 'metric'],
     ['300.1', 'metric'],
     ['66', 'imperial'],
@@ -41,7 +41,7 @@ describe('parseWeight', () => {
     expect(parseWeight(text, units)).toEqual({ success: false, error: 'outOfRange' });
   });
 
-  it('parses any displayed weight to a weight that displays the same', () => {
+  test('parses any displayed weight to a weight that displays the same', () => {
     fc.assert(
       fc.property(
         fc.double({ ...WEIGHT_KG_RANGE, noNaN: true }),

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { getBreathCycleSec } from './breathing';
 import { fitRepetitions } from './fitRepetitions';
@@ -30,25 +30,25 @@ const durations = fc.integer({ min: 30, max: 72 });
 const paces = fc.constantFrom(...PACES);
 
 describe('fitRepetitions', () => {
-  it('keeps the tempo when the repetitions fill the step', () => {
+  test('keeps the tempo when the repetitions fill the step', () => {
     expect(fitRepetitions(createTiming('alternating', 12), 72, 'normal')).toMatchObject({
       cycleCount: 3,
       durationScale: 1,
     });
   });
 
-  it('adjusts the tempo to the nearest whole number of cycles', () => {
+  test('adjusts the tempo to the nearest whole number of cycles', () => {
     expect(fitRepetitions(createTiming('alternating', 12), 45, 'normal')).toMatchObject({
       cycleCount: 2,
       durationScale: 45 / 48,
     });
   });
 
-  it('drops a cycle rather than speed up by more than a fifth', () => {
+  test('drops a cycle rather than speed up by more than a fifth', () => {
     expect(fitRepetitions(createTiming('alternating', 10), 30, 'normal').cycleCount).toBe(1);
   });
 
-  it('shortens a hold instead of speeding up', () => {
+  test('shortens a hold instead of speeding up', () => {
     expect(fitRepetitions(createTiming('alternating', 6, 10), 30, 'normal')).toEqual({
       cycleCount: 1,
       durationScale: 1,
@@ -56,14 +56,14 @@ describe('fitRepetitions', () => {
     });
   });
 
-  it('fits fewer, longer repetitions at the slower pace', () => {
+  test('fits fewer, longer repetitions at the slower pace', () => {
     expect(fitRepetitions(createTiming('symmetric', 8), 40, 'slower')).toMatchObject({
       cycleCount: 4,
       durationScale: 1.25,
     });
   });
 
-  it('is never faster at the slower pace', () => {
+  test('is never faster at the slower pace', () => {
     fc.assert(
       fc.property(timings, durations, (timing, durationSec) => {
         const normal = fitRepetitions(timing, durationSec, 'normal');
@@ -74,7 +74,7 @@ describe('fitRepetitions', () => {
     );
   });
 
-  it('slows by at most a quarter and never lengthens a hold', () => {
+  test('slows by at most a quarter and never lengthens a hold', () => {
     fc.assert(
       fc.property(timings, durations, paces, (timing, durationSec, pace) => {
         const { durationScale, holdScale } = fitRepetitions(timing, durationSec, pace);
@@ -86,7 +86,7 @@ describe('fitRepetitions', () => {
 });
 
 describe('createMoveSchedule', () => {
-  it('ends in the neutral pose exactly when the step ends', () => {
+  test('ends in the neutral pose exactly when the step ends', () => {
     fc.assert(
       fc.property(timings, durations, paces, (timing, durationSec, pace) => {
         const lastKeyframe = createMoveSchedule(timing, durationSec, pace).keyframes.at(-1);
@@ -98,7 +98,7 @@ describe('createMoveSchedule', () => {
     );
   });
 
-  it('gives both sides the same number of repetitions', () => {
+  test('gives both sides the same number of repetitions', () => {
     fc.assert(
       fc.property(timings, durations, paces, (timing, durationSec, pace) => {
         fc.pre(timing.pattern !== 'symmetric');
@@ -108,7 +108,7 @@ describe('createMoveSchedule', () => {
     );
   });
 
-  it('changes the sides of a sided move at halfway, in the neutral pose', () => {
+  test('changes the sides of a sided move at halfway, in the neutral pose', () => {
     const schedule = createMoveSchedule(createTiming('sided', 8), 45, 'normal');
 
     expect([22.4, 22.6].map((timeSec) => getMovePhase(schedule, timeSec).side)).toEqual([
@@ -120,7 +120,7 @@ describe('createMoveSchedule', () => {
     );
   });
 
-  it('starts each cue when the teacher starts toward its pose', () => {
+  test('starts each cue when the teacher starts toward its pose', () => {
     expect(createMoveSchedule(createTiming('alternating', 8), 16, 'normal').cues).toEqual([
       { cueIndex: 0, side: 'left', startSec: 0, repetitionIndex: 0 },
       { cueIndex: 1, side: 'left', startSec: 4, repetitionIndex: 0 },
@@ -131,7 +131,7 @@ describe('createMoveSchedule', () => {
 });
 
 describe('breathing', () => {
-  it('follows the poses', () => {
+  test('follows the poses', () => {
     const schedule = createMoveSchedule(createTiming('symmetric', 8), 40, 'normal');
 
     expect(getMovePhase(schedule, 2)).toMatchObject({
@@ -141,7 +141,7 @@ describe('breathing', () => {
     expect(getMovePhase(schedule, 4)).toMatchObject({ breath: 'exhale', breathLevel: 1 });
   });
 
-  it('spans several repetitions of a quick move', () => {
+  test('spans several repetitions of a quick move', () => {
     const timing = {
       pattern: 'alternating',
       repetitionsPerBreath: 2,
@@ -158,7 +158,7 @@ describe('breathing', () => {
     expect(getBreathCycleSec(timing)).toBe(8);
   });
 
-  it('has a level that never jumps', () => {
+  test('has a level that never jumps', () => {
     fc.assert(
       fc.property(timings, durations, paces, (timing, durationSec, pace) => {
         const schedule = createMoveSchedule(timing, durationSec, pace);
@@ -172,13 +172,13 @@ describe('breathing', () => {
 });
 
 describe('cue lookup', () => {
-  it('wraps around a loop', () => {
+  test('wraps around a loop', () => {
     const schedule = createLoopSchedule(createTiming('alternating', 8), 'right');
 
     expect(findCurrentCue(schedule, 17)).toMatchObject({ cueIndex: 0, side: 'right' });
   });
 
-  it('gives a pose without a cue the last cue before it', () => {
+  test('gives a pose without a cue the last cue before it', () => {
     const poses = [{ seconds: 2 }, { seconds: 2, cueIndex: 0 }, { seconds: 2, cueIndex: 1 }];
 
     expect(getPoseCueIndex({ pattern: 'symmetric', poses }, 0)).toBe(1);

@@ -4,7 +4,7 @@ import { type MoveTiming, type Side, SIDES } from './moveTiming';
 import { createSegments, NEUTRAL_POSE, type PoseReference, type Segment } from './segments';
 import type { Pace } from '../records/profile';
 
-const MIN_SPARE_SEC = 1e-6;
+const MIN_IDLE_SEC = 1e-6;
 
 export interface Keyframe extends PoseReference {
   timeSec: number;
@@ -32,7 +32,10 @@ export interface MoveSchedule {
   cues: readonly ScheduledCue[];
 }
 
-function assembleSchedule(initialPose: PoseReference, segments: readonly Segment[]): MoveSchedule {
+function createScheduleFromSegments(
+  initialPose: PoseReference,
+  segments: readonly Segment[],
+): MoveSchedule {
   const keyframes: [Keyframe, ...Keyframe[]] = [{ ...initialPose, timeSec: 0, side: null }];
   const cues: ScheduledCue[] = [];
   let timeSec = 0;
@@ -48,10 +51,10 @@ function assembleSchedule(initialPose: PoseReference, segments: readonly Segment
 }
 
 /** Fills the remainder of `durationSec` with free breathing in the last pose. */
-function appendSpareTime(segments: Segment[], durationSec: number): Segment[] {
+function appendIdleSegment(segments: Segment[], durationSec: number): Segment[] {
   const last = segments.at(-1);
   const seconds = segments.reduce((remainder, segment) => remainder - segment.seconds, durationSec);
-  if (!last || seconds < MIN_SPARE_SEC) return segments;
+  if (!last || seconds < MIN_IDLE_SEC) return segments;
   return [...segments, { ...last, seconds, breath: undefined, cueIndex: undefined }];
 }
 
@@ -85,9 +88,9 @@ export function createMoveSchedule(
   if (timing.pattern === 'sided') {
     const sideChangeSec = durationSec / 2;
     const halves = SIDES.flatMap((side) =>
-      appendSpareTime(createSideSegments(timing, fit, side), sideChangeSec),
+      appendIdleSegment(createSideSegments(timing, fit, side), sideChangeSec),
     );
-    return { ...assembleSchedule(NEUTRAL_POSE, halves), durationSec, sideChangeSec };
+    return { ...createScheduleFromSegments(NEUTRAL_POSE, halves), durationSec, sideChangeSec };
   }
 
   const repetitions = createSegments(timing, fit, {
@@ -96,8 +99,11 @@ export function createMoveSchedule(
     repetitionCount: fit.cycleCount * (timing.pattern === 'alternating' ? 2 : 1),
     finalPose: NEUTRAL_POSE,
   });
-  const segments = appendSpareTime(repetitions, durationSec);
-  return { ...assembleSchedule({ poseIndex: 0, poseSide: 'left' }, segments), durationSec };
+  const segments = appendIdleSegment(repetitions, durationSec);
+  return {
+    ...createScheduleFromSegments({ poseIndex: 0, poseSide: 'left' }, segments),
+    durationSec,
+  };
 }
 
 /**
@@ -118,6 +124,6 @@ export function createLoopSchedule(timing: MoveTiming, side: Side): MoveSchedule
       finalPose: firstPose,
     },
   );
-  const schedule = assembleSchedule(firstPose, segments);
+  const schedule = createScheduleFromSegments(firstPose, segments);
   return { ...schedule, isLoop: true, breaths: joinBreathAcrossLoop(schedule.breaths) };
 }

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { parseDecimal, parseInteger } from './parseNumber';
-import { LANGUAGES } from '../language';
+import { LANGUAGES } from '../localization/language';
 import { NUTRIENT_RANGES } from '../records/customFood';
 import { STEP_ENTRY_RANGE } from '../records/stepEntry';
 import { WEIGHT_KG_RANGE } from '../records/weightEntry';
@@ -11,7 +11,7 @@ const localeArbitrary = fc.constantFrom(...LANGUAGES, 'de-CH', 'ja-u-nu-fullwide
 const keypadTextArbitrary = fc.string({ unit: fc.constantFrom(..."0123456789.,' -ex") });
 
 describe('parseInteger', () => {
-  it.each([
+  test.each([
     '10000',
     '10.000',
     '10,000',
@@ -27,7 +27,7 @@ describe('parseInteger', () => {
     expect(parseInteger(input, STEP_ENTRY_RANGE)).toEqual({ success: true, value: 10_000 });
   });
 
-  it.each([
+  test.each([
     ['', 'empty'],
     ['\u3000', 'empty'],
     ['10.5', 'notAnInteger'],
@@ -45,7 +45,7 @@ describe('parseInteger', () => {
     expect(parseInteger(input, STEP_ENTRY_RANGE)).toEqual({ success: false, error });
   });
 
-  it('parses every integer in the range as any locale formats it', () => {
+  test('parses every integer in the range as any locale formats it', () => {
     fc.assert(
       fc.property(fc.integer(STEP_ENTRY_RANGE), localeArbitrary, (value, locale) => {
         const result = parseInteger(value.toLocaleString(locale), STEP_ENTRY_RANGE);
@@ -54,7 +54,7 @@ describe('parseInteger', () => {
     );
   });
 
-  it('returns only integers in the range', () => {
+  test('returns only integers in the range', () => {
     fc.assert(
       fc.property(keypadTextArbitrary, (input) => {
         const result = parseInteger(input, STEP_ENTRY_RANGE);
@@ -68,7 +68,7 @@ describe('parseInteger', () => {
 });
 
 describe('parseDecimal', () => {
-  it.each([
+  test.each([
     ['93,5', 93.5],
     ['93.5', 93.5],
     ['９３．５', 93.5],
@@ -82,7 +82,7 @@ describe('parseDecimal', () => {
     expect(parseDecimal(input, WEIGHT_KG_RANGE)).toEqual({ success: true, value });
   });
 
-  it.each([
+  test.each([
     [' ', 'empty'],
     ['9,3,5', 'notANumber'],
     ['93x', 'notANumber'],
@@ -96,7 +96,7 @@ describe('parseDecimal', () => {
     expect(parseDecimal(input, WEIGHT_KG_RANGE)).toEqual({ success: false, error });
   });
 
-  it.each([
+  test.each([
     ['1,200', 1200],
     ['1.200', 1200],
     ['1.200,5', 1200.5],
@@ -109,12 +109,12 @@ describe('parseDecimal', () => {
     expect(parseDecimal(input, NUTRIENT_RANGES.kcal)).toEqual({ success: true, value });
   });
 
-  it.each(['2,500', '250.125'])('refuses the calories %j as ambiguous', (input) => {
+  test.each(['2,500', '250.125'])('refuses the calories %j as ambiguous', (input) => {
     const result = parseDecimal(input, NUTRIENT_RANGES.kcal);
     expect(result).toEqual({ success: false, error: 'ambiguous' });
   });
 
-  it('parses every value with two decimal places as any locale formats it', () => {
+  test('parses every value with two decimal places as any locale formats it', () => {
     fc.assert(
       fc.property(fc.nat(200_000), localeArbitrary, (hundredths, locale) => {
         const value = hundredths / 100;
@@ -124,7 +124,7 @@ describe('parseDecimal', () => {
     );
   });
 
-  it('returns the same result when commas and dots are swapped', () => {
+  test('returns the same result when commas and dots are swapped', () => {
     fc.assert(
       fc.property(keypadTextArbitrary, (input) => {
         const swappedInput = input.replace(/[.,]/g, (separator) => (separator === '.' ? ',' : '.'));

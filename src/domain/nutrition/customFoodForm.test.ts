@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { parseCustomFoodForm } from './customFoodForm';
 import { MAX_FOOD_NAME_LENGTH, MAX_SERVING_LABEL_LENGTH } from '../records/customFood';
@@ -6,14 +6,14 @@ import { MAX_FOOD_NAME_LENGTH, MAX_SERVING_LABEL_LENGTH } from '../records/custo
 const VALID_VALUES = { name: 'Soup', servingLabel: '', kcal: '250', proteinG: '', fiberG: '' };
 
 describe('parseCustomFoodForm', () => {
-  it('requires only a name and calories', () => {
+  test('requires only a name and calories', () => {
     expect(parseCustomFoodForm(VALID_VALUES)).toEqual({
       success: true,
       fields: { name: 'Soup', servingLabel: '', kcal: 250, proteinG: 0, fiberG: 0 },
     });
   });
 
-  it.each([
+  test.each([
     ['name', '  Soup ', 'Soup'],
     ['kcal', '0', 0],
     ['kcal', '1,200', 1200],
@@ -26,7 +26,7 @@ describe('parseCustomFoodForm', () => {
     expect(parseCustomFoodForm({ ...VALID_VALUES, [field]: input }).fields[field]).toBe(expected);
   });
 
-  it.each([
+  test.each([
     ['name', 'empty', '  '],
     ['name', 'tooLong', 'a'.repeat(MAX_FOOD_NAME_LENGTH + 1)],
     ['servingLabel', 'tooLong', 'a'.repeat(MAX_SERVING_LABEL_LENGTH + 1)],
@@ -42,7 +42,7 @@ describe('parseCustomFoodForm', () => {
     });
   });
 
-  it('reports every invalid field at once', () => {
+  test('reports every invalid field at once', () => {
     const { errors } = parseCustomFoodForm({ ...VALID_VALUES, name: '', fiberG: '-1' });
     expect(errors).toEqual({ name: 'empty', fiberG: 'outOfRange' });
   });

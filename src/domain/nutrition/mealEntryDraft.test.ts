@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { copyMealEntry, createMealEntryDraft } from './mealEntryDraft';
 
@@ -15,11 +15,11 @@ const SOUP_DRAFT = {
 };
 
 describe('createMealEntryDraft', () => {
-  it('keeps the per-serving figures, name and serving label of a custom food', () => {
+  test('keeps the per-serving figures, name and serving label of a custom food', () => {
     expect(createMealEntryDraft({ food: SOUP, servings: 2 }, SLOT)).toEqual(SOUP_DRAFT);
   });
 
-  it('keeps no text of a bundled food, so that its name follows the language', () => {
+  test('keeps no text of a bundled food, so that its name follows the language', () => {
     const food = { id: 'paella', servingLabel: 'servings.cup', custom: false, ...NUTRIENTS };
     const expected = { ...SLOT, ...NUTRIENTS, foodId: 'paella', servings: 1 };
     expect(createMealEntryDraft({ food, servings: 1 }, SLOT)).toEqual(expected);
@@ -29,12 +29,12 @@ describe('createMealEntryDraft', () => {
 describe('copyMealEntry', () => {
   const entry = { ...SOUP_DRAFT, id: 'entry-1' };
 
-  it('uses the current figures of an edited food', () => {
+  test('uses the current figures of an edited food', () => {
     const copy = copyMealEntry(entry, '2027-01-08', { ...SOUP, kcal: 180 });
     expect(copy).toEqual({ ...SOUP_DRAFT, date: '2027-01-08', kcal: 180 });
   });
 
-  it('uses the snapshot of a deleted food', () => {
+  test('uses the snapshot of a deleted food', () => {
     const copy = copyMealEntry(entry, '2027-01-08', undefined);
     expect(copy).toEqual({ ...SOUP_DRAFT, date: '2027-01-08' });
   });

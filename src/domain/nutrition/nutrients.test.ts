@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { getRemainingNutrients, sumNutrients } from './nutrients';
 import { DEFAULT_GOALS } from '../records/goals';
@@ -6,7 +6,7 @@ import { DEFAULT_GOALS } from '../records/goals';
 const SOUP = { kcal: 250, proteinG: 12, fiberG: 4 };
 
 describe('sumNutrients', () => {
-  it('multiplies each entry by its servings', () => {
+  test('multiplies each entry by its servings', () => {
     const entries = [
       { ...SOUP, servings: 2 },
       { ...SOUP, servings: 0.5 },
@@ -14,25 +14,25 @@ describe('sumNutrients', () => {
     expect(sumNutrients(entries)).toEqual({ kcal: 625, proteinG: 30, fiberG: 10 });
   });
 
-  it('removes floating-point error', () => {
+  test('removes floating-point error', () => {
     const entries = [0.1, 0.2].map((fiberG) => ({ ...SOUP, fiberG, servings: 1 }));
     expect(sumNutrients(entries).fiberG).toBe(0.3);
   });
 
-  it('rounds the total rather than each entry', () => {
+  test('rounds the total rather than each entry', () => {
     const entries = Array(10).fill({ ...SOUP, fiberG: 0.046, servings: 1 });
     expect(sumNutrients(entries).fiberG).toBe(0.5);
   });
 });
 
 describe('getRemainingNutrients', () => {
-  it('subtracts the consumed amounts from the goals', () => {
+  test('subtracts the consumed amounts from the goals', () => {
     const consumed = sumNutrients([{ ...SOUP, servings: 2 }]);
     const expected = { kcal: 1300, proteinG: 36, fiberG: 17 };
     expect(getRemainingNutrients(DEFAULT_GOALS, consumed)).toEqual(expected);
   });
 
-  it('is negative for an exceeded goal', () => {
+  test('is negative for an exceeded goal', () => {
     const consumed = { kcal: 2000, proteinG: 60.1, fiberG: 25 };
     const expected = { kcal: -200, proteinG: -0.1, fiberG: 0 };
     expect(getRemainingNutrients(DEFAULT_GOALS, consumed)).toEqual(expected);

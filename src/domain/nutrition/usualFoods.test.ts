@@ -1,10 +1,10 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { rankUsualFoods } from './usualFoods';
 
 const SLOT = { date: '2027-01-08', meal: 'breakfast' };
 
-function createEntry(foodId, date, overrides = {}) {
+function buildEntry(foodId, date, overrides = {}) {
   return { foodId, date, meal: 'breakfast', servings: 1, ...overrides };
 }
 
@@ -13,32 +13,32 @@ function rankFoodIds(entries) {
 }
 
 describe('rankUsualFoods', () => {
-  it('ranks a frequent food above one logged once', () => {
+  test('ranks a frequent food above one logged once', () => {
     const entries = [
-      createEntry('bagel', '2027-01-07'),
-      createEntry('granola', '2027-01-06'),
-      createEntry('granola', '2027-01-05'),
+      buildEntry('bagel', '2027-01-07'),
+      buildEntry('granola', '2027-01-06'),
+      buildEntry('granola', '2027-01-05'),
     ];
     expect(rankFoodIds(entries)).toEqual(['granola', 'bagel']);
   });
 
-  it('ranks a recent food above one that was frequent a month ago', () => {
+  test('ranks a recent food above one that was frequent a month ago', () => {
     const entries = [
-      createEntry('granola', '2026-12-05'),
-      createEntry('granola', '2026-12-06'),
-      createEntry('bagel', '2027-01-07'),
+      buildEntry('granola', '2026-12-05'),
+      buildEntry('granola', '2026-12-06'),
+      buildEntry('bagel', '2027-01-07'),
     ];
     expect(rankFoodIds(entries)).toEqual(['bagel', 'granola']);
   });
 
-  it('ignores other meals', () => {
-    expect(rankFoodIds([createEntry('paella', '2027-01-07', { meal: 'dinner' })])).toEqual([]);
+  test('ignores other meals', () => {
+    expect(rankFoodIds([buildEntry('paella', '2027-01-07', { meal: 'dinner' })])).toEqual([]);
   });
 
-  it('returns the servings of the latest entry', () => {
+  test('returns the servings of the latest entry', () => {
     const entries = [
-      createEntry('eggBoiled', '2027-01-07', { servings: 2 }),
-      createEntry('eggBoiled', '2027-01-02', { servings: 1 }),
+      buildEntry('eggBoiled', '2027-01-07', { servings: 2 }),
+      buildEntry('eggBoiled', '2027-01-02', { servings: 1 }),
     ];
     expect(rankUsualFoods(entries, SLOT)).toEqual([{ foodId: 'eggBoiled', servings: 2 }]);
   });

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { getInstructionCaption } from './captions';
 import { createTimedLine } from './coachLine';
@@ -8,7 +8,7 @@ const chairLine = createTimedLine('instruction', 'Use a chair.', 2, 2);
 const positionLine = createTimedLine('instruction', 'Sit tall.', 4, 2);
 
 describe('getInstructionCaption', () => {
-  it.each([
+  test.each([
     [0, 'Use a chair.'],
     [3.9, 'Use a chair.'],
     [4, 'Sit tall.'],
@@ -19,7 +19,7 @@ describe('getInstructionCaption', () => {
     expect(getInstructionCaption(INSTRUCTIONS, script, elapsedSec, 15)).toBe(expected);
   });
 
-  it('shows an instruction that is not spoken', () => {
+  test('shows an instruction that is not spoken', () => {
     const script = { lines: [chairLine], cues: [] };
 
     expect(getInstructionCaption(INSTRUCTIONS, script, 7.5, 15)).toBe('Sit tall.');

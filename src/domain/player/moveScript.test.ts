@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { findAnnouncement, getCaption, listCurrentCueTexts } from './captions';
 import { type CoachScript, createMoveScript, type MoveScriptInput } from './moveScript';
@@ -7,7 +7,11 @@ import { createMoveSchedule } from '../movement/moveSchedule';
 import type { SidePattern } from '../movement/moveTiming';
 
 /** A 48-second move of two cued poses. */
-function buildScript(pattern: SidePattern, poseSec: number, fields: Partial<MoveScriptInput> = {}) {
+function createScript(
+  pattern: SidePattern,
+  poseSec: number,
+  fields: Partial<MoveScriptInput> = {},
+) {
   const poses = [
     { seconds: poseSec, cueIndex: 1 },
     { seconds: poseSec, cueIndex: 0 },
@@ -38,11 +42,11 @@ const scriptArbitrary = fc
     fc.constantFrom(1, 2, Infinity),
   )
   .map(([pattern, poseSec, maxCueRepeatCount]) =>
-    buildScript(pattern, poseSec, { maxCueRepeatCount }),
+    createScript(pattern, poseSec, { maxCueRepeatCount }),
   );
 
 describe('createMoveScript', () => {
-  it('never overlaps two lines', () => {
+  test('never overlaps two lines', () => {
     fc.assert(
       fc.property(scriptArbitrary, ({ lines }) =>
         lines.every((line, index) => line.startSec >= (lines[index - 1]?.endSec ?? 0)),
@@ -50,7 +54,7 @@ describe('createMoveScript', () => {
     );
   });
 
-  it('starts a cue only while the teacher performs it', () => {
+  test('starts a cue only while the teacher performs it', () => {
     fc.assert(
       fc.property(scriptArbitrary, (script) =>
         listSpokenCues(script).every(
@@ -61,8 +65,8 @@ describe('createMoveScript', () => {
     );
   });
 
-  it('announces the change of sides at halfway and talks through the second side', () => {
-    const { lines } = buildScript('sided', 4);
+  test('announces the change of sides at halfway and talks through the second side', () => {
+    const { lines } = createScript('sided', 4);
 
     expect(lines.slice(3, 6)).toMatchObject([
       { text: 'Change sides.', startSec: 24 },
@@ -71,32 +75,32 @@ describe('createMoveScript', () => {
     ]);
   });
 
-  it('spreads the cues of a quick move over later repetitions', () => {
-    expect(listSpokenCues(buildScript('symmetric', 0.5))).toMatchObject([
+  test('spreads the cues of a quick move over later repetitions', () => {
+    expect(listSpokenCues(createScript('symmetric', 0.5))).toMatchObject([
       { text: 'Lift your left knee.', startSec: 1 },
       { text: 'Set it down softly.', startSec: expect.closeTo(2.5, 0) },
     ]);
   });
 
-  it('opens a quick move with the first cue of a repetition, even after a long name', () => {
-    const script = buildScript('alternating', 1, { name: 'A Very Easy March' });
+  test('opens a quick move with the first cue of a repetition, even after a long name', () => {
+    const script = createScript('alternating', 1, { name: 'A Very Easy March' });
 
     expect(listSpokenCues(script)[0]?.text).toBe('Lift your right knee.');
   });
 
-  it('swaps the sides and keeps the timing when mirrored', () => {
+  test('swaps the sides and keeps the timing when mirrored', () => {
     const swapSide = (text: string) =>
       text.replace(/left|right/, (side) => (side === 'left' ? 'right' : 'left'));
-    const { lines } = buildScript('alternating', 1.5);
+    const { lines } = createScript('alternating', 1.5);
 
-    expect(buildScript('alternating', 1.5, { mirrored: true }).lines).toEqual(
+    expect(createScript('alternating', 1.5, { mirrored: true }).lines).toEqual(
       lines.map((line) => ({ ...line, text: swapSide(line.text) })),
     );
   });
 });
 
 describe('captions', () => {
-  it('show each cue while it is spoken', () => {
+  test('show each cue while it is spoken', () => {
     fc.assert(
       fc.property(scriptArbitrary, (script) =>
         listSpokenCues(script).every(
@@ -106,8 +110,8 @@ describe('captions', () => {
     );
   });
 
-  it('keep following the teacher after the coach falls silent', () => {
-    const script = buildScript('alternating', 4);
+  test('keep following the teacher after the coach falls silent', () => {
+    const script = createScript('alternating', 4);
 
     expect([33, 37, 41].map((elapsedSec) => getCaption(script, elapsedSec))).toEqual([
       'Lift your left knee.',
@@ -116,15 +120,15 @@ describe('captions', () => {
     ]);
   });
 
-  it('list the steps of the current side', () => {
-    expect(listCurrentCueTexts(buildScript('sided', 4), 30)).toEqual([
+  test('list the steps of the current side', () => {
+    expect(listCurrentCueTexts(createScript('sided', 4), 30)).toEqual([
       'Lift your right knee.',
       'Set it down softly.',
     ]);
   });
 
-  it('announce the change of sides only while it is spoken', () => {
-    const script = buildScript('sided', 4);
+  test('announce the change of sides only while it is spoken', () => {
+    const script = createScript('sided', 4);
 
     expect([23, 24.5, 27].map((elapsedSec) => findAnnouncement(script, elapsedSec))).toEqual([
       undefined,

@@ -1,6 +1,6 @@
 import { type CoachLine, COUNTDOWN_SEC, createCountLines, createTimedLine } from './coachLine';
 import { estimateSpeechSec } from './speechDuration';
-import type { Language } from '../language';
+import type { Language } from '../localization/language';
 import type { MoveSchedule, ScheduledCue } from '../movement/moveSchedule';
 import { getDisplayedSide, type Side, SIDES } from '../movement/moveTiming';
 

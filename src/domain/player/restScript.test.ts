@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { createRestScript } from './restScript';
 import { estimateSpeechSec } from './speechDuration';
@@ -16,11 +16,11 @@ function listSpokenTexts(spareSec: number) {
 }
 
 describe('createRestScript', () => {
-  it('counts down after the instructions', () => {
+  test('counts down after the instructions', () => {
     expect(listSpokenTexts(4)).toEqual([INSTRUCTION, ...COUNT_WORDS]);
   });
 
-  it('omits a count that only partly fits', () => {
+  test('omits a count that only partly fits', () => {
     expect(listSpokenTexts(2)).toEqual([INSTRUCTION]);
   });
 });

@@ -1,6 +1,6 @@
 import { type CoachLine, createCountLines } from './coachLine';
 import { estimateSpeechSec } from './speechDuration';
-import type { Language } from '../language';
+import type { Language } from '../localization/language';
 
 /** Lets the chime that ends a move ring before the coach speaks. */
 const FIRST_LINE_SEC = 0.5;

@@ -1,8 +1,8 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { estimateSpeechSec } from './speechDuration';
 
-it.each([
+test.each([
   ['en', 'Slowly raise both of your arms.'],
   ['de', 'Heben Sie langsam beide Arme.'],
   ['ru', 'Медленно поднимите обе руки.'],
@@ -16,7 +16,7 @@ it.each([
   },
 );
 
-it('adds a pause between phrases', () => {
+test('adds a pause between phrases', () => {
   expect(estimateSpeechSec('Turn. Push.', 'en')).toBeGreaterThan(
     estimateSpeechSec('Turn push.', 'en'),
   );

@@ -1,4 +1,4 @@
-import type { Language } from '../language';
+import type { Language } from '../localization/language';
 
 /** At a calm speaking rate. A Japanese letter is a mora; a Korean or Chinese one is a syllable. */
 const LETTERS_PER_SEC: Record<Language, number> = {

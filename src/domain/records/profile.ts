@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { createNumberSchema, type NumberRange } from './fields';
-import { FALLBACK_LANGUAGE, resolveLanguage } from '../language';
+import { FALLBACK_LANGUAGE, resolveLanguage } from '../localization/language';
 
 export const COMFORT_LEVELS = ['standing', 'chair', 'mobility'] as const;
 export const ENERGY_LEVELS = ['gentle', 'moderate'] as const;

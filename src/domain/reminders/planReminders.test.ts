@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { PLANNED_DAY_COUNT, planReminders, type ReminderPlanInput } from './planReminders';
 import { EMPTY_REMINDER_SCHEDULE } from '../records/reminderSchedule';
@@ -84,7 +84,7 @@ function assertDeliveries(assertion: (deliveries: ReturnType<typeof simulateDeli
 }
 
 describe('a plan', () => {
-  it('has a reminder at the chosen local time on every date after today', () => {
+  test('has a reminder at the chosen local time on every date after today', () => {
     fc.assert(
       fc.property(inputArbitrary, (input) => {
         const today = convertToLocalDateTime(input.nowEpochMs, input.timeZone).date;
@@ -100,7 +100,7 @@ describe('a plan', () => {
     );
   });
 
-  it("includes today only while today's time is still ahead", () => {
+  test("includes today only while today's time is still ahead", () => {
     fc.assert(
       fc.property(inputArbitrary, (input) => {
         const now = convertToLocalDateTime(input.nowEpochMs, input.timeZone);
@@ -114,20 +114,20 @@ describe('a plan', () => {
 });
 
 describe('across changes of the time zone, the clock and the settings', () => {
-  it('never delivers two reminders on one date', () => {
+  test('never delivers two reminders on one date', () => {
     assertDeliveries((deliveries) => {
       const dates = deliveries.map(({ date }) => date);
       expect(dates).toEqual([...new Set(dates)]);
     });
   });
 
-  it('never delivers in quiet hours', () => {
+  test('never delivers in quiet hours', () => {
     assertDeliveries((deliveries) => {
       expect(deliveries.filter(({ time }) => isInQuietHours(time))).toEqual([]);
     });
   });
 
-  it('never delivers on a date with a completed practice', () => {
+  test('never delivers on a date with a completed practice', () => {
     assertDeliveries((deliveries) => {
       expect(deliveries.filter(({ isCompleted }) => isCompleted)).toEqual([]);
     });

@@ -1,15 +1,15 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { createSearchIndex } from './searchIndex';
-import { LANGUAGES } from '../language';
+import { LANGUAGES } from '../localization/language';
 
 function searchNames(names, query, language = 'en') {
   return createSearchIndex(names, (name) => name, language).search(query);
 }
 
 describe('matching', () => {
-  it.each([
+  test.each([
     ['fr', 'the', 'Thé'],
     ['fr', 'CREME', 'Crème'],
     ['fr', 'oeuf', 'Œuf'],
@@ -23,7 +23,7 @@ describe('matching', () => {
     expect(searchNames(['Kiwi', name], query, language)).toEqual([name]);
   });
 
-  it.each([
+  test.each([
     ['en', 'eggs', 'Egg'],
     ['en', 'strawberry', 'Strawberries'],
     ['en', 'tomatoes', 'Tomato'],
@@ -46,7 +46,7 @@ describe('matching', () => {
     expect(searchNames(['Kiwi', name], query, language)).toEqual([name]);
   });
 
-  it.each([
+  test.each([
     ['en', 'brown rice', 'Rice, brown'],
     ['en', 'peanutbutter', 'Peanut butter'],
     ['en', 'shepherds pie', 'Shepherd’s pie'],
@@ -58,7 +58,7 @@ describe('matching', () => {
     expect(searchNames(['Kiwi', name], query, language)).toEqual([name]);
   });
 
-  it.each([
+  test.each([
     ['es', 'pechuga de pollo', 'Pollo, pechuga'],
     ['fr', 'côte d’agneau', 'Agneau, côte'],
     ['it', 'petto di pollo', 'Pollo, petto'],
@@ -67,32 +67,32 @@ describe('matching', () => {
     expect(searchNames(['Kiwi', name], query, language)).toEqual([name]);
   });
 
-  it('matches a final preposition as the prefix of a word', () => {
+  test('matches a final preposition as the prefix of a word', () => {
     const names = ['Leche, entera', 'Leche, descremada'];
     expect(searchNames(names, 'leche de', 'es')).toEqual(['Leche, descremada']);
   });
 
-  it('matches a Korean syllable that is still being composed', () => {
+  test('matches a Korean syllable that is still being composed', () => {
     expect(searchNames(['김밥', '김치'], '김ㅊ', 'ko')).toEqual(['김치']);
   });
 
-  it('distinguishes voiced from unvoiced kana', () => {
+  test('distinguishes voiced from unvoiced kana', () => {
     expect(searchNames(['ごはん', 'パン'], 'ぱん', 'ja')).toEqual(['パン']);
   });
 
-  it('requires every word of the query', () => {
+  test('requires every word of the query', () => {
     expect(searchNames(['Rice, white', 'Brown sugar'], 'brown rice')).toEqual([]);
   });
 
-  it('treats regular expression syntax as text', () => {
+  test('treats regular expression syntax as text', () => {
     expect(searchNames(['Egg', 'Vitamin C+'], 'c+')).toEqual(['Vitamin C+']);
   });
 
-  it('returns every item in its original order for a blank query', () => {
+  test('returns every item in its original order for a blank query', () => {
     expect(searchNames(['Pear', 'Apple'], '  ')).toEqual(['Pear', 'Apple']);
   });
 
-  it('finds any item by its own name', () => {
+  test('finds any item by its own name', () => {
     fc.assert(
       fc.property(
         fc.string({ unit: 'grapheme' }),
@@ -106,12 +106,12 @@ describe('matching', () => {
 });
 
 describe('ranking', () => {
-  it('ranks a whole word before a prefix, and a prefix before a substring', () => {
+  test('ranks a whole word before a prefix, and a prefix before a substring', () => {
     const names = ['Veggie burger', 'Eggplant', 'Egg'];
     expect(searchNames(names, 'egg')).toEqual(['Egg', 'Eggplant', 'Veggie burger']);
   });
 
-  it.each([
+  test.each([
     ['en', 'milk', 'Milk, whole', 'Milk chocolate'],
     ['en', 'eggs', 'Egg, boiled', 'Eggs Benedict'],
     ['en', 'ban', 'Banana', 'Banana bread'],
@@ -121,7 +121,7 @@ describe('ranking', () => {
     expect(searchNames([dish, plain], query, language)).toEqual([plain, dish]);
   });
 
-  it('keeps the original order of equally ranked items', () => {
+  test('keeps the original order of equally ranked items', () => {
     const names = ['Chicken breast', 'Chicken soup'];
     expect(searchNames(names, 'chicken')).toEqual(names);
   });

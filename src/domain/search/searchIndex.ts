@@ -1,6 +1,6 @@
 import { createTermMatcher, type SearchableName, type TermMatcher } from './matchTerm';
 import { type Token, tokenizeText } from './tokenize';
-import type { Language } from '../language';
+import type { Language } from '../localization/language';
 
 export type SearchIndex<Item> = {
   /** Returns the items that match `query`, best first. A blank query matches all. */

@@ -1,4 +1,4 @@
-import type { Language } from '../language';
+import type { Language } from '../localization/language';
 
 export type Token = { text: string; stem: string };
 

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { getStepGoalRatio, listDailySteps } from './stepTotals';
 
@@ -7,7 +7,7 @@ function buildEntry(date: string, steps: number) {
 }
 
 describe('getStepGoalRatio', () => {
-  it.each([
+  test.each([
     [0, 0],
     [3000, 0.5],
     [5999, 0.99],
@@ -19,7 +19,7 @@ describe('getStepGoalRatio', () => {
 });
 
 describe('listDailySteps', () => {
-  it('sums each of the last seven days, with 0 for an empty day', () => {
+  test('sums each of the last seven days, with 0 for an empty day', () => {
     const entries = [
       buildEntry('2026-12-27', 9000),
       buildEntry('2026-12-28', 4000),

@@ -15,7 +15,7 @@ export type YearMonth = string;
 
 export const DAYS_PER_WEEK = 7;
 
-function formatLocalDate(date: Date): LocalDate {
+function formatIsoDate(date: Date): LocalDate {
   return formatISO(date, { representation: 'date' });
 }
 
@@ -24,7 +24,7 @@ export function isLocalDate(text: string): boolean {
 }
 
 export function addCalendarDays(date: LocalDate, dayCount: number): LocalDate {
-  return formatLocalDate(addDays(parseISO(date), dayCount));
+  return formatIsoDate(addDays(parseISO(date), dayCount));
 }
 
 /** Negative when `endDate` precedes `startDate`. */
@@ -51,7 +51,7 @@ export function getYearMonth(date: LocalDate): YearMonth {
 }
 
 export function addCalendarMonths(month: YearMonth, monthCount: number): YearMonth {
-  return getYearMonth(formatLocalDate(addMonths(parseISO(month), monthCount)));
+  return getYearMonth(formatIsoDate(addMonths(parseISO(month), monthCount)));
 }
 
 /** The months that the inclusive range from `startDate` to `endDate` touches. */

@@ -1,9 +1,9 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { convertToEpochMs } from './timeZone';
 
 describe('convertToEpochMs', () => {
-  it.each([
+  test.each([
     ['Asia/Kathmandu', '2027-01-08', '09:00', '2027-01-08T03:15Z'],
     ['Pacific/Kiritimati', '2027-01-08', '09:00', '2027-01-07T19:00Z'],
     ['GMT+05:30', '2027-01-08', '09:00', '2027-01-08T03:30Z'],
@@ -13,7 +13,7 @@ describe('convertToEpochMs', () => {
     expect(convertToEpochMs({ date, time }, timeZone)).toBe(Date.parse(expected));
   });
 
-  it.each([
+  test.each([
     ['America/Los_Angeles', '2027-03-14', '07:30', '2027-03-14T14:30Z'],
     ['America/Los_Angeles', '2027-11-07', '07:30', '2027-11-07T15:30Z'],
     ['Pacific/Auckland', '2027-04-03', '21:59', '2027-04-03T08:59Z'],

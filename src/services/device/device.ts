@@ -1,4 +1,4 @@
-import type { Language } from '@/domain/language';
+import type { Language } from '@/domain/localization/language';
 import type { UnitSystem } from '@/domain/records/profile';
 
 export type RegionalSettings = {

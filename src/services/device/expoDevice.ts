@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { getCalendars, getLocales } from 'expo-localization';
 
-import { resolveLanguage } from '@/domain/language';
+import { resolveLanguage } from '@/domain/localization/language';
 
 import type { Device } from './device';
 

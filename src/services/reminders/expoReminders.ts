@@ -35,7 +35,7 @@ async function saveAndroidChannel(name: string): Promise<void> {
 }
 
 /** iOS takes wall-clock components with no time zone. Android rejects that trigger type. */
-function buildTrigger({ date, time, epochMs }: ReminderOccurrence): NotificationTriggerInput {
+function createTrigger({ date, time, epochMs }: ReminderOccurrence): NotificationTriggerInput {
   if (Platform.OS === 'android') {
     return { type: SchedulableTriggerInputTypes.DATE, date: epochMs, channelId: CHANNEL_ID };
   }
@@ -69,7 +69,7 @@ export function createExpoReminders(): Reminders {
         await scheduleNotificationAsync({
           identifier: getNotificationId(occurrence.date),
           content: { title, body, sound: true },
-          trigger: buildTrigger(occurrence),
+          trigger: createTrigger(occurrence),
         });
       }
     },

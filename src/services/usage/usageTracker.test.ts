@@ -1,6 +1,6 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { createUsageTracker, MAX_QUEUED_EVENT_COUNT } from './usageTracker';
 
@@ -10,7 +10,7 @@ function setUpTracker() {
 }
 
 describe('createUsageTracker', () => {
-  it('sends events in order', async () => {
+  test('sends events in order', async () => {
     const { send, tracker } = setUpTracker();
 
     tracker.track('practiceStarted');
@@ -20,7 +20,7 @@ describe('createUsageTracker', () => {
     expect(send.mock.calls).toEqual([['practiceStarted'], ['practiceCompleted']]);
   });
 
-  it('drops a rejected event and sends the next', async () => {
+  test('drops a rejected event and sends the next', async () => {
     const { send, tracker } = setUpTracker();
     send.mockRejectedValueOnce(new Error('Offline'));
 
@@ -31,7 +31,7 @@ describe('createUsageTracker', () => {
     expect(send.mock.calls).toEqual([['routineSaved'], ['seasonJoined']]);
   });
 
-  it('drops events only while the queue is full', async () => {
+  test('drops events only while the queue is full', async () => {
     const { send, tracker } = setUpTracker();
     for (let index = 0; index < MAX_QUEUED_EVENT_COUNT; index += 1) tracker.track('routineSaved');
 

@@ -2,7 +2,7 @@ import { getLocales } from 'expo-localization';
 import { getAvailableVoicesAsync, speak, type SpeechOptions, stop } from 'expo-speech';
 import { Platform } from 'react-native';
 
-import type { Language } from '@/domain/language';
+import type { Language } from '@/domain/localization/language';
 
 import { configureAudioMode } from '../audioMode';
 import type { Voice } from './voice';
@@ -12,7 +12,7 @@ export const VOICE_LIST_TIMEOUT_MS = 5000;
 
 const SPEECH_RATE = 0.9;
 
-function buildVoiceOptions(voice: InstalledVoice, language: Language): SpeechOptions {
+function createVoiceOptions(voice: InstalledVoice, language: Language): SpeechOptions {
   // iOS lists novelty voices too. Given only a tag, it uses the system's voice for that tag.
   if (Platform.OS === 'ios') return { language: voice.language };
   // Android parses a whole tag such as `pt-BR` as the language code.
@@ -28,7 +28,7 @@ export function createExpoVoice(): Voice {
     const [voices] = await Promise.all([getAvailableVoicesAsync(), configureAudioMode()]);
     const deviceLanguageTags = getLocales().map((locale) => locale.languageTag);
     const voice = selectOfflineVoice(voices, language, deviceLanguageTags);
-    optionsByLanguage[language] = voice && buildVoiceOptions(voice, language);
+    optionsByLanguage[language] = voice && createVoiceOptions(voice, language);
     return voice !== undefined;
   }
 

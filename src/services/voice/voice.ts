@@ -1,4 +1,4 @@
-import type { Language } from '@/domain/language';
+import type { Language } from '@/domain/localization/language';
 
 /** No method throws or rejects: without a usable voice, `speak` does nothing. */
 export type Voice = {

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { selectOfflineVoice } from './voiceSelection';
 
@@ -7,13 +7,13 @@ function createVoices(...languageTags: string[]) {
 }
 
 describe('selectOfflineVoice', () => {
-  it("prefers the device's accent", () => {
+  test("prefers the device's accent", () => {
     const voices = createVoices('en-AU', 'en-US', 'en-GB');
 
     expect(selectOfflineVoice(voices, 'en', ['cy-GB', 'en-GB'])?.language).toBe('en-GB');
   });
 
-  it.each([
+  test.each([
     ['pt', 'pt-BR'],
     ['zh', 'zh-CN'],
   ] as const)('speaks %s as %s on a device set to another language', (language, expectedTag) => {
@@ -22,21 +22,21 @@ describe('selectOfflineVoice', () => {
     expect(selectOfflineVoice(voices, language, ['en-US'])?.language).toBe(expectedTag);
   });
 
-  it('falls back to any accent of the language', () => {
+  test('falls back to any accent of the language', () => {
     expect(selectOfflineVoice(createVoices('en-US', 'fr-CA'), 'fr', [])?.language).toBe('fr-CA');
   });
 
-  it("never selects another language's voice", () => {
+  test("never selects another language's voice", () => {
     expect(selectOfflineVoice(createVoices('en-US', 'kok-IN'), 'ko', ['en-US'])).toBeUndefined();
   });
 
-  it('prefers a voice whose identifier marks it as local', () => {
+  test('prefers a voice whose identifier marks it as local', () => {
     const localVoice = { identifier: 'de-de-x-dea-local', language: 'de-DE' };
 
     expect(selectOfflineVoice([...createVoices('de-DE'), localVoice], 'de', [])).toBe(localVoice);
   });
 
-  it.each([
+  test.each([
     { identifier: 'de-de-x-dea-network', language: 'de-DE' },
     { identifier: 'Google Deutsch', language: 'de-DE', localService: false },
   ])('never selects the online voice $identifier', (voice) => {

@@ -1,4 +1,4 @@
-import { findLanguage, type Language } from '@/domain/language';
+import { findLanguage, type Language } from '@/domain/localization/language';
 
 export type InstalledVoice = {
   identifier: string;

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { type Language, LANGUAGES } from '@/domain/language';
+import { type Language, LANGUAGES } from '@/domain/localization/language';
 
 import { findAxeViolations } from './findAxeViolations';
 import { findLayoutFaults } from './findLayoutFaults';

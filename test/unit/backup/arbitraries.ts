@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { LANGUAGES } from '@/domain/language';
+import { LANGUAGES } from '@/domain/localization/language';
 import { NUTRIENT_RANGES } from '@/domain/records/customFood';
 import type { NumberRange } from '@/domain/records/fields';
 import { GOAL_RANGES } from '@/domain/records/goals';

@@ -1,9 +1,9 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { exportBackup, selectLastExportedAt } from '@/state/backup/exportBackup';
 import { addMealEntries } from '@/state/mealEntries';
 
-import { createFullBackup, exportData, exportJson, omitMetadata } from './backupHelpers';
+import { createFullBackup, exportData, exportJson, omitMetadata } from './backupHarness';
 import { getStorageKey } from '../../stand-ins/createStoredValues';
 import { launchStore, relaunchStore } from '../../stand-ins/launchStore';
 import { buildMealEntries, buildMealEntry } from '../../stand-ins/records';
@@ -12,7 +12,7 @@ const OLD_DATE = '2026-03-05';
 const OLD_PAGE_KEY = getStorageKey('mealEntries/2026-03');
 
 describe('exportBackup', () => {
-  it('names the file after the local date', async () => {
+  test('names the file after the local date', async () => {
     const store = await launchStore();
     store.services.clock.setTimeZone('Pacific/Kiritimati');
 
@@ -23,7 +23,7 @@ describe('exportBackup', () => {
     ]);
   });
 
-  it('writes exactly the documented top-level fields', async () => {
+  test('writes exactly the documented top-level fields', async () => {
     const backup = JSON.parse(await exportJson(await launchStore()));
 
     expect(Object.keys(backup)).toEqual([
@@ -43,13 +43,13 @@ describe('exportBackup', () => {
     ]);
   });
 
-  it('includes the documents that are not loaded', async () => {
+  test('includes the documents that are not loaded', async () => {
     const backup = createFullBackup(1, 100);
 
     expect(await exportData(await launchStore(backup))).toEqual(omitMetadata(backup));
   });
 
-  it('includes an entry added to an unloaded page immediately before', async () => {
+  test('includes an entry added to an unloaded page immediately before', async () => {
     const store = await launchStore({ mealEntries: buildMealEntries(3, OLD_DATE) });
 
     store.dispatch(addMealEntries([buildMealEntry({ date: OLD_DATE })]));
@@ -57,7 +57,7 @@ describe('exportBackup', () => {
     expect((await exportData(store)).mealEntries).toHaveLength(4);
   });
 
-  it('includes an entry whose write failed', async () => {
+  test('includes an entry whose write failed', async () => {
     const store = await launchStore();
     store.storage.failWhen(({ method }) => method === 'set');
 
@@ -66,7 +66,7 @@ describe('exportBackup', () => {
     expect((await exportData(store)).mealEntries).toEqual(entries);
   });
 
-  it('reports an unreadable page instead of sharing', async () => {
+  test('reports an unreadable page instead of sharing', async () => {
     const store = await launchStore({ mealEntries: buildMealEntries(100, OLD_DATE) });
     store.storage.failWhen(({ key }) => key === OLD_PAGE_KEY);
 
@@ -76,14 +76,14 @@ describe('exportBackup', () => {
     expect(store.services.files.sharedFiles).toEqual([]);
   });
 
-  it('reports a damaged page', async () => {
+  test('reports a damaged page', async () => {
     const store = await launchStore();
     await store.storage.set(OLD_PAGE_KEY, '[{"id');
 
     expect(await store.dispatch(exportBackup())).toMatchObject({ status: 'incomplete' });
   });
 
-  it('fails when the keys cannot be listed', async () => {
+  test('fails when the keys cannot be listed', async () => {
     const store = await launchStore();
     store.storage.failWhen(({ method }) => method === 'listKeys');
 
@@ -92,7 +92,7 @@ describe('exportBackup', () => {
     });
   });
 
-  it('stores the time of the export', async () => {
+  test('stores the time of the export', async () => {
     const store = await launchStore();
 
     await store.dispatch(exportBackup());
@@ -101,7 +101,7 @@ describe('exportBackup', () => {
     expect(selectLastExportedAt(getState())).toBe('2027-01-08T10:00:00.000Z');
   });
 
-  it('stores no export time when the share sheet fails', async () => {
+  test('stores no export time when the share sheet fails', async () => {
     const store = await launchStore();
     store.services.files.shareJsonFile = () => Promise.reject(new Error('Disk full.'));
 

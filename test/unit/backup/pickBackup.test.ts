@@ -1,10 +1,10 @@
 import { Buffer } from 'node:buffer';
 
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { pickBackup } from '@/state/backup/pickBackup';
 
-import { createFullBackup, pickContent } from './backupHelpers';
+import { createFullBackup, pickContent } from './backupHarness';
 import { createPickedFile } from '../../stand-ins/createTestServices';
 import { launchStore } from '../../stand-ins/launchStore';
 import {
@@ -31,7 +31,7 @@ function validateWithFields(fields: object) {
 }
 
 describe('a valid file', () => {
-  it('is summarized by its date and record counts', async () => {
+  test('is summarized by its date and record counts', async () => {
     expect(await validateContent(json)).toMatchObject({
       summary: {
         exportedAt: '2027-01-08T09:00:00.000Z',
@@ -40,7 +40,7 @@ describe('a valid file', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['a byte order mark', `\uFEFF${json}`],
     ['indentation and CRLF', `${JSON.stringify(backup, null, '\t')}\n`.replaceAll('\n', '\r\n')],
     ['another key order', JSON.stringify(Object.fromEntries(Object.entries(backup).reverse()))],
@@ -50,7 +50,7 @@ describe('a valid file', () => {
     expect(await validateContent(content)).toHaveProperty('backup', backup);
   });
 
-  it('keeps a record that names an unknown food', async () => {
+  test('keeps a record that names an unknown food', async () => {
     const mealEntries = [buildMealEntry({ foodId: 'unknown-food' })];
 
     expect(await validateWithFields({ mealEntries })).toHaveProperty(
@@ -61,7 +61,7 @@ describe('a valid file', () => {
 });
 
 describe('an invalid file', () => {
-  it.each([
+  test.each([
     ['plain text', 'Shopping list', 'notJson'],
     ['an empty file', '', 'notJson'],
     ['a JPEG image', Uint8Array.of(0xff, 0xd8, 0xff, 0xe0), 'notJson'],
@@ -74,7 +74,7 @@ describe('an invalid file', () => {
     expect(await validateContent(content)).toEqual({ status: 'invalid', reason });
   });
 
-  it('is reported as truncated wherever it is cut', async () => {
+  test('is reported as truncated wherever it is cut', async () => {
     const store = await launchStore();
     const bytes = Buffer.from(json);
     const results = new Set();
@@ -86,7 +86,7 @@ describe('an invalid file', () => {
     expect([...results]).toEqual(['{"status":"invalid","reason":"truncated"}']);
   });
 
-  it.each([
+  test.each([
     ['mealEntries', [buildMealEntry({ date: '2027-02-30' })]],
     ['practiceLogs', [buildPracticeLog({ completedMoves: 6, totalMoves: 5 })]],
     ['weightEntries', [{ ...weightEntry, weightKg: 3000 }]],
@@ -101,7 +101,7 @@ describe('an invalid file', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['id', 'mealEntries', [buildMealEntry(), buildMealEntry({ date: '2026-05-01' })]],
     ['id', 'weightEntries', [weightEntry, { ...weightEntry, date: '2026-05-01' }]],
     ['date', 'weightEntries', [weightEntry, { ...weightEntry, id: 'other' }]],
@@ -113,7 +113,7 @@ describe('an invalid file', () => {
     });
   });
 
-  it('is refused when one page would be too large to read back', async () => {
+  test('is refused when one page would be too large to read back', async () => {
     expect(await validateWithFields({ mealEntries: buildMealEntries(20_000) })).toEqual({
       status: 'invalid',
       reason: 'tooManyRecords',
@@ -123,7 +123,7 @@ describe('an invalid file', () => {
 });
 
 describe('the picked file', () => {
-  it('is not read when it exceeds 50 MB', async () => {
+  test('is not read when it exceeds 50 MB', async () => {
     const store = await launchStore();
     const readBytes = vi.fn();
     store.services.files.fileToPick = {
@@ -136,7 +136,7 @@ describe('the picked file', () => {
     expect(readBytes).not.toHaveBeenCalled();
   });
 
-  it('is reported as unreadable when the read rejects', async () => {
+  test('is reported as unreadable when the read rejects', async () => {
     const store = await launchStore();
     const readBytes = () => Promise.reject(new Error('Permission denied.'));
     store.services.files.fileToPick = { ...createPickedFile(json), readBytes };
@@ -144,7 +144,7 @@ describe('the picked file', () => {
     expect(await store.dispatch(pickBackup())).toEqual({ status: 'invalid', reason: 'unreadable' });
   });
 
-  it('is disposed of after validation', async () => {
+  test('is disposed of after validation', async () => {
     const store = await launchStore();
     const file = createPickedFile('Shopping list');
     store.services.files.fileToPick = file;
@@ -154,7 +154,7 @@ describe('the picked file', () => {
     expect(file.isDisposed).toBe(true);
   });
 
-  it('is no error when the user cancels', async () => {
+  test('is no error when the user cancels', async () => {
     const store = await launchStore();
 
     expect(await store.dispatch(pickBackup())).toEqual({ status: 'canceled' });

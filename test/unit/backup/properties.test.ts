@@ -1,7 +1,7 @@
 import { Buffer } from 'node:buffer';
 
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { restoreBackup } from '@/state/backup/replaceData';
 import { loadDocuments } from '@/state/persistence/loadDocuments';
@@ -16,12 +16,12 @@ import {
   exportJson,
   pickContent,
   restoreContent,
-} from './backupHelpers';
+} from './backupHarness';
 import { launchStore, relaunchStore } from '../../stand-ins/launchStore';
 import { buildEnrollment } from '../../stand-ins/records';
 
 describe('whatever the app stores', () => {
-  it('is unchanged after an export and a restore on another phone', async () => {
+  test('is unchanged after an export and a restore on another phone', async () => {
     await fc.assert(
       fc.asyncProperty(
         fc.array(userActionArbitrary, { size: 'medium', maxLength: 40 }),
@@ -76,7 +76,7 @@ describe('a mutated backup', () => {
         json.slice(0, field.index) + value + json.slice(field.index + field[0].length),
     );
 
-  it.each([
+  test.each([
     ['bytes', byteMutation],
     ['values', valueMutation],
   ])('with changed %s is either refused or applied whole', async (_description, mutation) => {

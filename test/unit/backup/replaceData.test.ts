@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { EMPTY_BACKUP_DATA } from '@/domain/backup/backup';
 import { resetAllData, restoreBackup } from '@/state/backup/replaceData';
@@ -14,7 +14,7 @@ import {
   exportJson,
   omitMetadata,
   restoreContent,
-} from './backupHelpers';
+} from './backupHarness';
 import { createSampleBackup } from '../../../dev/sampleHistory';
 import { getStorageKey } from '../../stand-ins/createStoredValues';
 import { launchStore, relaunchStore } from '../../stand-ins/launchStore';
@@ -24,7 +24,7 @@ const oldBackup = createFullBackup(1, 50);
 const newBackup = createFullBackup(2);
 
 describe('restoreBackup', () => {
-  it('returns every record after an export, a reset and a restart', async () => {
+  test('returns every record after an export, a reset and a restart', async () => {
     const store = await launchStore(oldBackup);
     const lastEntry = store.dispatch(addStepEntry(500));
     const json = await exportJson(store);
@@ -38,7 +38,7 @@ describe('restoreBackup', () => {
     });
   });
 
-  it('restores ten years of heavy use whole', async () => {
+  test('restores ten years of heavy use whole', async () => {
     const backup = createSampleBackup({
       seed: 1,
       endDate: TODAY,
@@ -52,7 +52,7 @@ describe('restoreBackup', () => {
     expect(await exportData(await relaunchStore(store))).toEqual(omitMetadata(backup));
   });
 
-  it('shows the restored data without a restart', async () => {
+  test('shows the restored data without a restart', async () => {
     const store = await launchStore();
 
     await store.dispatch(restoreBackup(newBackup));
@@ -60,7 +60,7 @@ describe('restoreBackup', () => {
     expect(selectRoutines(store.getState())).toEqual(newBackup.routines);
   });
 
-  it('stores a change made after the restore', async () => {
+  test('stores a change made after the restore', async () => {
     const store = await launchStore(oldBackup);
     await store.dispatch(restoreBackup(newBackup));
 
@@ -70,7 +70,7 @@ describe('restoreBackup', () => {
     expect(stepEntries).toEqual([...newBackup.stepEntries, entry]);
   });
 
-  it('discards a change made to the old data during the restore', async () => {
+  test('discards a change made to the old data during the restore', async () => {
     const store = await launchStore(oldBackup);
 
     const restoring = store.dispatch(restoreBackup(newBackup));
@@ -80,7 +80,7 @@ describe('restoreBackup', () => {
     expect(await exportData(await relaunchStore(store))).toEqual(omitMetadata(newBackup));
   });
 
-  it('fails instead of writing a page that cannot be read back', async () => {
+  test('fails instead of writing a page that cannot be read back', async () => {
     const store = await launchStore(oldBackup);
 
     const result = await store.dispatch(
@@ -90,7 +90,7 @@ describe('restoreBackup', () => {
     expect(result).toEqual({ status: 'failed' });
   });
 
-  it('keeps the old data when the marker write rejects after taking effect', async () => {
+  test('keeps the old data when the marker write rejects after taking effect', async () => {
     const store = await launchStore(oldBackup);
     const { set } = store.storage;
     store.storage.set = async (key, value) => {
@@ -103,7 +103,7 @@ describe('restoreBackup', () => {
     expect(await exportData(await relaunchStore(store))).toEqual(omitMetadata(oldBackup));
   });
 
-  it('fails when storage silently truncates a value', async () => {
+  test('fails when storage silently truncates a value', async () => {
     const store = await launchStore(oldBackup);
     const { set } = store.storage;
     store.storage.set = (key, value) => set(key, value.slice(0, 500));
@@ -113,7 +113,7 @@ describe('restoreBackup', () => {
 });
 
 describe('resetAllData', () => {
-  it('returns to the first launch in the device language', async () => {
+  test('returns to the first launch in the device language', async () => {
     const store = await launchStore(oldBackup);
     store.services.device.regionalSettings.language = 'ja';
 
@@ -122,7 +122,7 @@ describe('resetAllData', () => {
     expect(selectProfile(store.getState())).toMatchObject({ onboardingDone: false, locale: 'ja' });
   });
 
-  it('deletes the cached copy of the last export', async () => {
+  test('deletes the cached copy of the last export', async () => {
     const store = await launchStore(oldBackup);
     await store.services.files.shareJsonFile('backup.json', '{}');
 
@@ -131,7 +131,7 @@ describe('resetAllData', () => {
     expect(store.services.files.sharedFiles).toEqual([]);
   });
 
-  it('removes every old key, including the snapshot and set-aside copies', async () => {
+  test('removes every old key, including the snapshot and set-aside copies', async () => {
     const store = await launchStore({ ...oldBackup, playerState: buildSnapshot() });
     await store.storage.set(getStorageKey('damaged/routines/1'), '[{"id');
 
@@ -140,7 +140,7 @@ describe('resetAllData', () => {
     expect(Object.keys(store.storage.getValues())).toEqual(['quiet-crane/v1/2/complete']);
   });
 
-  it('removes at the next launch the old keys that it could not remove', async () => {
+  test('removes at the next launch the old keys that it could not remove', async () => {
     const store = await launchStore(oldBackup);
     store.storage.failWhen(({ method }) => method === 'remove');
     await store.dispatch(resetAllData());
@@ -150,7 +150,7 @@ describe('resetAllData', () => {
     expect(Object.keys(storage.getValues())).toEqual(['quiet-crane/v1/2/complete']);
   });
 
-  it('discards unsaved and held changes', async () => {
+  test('discards unsaved and held changes', async () => {
     const store = await launchStore();
     store.storage.failWhen(({ key }) => key.startsWith(getStorageKey('mealEntries')));
     store.dispatch(addMealEntries([buildMealEntry(), buildMealEntry({ date: '2026-03-05' })]));

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { type Language, LANGUAGES } from '@/domain/language';
+import { type Language, LANGUAGES } from '@/domain/localization/language';
 
 import { PLURAL_SUFFIX_PATTERN, readTextByKey } from './translations';
 

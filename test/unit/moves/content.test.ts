@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { createInstance } from 'i18next';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { findMove, MOVES } from '@/data/moves/catalog';
 import { getCueKey } from '@/data/moves/move';
@@ -32,26 +32,26 @@ function swapSideWords(text: string) {
   return text.replace(/\b(left|right)\b/g, (word) => (word === 'left' ? 'right' : 'left'));
 }
 
-it('finds no move for an unknown id', () => {
+test('finds no move for an unknown id', () => {
   expect(findMove('constructor')).toBeUndefined();
 });
 
 describe.each(MOVES.map((move) => [move.id, move] as const))('%s', (id, move) => {
   const { timing } = move;
 
-  it('is listed once', () => {
+  test('is listed once', () => {
     expect(MOVES.filter((other) => other.id === id)).toHaveLength(1);
   });
 
-  it('has a still pose', () => {
+  test('has a still pose', () => {
     expect(move.stillPoseIndex).toBeGreaterThanOrEqual(0);
   });
 
-  it('has two to four cues', () => {
+  test('has two to four cues', () => {
     expect([2, 3, 4]).toContain(move.cueKeys.length);
   });
 
-  it('ties its breath either to every pose or to whole repetitions', () => {
+  test('ties its breath either to every pose or to whole repetitions', () => {
     const breaths = new Set(timing.poses.map((pose) => pose.breath));
 
     expect(breaths).toEqual(
@@ -59,7 +59,7 @@ describe.each(MOVES.map((move) => [move.id, move] as const))('%s', (id, move) =>
     );
   });
 
-  it.each([30, 45, 60, move.defaultSec])('fits %i s at most a fifth faster', (durationSec) => {
+  test.each([30, 45, 60, move.defaultSec])('fits %i s at most a fifth faster', (durationSec) => {
     const { durationScale } = fitRepetitions(timing, durationSec, 'normal');
 
     expect(durationScale).toBeGreaterThan(MIN_DURATION_SCALE - 1e-9);
@@ -68,17 +68,17 @@ describe.each(MOVES.map((move) => [move.id, move] as const))('%s', (id, move) =>
   describe.each(MOVE_VERSIONS)('%s version', (version) => {
     const { setupKey, cues } = move.versions[version];
 
-    it('has a setup short enough to speak during a rest', () => {
+    test('has a setup short enough to speak during a rest', () => {
       expect(countWords(t(setupKey)), t(setupKey)).toBeLessThanOrEqual(MAX_SETUP_WORD_COUNT);
     });
 
-    it('names the opposite side in each cue for the right side', () => {
+    test('names the opposite side in each cue for the right side', () => {
       const expected = cues.map((cue) => swapSideWords(t(cue.left).toLowerCase()));
 
       expect(cues.map((cue) => t(cue.right).toLowerCase())).toEqual(expected);
     });
 
-    it('leaves time to speak each cue before the next', () => {
+    test('leaves time to speak each cue before the next', () => {
       const loop = createLoopSchedule(timing, 'left');
       const nextLoopStartSec = loop.durationSec + (loop.cues[0]?.startSec ?? 0);
 

@@ -2,7 +2,7 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import vm from 'node:vm';
 
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { MOVES } from '@/data/moves/catalog';
 import { createLoopSchedule, createMoveSchedule } from '@/domain/movement/moveSchedule';
@@ -49,7 +49,7 @@ function copyToUiRuntime(value: any, context: vm.Context, name: string): any {
   return Object.freeze(Object.fromEntries(entries));
 }
 
-it('draws the same frames when compiled as a native worklet with only its closure', () => {
+test('draws the same frames when compiled as a native worklet with only its closure', () => {
   const context = vm.createContext();
   const compiled = loadNativeModule(path.resolve('src/figure/drawFrame.ts')).drawFrame;
   const drawFrameOnUiRuntime = copyToUiRuntime(compiled, context, 'drawFrame');

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { MOVES } from '@/data/moves/catalog';
 import type { Move } from '@/data/moves/move';
@@ -55,13 +55,13 @@ const standardTraces = MOVES.map((move) => ({
 
 describe.each(MOVES.map((move) => [move.id, move] as const))('%s', (id, move) => {
   describe.each(MOVE_VERSIONS)('%s version', (version) => {
-    it('stays within the limits of a human body and its surroundings', () => {
+    test('stays within the limits of a human body and its surroundings', () => {
       const samples = sampleMove(move, version);
 
       expect(MOTION_LIMITS.flatMap((limit) => findViolations(samples, limit))).toEqual([]);
     });
 
-    it('stays on the stage in every view', () => {
+    test('stays on the stage in every view', () => {
       const { choreography } = move.versions[version];
       const samples = sampleMove(move, version).filter((_, index) => index % 3 === 0);
 
@@ -87,7 +87,7 @@ describe.each(MOVES.map((move) => [move.id, move] as const))('%s', (id, move) =>
       expect(violations).toEqual([]);
     });
 
-    it.each(TEACHER_VIEWS)('draws finite, well-formed paths in the %s view', (view) => {
+    test.each(TEACHER_VIEWS)('draws finite, well-formed paths in the %s view', (view) => {
       const { motion, stage } = createAnimatedScene(
         move.versions[version].choreography,
         move.timing,
@@ -105,11 +105,11 @@ describe.each(MOVES.map((move) => [move.id, move] as const))('%s', (id, move) =>
     });
   });
 
-  it('has an easier version that looks different', () => {
+  test('has an easier version that looks different', () => {
     expect(isSameMotion(traceJoints(move, 'standard'), traceJoints(move, 'easier'))).toBe(false);
   });
 
-  it('has a motion that no other move has', () => {
+  test('has a motion that no other move has', () => {
     const joints = traceJoints(move, 'standard');
 
     const matches = standardTraces.filter((trace) => isSameMotion(trace.joints, joints));

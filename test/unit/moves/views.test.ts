@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { getMove, MOVES } from '@/data/moves/catalog';
 import { createLoopSchedule } from '@/domain/movement/moveSchedule';
@@ -10,7 +10,7 @@ import { createAnimatedScene } from '@/figure/scene';
 import { createCamera, project } from '@/figure/stage/camera';
 
 describe.each(['facing', 'behind'] as const)('in the %s view', (view) => {
-  it.each([
+  test.each([
     ['left', -1],
     ['right', 1],
   ] as const)('the %s reach is on that side of the screen', (side, expectedSign) => {
@@ -31,14 +31,14 @@ describe('hands held before the chest', () => {
     return drawFrame(motion, stage.camera, createLoopSchedule(timing, 'left'), 0);
   }
 
-  it('cover the trunk in the facing view', () => {
+  test('cover the trunk in the facing view', () => {
     expect(drawOpenAndClose('facing')).toMatchObject({
       backHands: '',
       frontHand: expect.stringMatching(/^M/),
     });
   });
 
-  it('are covered by the trunk from behind', () => {
+  test('are covered by the trunk from behind', () => {
     expect(drawOpenAndClose('behind')).toMatchObject({
       backHands: expect.stringMatching(/^M/),
       frontHand: '',
@@ -46,7 +46,7 @@ describe('hands held before the chest', () => {
   });
 });
 
-it('draws the hand trails under the trunk from behind', () => {
+test('draws the hand trails under the trunk from behind', () => {
   const { versions, timing } = getMove('cloud-hands');
   const { motion, stage } = createAnimatedScene(versions.standard.choreography, timing, 'behind');
 
@@ -55,7 +55,7 @@ it('draws the hand trails under the trunk from behind', () => {
   expect(frame).toMatchObject({ backTrails: expect.stringMatching(/^M/), frontTrails: '' });
 });
 
-it.each(TEACHER_VIEWS)(
+test.each(TEACHER_VIEWS)(
   'puts no counter between the viewer and the teacher in the %s view',
   (view) => {
     const obstructedMoves = MOVES.filter((move) =>

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { getMove } from '@/data/moves/catalog';
 import { getCaption } from '@/domain/player/captions';
@@ -10,7 +10,7 @@ const COUNT_WORDS = ['Three', 'Two', 'One'];
 const FIRST_MOVE_CUES = getMove('seated-open-close').cueKeys.map((key) => t(key));
 
 describe('speech', () => {
-  it('opens with when to stop, how to set up the equipment and the first position', async () => {
+  test('opens with when to stop, how to set up the equipment and the first position', async () => {
     const store = await launchStore();
     const player = await openPlayer(store, storeRoutine(store));
 
@@ -24,7 +24,7 @@ describe('speech', () => {
     ]);
   });
 
-  it('holds the safety instructions until a slow speech engine has started', async () => {
+  test('holds the safety instructions until a slow speech engine has started', async () => {
     const store = await launchStore();
     const { voice } = store.services;
     let finishPreparing = () => {};
@@ -40,7 +40,7 @@ describe('speech', () => {
     expect(utterances).toMatchObject([{ text: 'Stop if anything hurts.', startSec: 3 }]);
   });
 
-  it('names a move, talks through two repetitions, marks halfway and counts down', async () => {
+  test('names a move, talks through two repetitions, marks halfway and counts down', async () => {
     const { player, voice } = await startRoutine();
 
     player.advanceTime(45);
@@ -54,7 +54,7 @@ describe('speech', () => {
     ]);
   });
 
-  it('keeps cueing to the end of a move that faces the wall', async () => {
+  test('keeps cueing to the end of a move that faces the wall', async () => {
     const { store, player } = await startRoutine({ moveIds: ['wall-push-up'], workSec: 60 });
     player.advanceTime(45);
     const utterances = recordSpeech(store.services);
@@ -64,7 +64,7 @@ describe('speech', () => {
     expect(utterances.map(({ text }) => text)).toContain(t('movesWall.wallPushUp.cues.bend'));
   });
 
-  it('says the next move and its position once in a rest, even a lengthened one', async () => {
+  test('says the next move and its position once in a rest, even a lengthened one', async () => {
     const { store, player } = await startRoutine();
     player.advanceTime(45);
     const utterances = recordSpeech(store.services);
@@ -80,7 +80,7 @@ describe('speech', () => {
     ]);
   });
 
-  it('lets a 16-second name finish, drops halfway and counts on time', async () => {
+  test('lets a 16-second name finish, drops halfway and counts on time', async () => {
     const store = await launchStore();
     const utterances = recordSpeech(store.services, (text) =>
       text === 'Open and Close' ? 16 : 0.5,
@@ -97,7 +97,7 @@ describe('speech', () => {
     ]);
   });
 
-  it('speaks each count once when every tick is 40 ms late', async () => {
+  test('speaks each count once when every tick is 40 ms late', async () => {
     const { player, voice } = await startRoutine();
 
     player.playToEnd(140);
@@ -108,7 +108,7 @@ describe('speech', () => {
     );
   });
 
-  it('does not repeat a line after a pause', async () => {
+  test('does not repeat a line after a pause', async () => {
     const { player, voice } = await startRoutine();
 
     player.sendCommand('pause');
@@ -118,7 +118,7 @@ describe('speech', () => {
     expect(voice.spokenTexts).toEqual(['Open and Close']);
   });
 
-  it.each(['pause', 'skip', 'previous', 'exit'] as const)('stops on %s', async (command) => {
+  test.each(['pause', 'skip', 'previous', 'exit'] as const)('stops on %s', async (command) => {
     const store = await launchStore();
     recordSpeech(store.services, () => 2);
     const { player, voice } = await startRoutine({}, store);
@@ -128,7 +128,7 @@ describe('speech', () => {
     expect(voice.isSpeaking()).toBe(false);
   });
 
-  it('stops at once and stays silent when the voice is turned off', async () => {
+  test('stops at once and stays silent when the voice is turned off', async () => {
     const store = await launchStore();
     const utterances = recordSpeech(store.services, () => 2);
     const { player } = await startRoutine({}, store);
@@ -143,7 +143,7 @@ describe('speech', () => {
 describe('chimes', () => {
   const ONE_MOVE = { moveIds: ['seated-open-close'] };
 
-  it('play at 3-2-1 and at the end of a phase', async () => {
+  test('play at 3-2-1 and at the end of a phase', async () => {
     const { player, chimes } = await startRoutine();
 
     player.advanceTime(45);
@@ -151,7 +151,7 @@ describe('chimes', () => {
     expect(chimes.playedChimes).toEqual(['count', 'count', 'count', 'phaseEnd']);
   });
 
-  it('are prepared, which sets the audio mode, before the first word', async () => {
+  test('are prepared, which sets the audio mode, before the first word', async () => {
     const store = await launchStore();
 
     await openPlayer(store, storeRoutine(store));
@@ -160,7 +160,7 @@ describe('chimes', () => {
     expect(store.services.voice.spokenTexts).toEqual([]);
   });
 
-  it('stay silent when they are turned off', async () => {
+  test('stay silent when they are turned off', async () => {
     const store = await launchStore({ profile: { chimesOn: false } });
     const { player, chimes } = await startRoutine(ONE_MOVE, store);
 
@@ -169,7 +169,7 @@ describe('chimes', () => {
     expect(chimes.playedChimes).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['there is no voice', () => Promise.resolve(false)],
     ['the voice never becomes ready', () => new Promise<boolean>(() => {})],
   ])('keep time with the captions when %s', async (_, prepareVoice) => {

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { getCountdownSec } from '@/domain/player/timeline';
 import { resolvePlayerEntry } from '@/features/player/model/playerEntry';
@@ -10,7 +10,7 @@ import { launchStore, relaunchStore } from '../../stand-ins/launchStore';
 import { buildSnapshot } from '../../stand-ins/records';
 
 describe('the log', () => {
-  it('is not written on exit when every move so far was skipped', async () => {
+  test('is not written on exit when every move so far was skipped', async () => {
     const { store, player } = await startRoutine();
     player.sendCommand('skip');
     player.sendCommand('skip');
@@ -21,7 +21,7 @@ describe('the log', () => {
     expect(selectPlayerSnapshot(store.getState())).toBeNull();
   });
 
-  it('is completed when the end is reached with one completed move', async () => {
+  test('is completed when the end is reached with one completed move', async () => {
     const { store, player } = await startRoutine();
     player.advanceTime(60);
 
@@ -33,7 +33,7 @@ describe('the log', () => {
     ]);
   });
 
-  it('counts a repeated move once', async () => {
+  test('counts a repeated move once', async () => {
     const { store, player } = await startRoutine();
     player.advanceTime(45);
     player.sendCommand('previous');
@@ -46,7 +46,7 @@ describe('the log', () => {
     ]);
   });
 
-  it('is dated by the start of a practice that passes midnight', async () => {
+  test('is dated by the start of a practice that passes midnight', async () => {
     const store = await launchStore();
     store.services.clock.setTime('2027-01-08T23:55:00Z');
     const moveIds = Array.from({ length: 12 }, () => 'seated-settle');
@@ -57,7 +57,7 @@ describe('the log', () => {
     expect(listLogs(store)).toMatchObject([{ date: '2027-01-08', status: 'completed' }]);
   });
 
-  it('is accompanied by one usage event on completion', async () => {
+  test('is accompanied by one usage event on completion', async () => {
     const { player, usage } = await startRoutine();
 
     player.playToEnd();
@@ -68,7 +68,7 @@ describe('the log', () => {
 });
 
 describe('resuming after a kill', () => {
-  it('continues with the same step, seconds and mirror', async () => {
+  test('continues with the same step, seconds and mirror', async () => {
     const { store, player } = await startRoutine();
     player.sendCommand('toggleMirror');
     player.advanceTime(72.6);
@@ -79,7 +79,7 @@ describe('resuming after a kill', () => {
     expect(getCountdownSec(resumed.getTimeline())).toBe(33);
   });
 
-  it('plays a deleted routine to its end and logs it by name', async () => {
+  test('plays a deleted routine to its end and logs it by name', async () => {
     const { store, player } = await startRoutine({ id: 'routine' });
     player.advanceTime(50);
     store.dispatch(deleteRoutine('routine'));
@@ -94,7 +94,7 @@ describe('resuming after a kill', () => {
 describe('resolvePlayerEntry', () => {
   const source = { sourceType: 'session', sourceId: 'seated-1' };
 
-  it.each([source, { ...source, resumeSavedAt: '2027-01-08T09:59:00.000Z' }])(
+  test.each([source, { ...source, resumeSavedAt: '2027-01-08T09:59:00.000Z' }])(
     'asks before replacing an interrupted run, given %o',
     async (params) => {
       const { getState, services } = await launchStore({ playerState: buildSnapshot() });
@@ -103,7 +103,7 @@ describe('resolvePlayerEntry', () => {
     },
   );
 
-  it.each([{}, { ...source, sourceId: 'unknown' }, { ...source, sourceType: 'unknown' }])(
+  test.each([{}, { ...source, sourceId: 'unknown' }, { ...source, sourceType: 'unknown' }])(
     'finds nothing for %o',
     async (params) => {
       const { getState, services } = await launchStore();
@@ -112,14 +112,14 @@ describe('resolvePlayerEntry', () => {
     },
   );
 
-  it('finds nothing for a routine of only unknown moves', async () => {
+  test('finds nothing for a routine of only unknown moves', async () => {
     const store = await launchStore();
     const params = storeRoutine(store, { moveIds: ['unknown'] });
 
     expect(resolvePlayerEntry(params, store.getState(), store.services).kind).toBe('notFound');
   });
 
-  it('starts mirrored when that is the default', async () => {
+  test('starts mirrored when that is the default', async () => {
     const { getState, services } = await launchStore({ profile: { mirrorDefault: true } });
 
     expect(resolvePlayerEntry(source, getState(), services)).toMatchObject({

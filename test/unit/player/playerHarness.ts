@@ -1,4 +1,4 @@
-import { LANGUAGES } from '@/domain/language';
+import { LANGUAGES } from '@/domain/localization/language';
 import { isActive } from '@/domain/player/timeline';
 import type { PracticeSource } from '@/domain/records/practiceLog';
 import { createPlayerController } from '@/features/player/model/playerController';

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import type { PlayerCommand } from '@/domain/player/commands';
 import { isActive } from '@/domain/player/timeline';
@@ -89,14 +89,14 @@ function assertForAnyActions(
   );
 }
 
-it('writes one log that holds every completed move, or none without one', () =>
+test('writes one log that holds every completed move, or none without one', () =>
   assertForAnyActions(({ logs, completedCount }) => {
     expect(logs.map((log) => log.completedMoves)).toEqual(
       completedCount > 0 ? [completedCount] : [],
     );
   }));
 
-it('logs the time played, never time away, and loses under a second to each kill', () =>
+test('logs the time played, never time away, and loses under a second to each kill', () =>
   assertForAnyActions(({ logs, playedSec, killCount }) => {
     fc.pre(logs.length > 0);
     expect(logs[0]?.durationSec).toBeLessThanOrEqual(Math.round(playedSec));

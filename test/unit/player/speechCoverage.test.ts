@@ -1,9 +1,9 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { MOVES } from '@/data/moves/catalog';
 import { PROGRAMS } from '@/data/sessions/programs';
 import { getSession } from '@/data/sessions/sessions';
-import type { Language } from '@/domain/language';
+import type { Language } from '@/domain/localization/language';
 import { MOVE_VERSIONS } from '@/domain/movement/moveTiming';
 import { createTimeline, startPhase } from '@/domain/player/timeline';
 import type { PlayerRun } from '@/domain/records/playerState';
@@ -59,7 +59,7 @@ describe.each(translatedLanguages)('at a realistic speaking rate in %s', (locale
     return utterances.filter(({ isInterrupted }) => !isInterrupted).map(({ text }) => text);
   }
 
-  it('every cue of every move is heard, in both versions, at both paces and every length', async () => {
+  test('every cue of every move is heard, in both versions, at both paces and every length', async () => {
     const unheardCues = [];
     for (const { move, version } of variants) {
       for (const sec of new Set([move.defaultSec, ...WORK_SEC_OPTIONS])) {
@@ -81,7 +81,7 @@ describe.each(translatedLanguages)('at a realistic speaking rate in %s', (locale
     expect(unheardCues).toEqual([]);
   });
 
-  it('the position of every move is heard in the shortest rest', async () => {
+  test('the position of every move is heard in the shortest rest', async () => {
     const unheardKeys = new Set();
     for (const { move, version } of variants) {
       const step = { moveId: move.id, sec: move.defaultSec, version };
@@ -93,7 +93,7 @@ describe.each(translatedLanguages)('at a realistic speaking rate in %s', (locale
     expect([...unheardKeys]).toEqual([]);
   });
 
-  it('the safety instructions of every session are heard in its lead-in', async () => {
+  test('the safety instructions of every session are heard in its lead-in', async () => {
     for (const sessionId of PROGRAMS.flatMap((program) => program.sessionIds)) {
       for (const version of MOVE_VERSIONS) {
         const steps = getSession(sessionId).steps.map((step) => ({ ...step, version }));

@@ -1,7 +1,7 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { MOVES } from '@/data/moves/catalog';
-import type { TranslationKey } from '@/domain/translationKey';
+import type { TranslationKey } from '@/domain/localization/translationKey';
 import { estimateHeight, MIN_FONT_SIZE } from '@/features/player/model/fitFontSize';
 import { getPlayerLayout } from '@/features/player/model/playerLayout';
 
@@ -19,7 +19,7 @@ describe.each(translatedLanguages)('on a 320x568 screen in %s', (language) => {
     return keys.filter((key) => estimateHeight(t(key), width, MIN_FONT_SIZE) > height);
   }
 
-  it('every cue and position fits the caption', () => {
+  test('every cue and position fits the caption', () => {
     const keys = MOVES.flatMap((move) => Object.values(move.versions)).flatMap((variant) => [
       variant.setupKey,
       ...variant.cues.flatMap(({ left, right }) => [left, right]),
@@ -28,7 +28,7 @@ describe.each(translatedLanguages)('on a 320x568 screen in %s', (language) => {
     expect(listOverflowingKeys([...new Set(keys)], panelWidth, captionHeight)).toEqual([]);
   });
 
-  it('every name fits beside the ring of a rest', () => {
+  test('every name fits beside the ring of a rest', () => {
     const keys = MOVES.map((move) => move.nameKey);
     const width = panelWidth - restRingSize - gap;
 

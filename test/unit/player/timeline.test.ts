@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { PROGRAMS } from '@/data/sessions/programs';
 import { getSession } from '@/data/sessions/sessions';
@@ -8,7 +8,7 @@ import { listLogs, openPlayer, startRoutine, storeRoutine } from './playerHarnes
 import { launchStore } from '../../stand-ins/launchStore';
 
 describe('duration', () => {
-  it.each(PROGRAMS.flatMap((program) => program.sessionIds))(
+  test.each(PROGRAMS.flatMap((program) => program.sessionIds))(
     '%s lasts and logs its steps plus the rests between them',
     async (sourceId) => {
       const { steps, restSec } = getSession(sourceId);
@@ -28,7 +28,7 @@ describe('duration', () => {
     },
   );
 
-  it('ends within one tick of the total when every tick is 40 ms late', async () => {
+  test('ends within one tick of the total when every tick is 40 ms late', async () => {
     const { player, clock } = await startRoutine();
 
     player.playToEnd(140);
@@ -37,7 +37,7 @@ describe('duration', () => {
     expect(clock.getMonotonicMs()).toBeLessThan(165_140);
   });
 
-  it.each([0, 10, 50, 164])(
+  test.each([0, 10, 50, 164])(
     'has the rest of the total left after %i seconds',
     async (elapsedSec) => {
       const { player } = await startRoutine();
@@ -48,7 +48,7 @@ describe('duration', () => {
     },
   );
 
-  it('leaves the lead-in out of the time left', async () => {
+  test('leaves the lead-in out of the time left', async () => {
     const store = await launchStore();
     const player = await openPlayer(store, storeRoutine(store));
 
@@ -57,7 +57,7 @@ describe('duration', () => {
     expect(getTotalRemainingSec(player.getRun())).toBe(165);
   });
 
-  it('plays an edited routine with its new timer', async () => {
+  test('plays an edited routine with its new timer', async () => {
     const { store, player } = await startRoutine({ id: 'routine', workSec: 60 });
     player.playToEnd();
     await store.waitForWrites();
@@ -70,7 +70,7 @@ describe('duration', () => {
 });
 
 describe('interruptions', () => {
-  it('does not count paused time', async () => {
+  test('does not count paused time', async () => {
     const { player, clock } = await startRoutine();
     player.advanceTime(10);
 
@@ -82,7 +82,7 @@ describe('interruptions', () => {
     expect(player.getRun()).toMatchObject({ remainingSec: 34, practicedSec: 11 });
   });
 
-  it('pauses at the last tick when the app was suspended without an event', async () => {
+  test('pauses at the last tick when the app was suspended without an event', async () => {
     const { player, clock } = await startRoutine();
     player.advanceTime(10);
 
@@ -94,7 +94,7 @@ describe('interruptions', () => {
 });
 
 describe('commands', () => {
-  it('reaches move 3 at full time after Pause, Previous, Skip, Skip and Play', async () => {
+  test('reaches move 3 at full time after Pause, Previous, Skip, Skip and Play', async () => {
     const { player } = await startRoutine();
     player.advanceTime(10);
 
@@ -105,7 +105,7 @@ describe('commands', () => {
     expect(player.getRun()).toMatchObject({ stepIndex: 2, phase: 'work', remainingSec: 45 });
   });
 
-  it.each([
+  test.each([
     ['skip', 1],
     ['endRest', 1],
     ['previous', 0],
@@ -118,7 +118,7 @@ describe('commands', () => {
     expect(player.getRun()).toMatchObject({ stepIndex, phase: 'work', remainingSec: 45 });
   });
 
-  it('lengthens a rest by 15 seconds', async () => {
+  test('lengthens a rest by 15 seconds', async () => {
     const { player } = await startRoutine();
     player.advanceTime(50);
 
@@ -127,7 +127,7 @@ describe('commands', () => {
     expect(player.getRun()).toMatchObject({ phase: 'rest', remainingSec: 25 });
   });
 
-  it.each(['endRest', 'extendRest'] as const)(
+  test.each(['endRest', 'extendRest'] as const)(
     'ignores %s once the rest has ended',
     async (command) => {
       const { player } = await startRoutine();
@@ -138,7 +138,7 @@ describe('commands', () => {
     },
   );
 
-  it('changes the version of every step of the current move', async () => {
+  test('changes the version of every step of the current move', async () => {
     const { player } = await startRoutine({
       moveIds: ['seated-settle', 'seated-row-boat', 'seated-settle'],
     });

@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { selectReminderSettings } from '@/state/reminderSettings';
 import { enableReminder } from '@/state/reminders/enableReminder';
@@ -18,7 +18,7 @@ describe('a denied permission', () => {
     return app;
   }
 
-  it('is not reported while the user has not asked for a reminder', async () => {
+  test('is not reported while the user has not asked for a reminder', async () => {
     const app = await launchWithoutPermission();
 
     await app.enterForeground();
@@ -26,7 +26,7 @@ describe('a denied permission', () => {
     expect(selectReminderProblem(app.getState())).toBeNull();
   });
 
-  it('leaves the reminder disabled', async () => {
+  test('leaves the reminder disabled', async () => {
     const app = await launchWithoutPermission();
 
     await app.dispatch(enableReminder());
@@ -34,7 +34,7 @@ describe('a denied permission', () => {
     expect(selectReminderSettings(app.getState()).enabled).toBe(false);
   });
 
-  it("stays reported when Android's prompt also causes a return to the foreground", async () => {
+  test("stays reported when Android's prompt also causes a return to the foreground", async () => {
     const app = await launchWithoutPermission();
     vi.spyOn(app.reminders, 'replaceSchedule').mockImplementation(
       () => new Promise((resolve) => setTimeout(resolve, 100)),
@@ -47,7 +47,7 @@ describe('a denied permission', () => {
     expect(selectReminderProblem(app.getState())).toBe('permissionDenied');
   });
 
-  it('is no longer reported after it is granted in system settings', async () => {
+  test('is no longer reported after it is granted in system settings', async () => {
     const app = await launchWithoutPermission();
     await app.dispatch(enableReminder());
     await flushEffects();
@@ -67,13 +67,13 @@ describe('a revoked permission', () => {
     return app;
   }
 
-  it('is reported', async () => {
+  test('is reported', async () => {
     const app = await launchAndRevokePermission();
 
     expect(selectReminderProblem(app.getState())).toBe('permissionDenied');
   });
 
-  it('suspends the reminders until it is granted again', async () => {
+  test('suspends the reminders until it is granted again', async () => {
     const app = await launchAndRevokePermission();
     expect(app.listNextReminders(1)).toEqual([]);
 
@@ -84,7 +84,7 @@ describe('a revoked permission', () => {
   });
 });
 
-it('reports a scheduling failure until a later run succeeds', async () => {
+test('reports a scheduling failure until a later run succeeds', async () => {
   const app = await launchWithReminders();
   vi.spyOn(app.reminders, 'replaceSchedule').mockRejectedValueOnce(new Error('Injected failure.'));
 

@@ -1,5 +1,5 @@
 import i18next from 'i18next';
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { DEFAULT_REMINDER_SETTINGS } from '@/domain/records/reminderSettings';
 import { resetAllData, restoreBackup } from '@/state/backup/replaceData';
@@ -13,7 +13,7 @@ import { refreshToday } from '@/state/today';
 import { createReminderStorage, flushEffects, launchWithReminders } from './launchWithReminders';
 import { getStorageKey } from '../../stand-ins/createStoredValues';
 import { buildSnapshot } from '../../stand-ins/records';
-import { createFullBackup } from '../backup/backupHelpers';
+import { createFullBackup } from '../backup/backupHarness';
 
 beforeEach(() => {
   vi.useFakeTimers();
@@ -21,13 +21,13 @@ beforeEach(() => {
 });
 
 describe('a launch', () => {
-  it('makes no scheduling call during start-up', async () => {
+  test('makes no scheduling call during start-up', async () => {
     const app = await launchWithReminders({ elapsedMs: 0 });
 
     expect(app.reminders.scheduledText).toBeNull();
   });
 
-  it('issues an unchanged schedule again', async () => {
+  test('issues an unchanged schedule again', async () => {
     const { storage } = await launchWithReminders();
 
     const app = await launchWithReminders({ storage });
@@ -43,13 +43,13 @@ describe('unreadable reminder settings', () => {
     return launchWithReminders({ storage });
   }
 
-  it('leave the pending reminders untouched', async () => {
+  test('leave the pending reminders untouched', async () => {
     const app = await launchWithUnreadableSettings();
 
     expect(app.reminders.scheduledText).toBeNull();
   });
 
-  it('are applied once a retry reads them', async () => {
+  test('are applied once a retry reads them', async () => {
     const app = await launchWithUnreadableSettings();
 
     app.storage.stopFailing();
@@ -61,7 +61,7 @@ describe('unreadable reminder settings', () => {
 });
 
 describe('a practice', () => {
-  it("that is completed cancels only today's reminder", async () => {
+  test("that is completed cancels only today's reminder", async () => {
     const app = await launchWithReminders();
 
     await app.dispatch(endPractice(buildSnapshot(), 'completed'));
@@ -74,7 +74,7 @@ describe('a practice', () => {
     ]);
   });
 
-  it("that is completed dismisses today's delivered reminder", async () => {
+  test("that is completed dismisses today's delivered reminder", async () => {
     const app = await launchWithReminders();
 
     app.clock.setTime('2027-01-08T10:00Z');
@@ -84,7 +84,7 @@ describe('a practice', () => {
     expect(app.reminders.dismissedDates).toEqual(['2027-01-08']);
   });
 
-  it("that is partial keeps today's reminder", async () => {
+  test("that is partial keeps today's reminder", async () => {
     const app = await launchWithReminders();
 
     await app.dispatch(endPractice(buildSnapshot(), 'partial'));
@@ -93,7 +93,7 @@ describe('a practice', () => {
     expect(app.listNextReminders(1)).toEqual(['2027-01-08T09:00Z']);
   });
 
-  it("that crosses midnight keeps the new day's reminder", async () => {
+  test("that crosses midnight keeps the new day's reminder", async () => {
     const app = await launchWithReminders({ now: '2027-01-08T23:55Z' });
 
     app.clock.setTime('2027-01-09T00:07Z');
@@ -111,7 +111,7 @@ describe('a change of time zone', () => {
     return launchWithReminders({ storage, now: '2027-01-07T12:00Z', timeZone: 'America/New_York' });
   }
 
-  it('is applied on the return to the foreground', async () => {
+  test('is applied on the return to the foreground', async () => {
     const app = await launchInNewYork();
 
     app.clock.setTimeZone('Europe/Berlin');
@@ -120,7 +120,7 @@ describe('a change of time zone', () => {
     expect(app.listNextReminders(1)).toEqual(['2027-01-07T17:00Z']);
   });
 
-  it('is applied while the app stays open', async () => {
+  test('is applied while the app stays open', async () => {
     const app = await launchInNewYork();
 
     app.clock.setTimeZone('Europe/Berlin');
@@ -132,7 +132,7 @@ describe('a change of time zone', () => {
 });
 
 describe('a change of the settings', () => {
-  it("moves today's pending reminder to a later time", async () => {
+  test("moves today's pending reminder to a later time", async () => {
     const app = await launchWithReminders();
 
     app.dispatch(updateReminderSettings({ time: '18:00' }));
@@ -141,7 +141,7 @@ describe('a change of the settings', () => {
     expect(app.listNextReminders(1)).toEqual(['2027-01-08T18:00Z']);
   });
 
-  it('does not repeat a reminder that was delivered before this launch', async () => {
+  test('does not repeat a reminder that was delivered before this launch', async () => {
     const { storage } = await launchWithReminders();
     const app = await launchWithReminders({ storage, now: '2027-01-10T10:00Z' });
 
@@ -151,7 +151,7 @@ describe('a change of the settings', () => {
     expect(app.listNextReminders(1)).toEqual(['2027-01-11T18:00Z']);
   });
 
-  it('cancels every reminder when it disables them', async () => {
+  test('cancels every reminder when it disables them', async () => {
     const app = await launchWithReminders();
 
     app.dispatch(updateReminderSettings({ enabled: false }));
@@ -160,7 +160,7 @@ describe('a change of the settings', () => {
     expect(app.reminders.scheduledOccurrences).toEqual([]);
   });
 
-  it('rewrites the notification in a new language', async () => {
+  test('rewrites the notification in a new language', async () => {
     const app = await launchWithReminders();
     i18next.addResource('de', 'translation', 'reminders.notification.title', 'Ein ruhiger Moment');
 
@@ -170,7 +170,7 @@ describe('a change of the settings', () => {
     expect(app.reminders.scheduledText?.title).toBe('Ein ruhiger Moment');
   });
 
-  it('does not reschedule when it is unrelated to reminders', async () => {
+  test('does not reschedule when it is unrelated to reminders', async () => {
     const app = await launchWithReminders();
     const replaceSchedule = vi.spyOn(app.reminders, 'replaceSchedule');
 
@@ -183,7 +183,7 @@ describe('a change of the settings', () => {
 });
 
 describe('replacing the data', () => {
-  it('by a restore schedules the time in the backup', async () => {
+  test('by a restore schedules the time in the backup', async () => {
     const app = await launchWithReminders();
     const reminder = { ...DEFAULT_REMINDER_SETTINGS, enabled: true, time: '17:30' };
 
@@ -193,7 +193,7 @@ describe('replacing the data', () => {
     expect(app.listNextReminders(1)).toEqual(['2027-01-08T17:30Z']);
   });
 
-  it('by a reset cancels every reminder', async () => {
+  test('by a reset cancels every reminder', async () => {
     const app = await launchWithReminders();
 
     await app.dispatch(resetAllData());
@@ -203,7 +203,7 @@ describe('replacing the data', () => {
   });
 });
 
-it('merges the changes made during a slow run into one run that follows it', async () => {
+test('merges the changes made during a slow run into one run that follows it', async () => {
   const app = await launchWithReminders();
   const events: string[] = [];
   vi.spyOn(app.reminders, 'replaceSchedule').mockImplementation(async ([occurrence]) => {

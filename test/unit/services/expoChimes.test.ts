@@ -2,7 +2,7 @@ import path from 'node:path';
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { createExpoChimes } from '@/services/chimes/expoChimes';
 
@@ -19,7 +19,7 @@ beforeEach(() => {
 });
 
 describe('createExpoChimes', () => {
-  it('mixes with other audio and ignores the silent switch', async () => {
+  test('mixes with other audio and ignores the silent switch', async () => {
     await createExpoChimes().prepare();
 
     expect(setAudioModeAsync).toHaveBeenCalledWith({
@@ -29,7 +29,7 @@ describe('createExpoChimes', () => {
     });
   });
 
-  it('stays silent until the audio mode is set', async () => {
+  test('stays silent until the audio mode is set', async () => {
     vi.mocked(setAudioModeAsync).mockReturnValue(new Promise(() => {}));
 
     createExpoChimes().play('count');
@@ -38,7 +38,7 @@ describe('createExpoChimes', () => {
     expect(playFile).not.toHaveBeenCalled();
   });
 
-  it('still plays when the audio mode is rejected', async () => {
+  test('still plays when the audio mode is rejected', async () => {
     vi.mocked(setAudioModeAsync).mockRejectedValue(new Error('Audio session unavailable'));
 
     createExpoChimes().play('count');
@@ -47,7 +47,7 @@ describe('createExpoChimes', () => {
     expect(playFile).toHaveBeenCalledOnce();
   });
 
-  it('creates each player once', async () => {
+  test('creates each player once', async () => {
     const chimes = createExpoChimes();
 
     await Promise.all([chimes.prepare(), chimes.prepare()]);
@@ -55,14 +55,14 @@ describe('createExpoChimes', () => {
     expect(createAudioPlayer).toHaveBeenCalledTimes(3);
   });
 
-  it('keeps the audio session active after a chime', async () => {
+  test('keeps the audio session active after a chime', async () => {
     await createExpoChimes().prepare();
 
     const playerOptions = vi.mocked(createAudioPlayer).mock.calls.map(([, options]) => options);
     expect(playerOptions).toEqual(Array(3).fill({ keepAudioSessionActive: true }));
   });
 
-  it.each([
+  test.each([
     ['count', 'count.wav'],
     ['phaseEnd', 'phase-end.wav'],
     ['sessionEnd', 'session-end.wav'],
@@ -75,7 +75,7 @@ describe('createExpoChimes', () => {
     expect(playFile).toHaveBeenCalledExactlyOnceWith(expectedFileName);
   });
 
-  it('skips a chime that fails and plays the next', async () => {
+  test('skips a chime that fails and plays the next', async () => {
     seekTo.mockRejectedValueOnce(new Error('Seek failed'));
     const chimes = createExpoChimes();
 
@@ -86,7 +86,7 @@ describe('createExpoChimes', () => {
     expect(playFile).toHaveBeenCalledExactlyOnceWith('phase-end.wav');
   });
 
-  it('does not reject when a sound cannot be loaded', async () => {
+  test('does not reject when a sound cannot be loaded', async () => {
     vi.mocked(createAudioPlayer).mockImplementation(() => {
       throw new Error('Decoder unavailable');
     });

@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { getCurrentDate } from '@/services/clock/clock';
 import { createExpoClock } from '@/services/clock/expoClock';
@@ -16,7 +16,7 @@ beforeEach(() => {
 afterEach(() => vi.useRealTimers());
 
 describe('createExpoClock', () => {
-  it('follows a time zone change without a restart', () => {
+  test('follows a time zone change without a restart', () => {
     getCalendars.mockReturnValue([{ timeZone: 'America/New_York' }]);
     expect(getCurrentDate(clock)).toBe('2027-01-07');
 
@@ -24,7 +24,7 @@ describe('createExpoClock', () => {
     expect(getCurrentDate(clock)).toBe('2027-01-08');
   });
 
-  it('keeps monotonic time when the wall clock is set back', () => {
+  test('keeps monotonic time when the wall clock is set back', () => {
     const startMs = clock.getMonotonicMs();
 
     vi.setSystemTime('2027-01-01T00:00Z');

@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { createExpoDevice } from '@/services/device/expoDevice';
 
@@ -13,11 +13,11 @@ vi.mock('expo-localization', () => ({
 const device = createExpoDevice();
 
 describe('createExpoDevice', () => {
-  it('takes ids from expo-crypto, because Hermes has no crypto global', () => {
+  test('takes ids from expo-crypto, because Hermes has no crypto global', () => {
     expect(device.createId()).toBe('native-uuid');
   });
 
-  it.each([
+  test.each([
     [['nl-NL', 'de-CH', 'en-US'], 'de'],
     [['pt-PT'], 'pt'],
     [['zh-Hant-TW'], 'zh'],
@@ -28,7 +28,7 @@ describe('createExpoDevice', () => {
     expect(device.getRegionalSettings().language).toBe(expectedLanguage);
   });
 
-  it.each([
+  test.each([
     ['us', 'imperial'],
     ['uk', 'metric'],
     ['metric', 'metric'],
@@ -39,7 +39,7 @@ describe('createExpoDevice', () => {
     expect(device.getRegionalSettings().units).toBe(expectedUnits);
   });
 
-  it("reports the device's clock setting, not its language's", () => {
+  test("reports the device's clock setting, not its language's", () => {
     getLocales.mockReturnValue([{ languageTag: 'en-US' }]);
 
     expect(device.getRegionalSettings().uses24HourClock).toBe(true);

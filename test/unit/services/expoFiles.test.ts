@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { createExpoFiles } from '@/services/files/expoFiles';
 
@@ -53,7 +53,7 @@ beforeEach(() => {
 });
 
 describe('shareJsonFile', () => {
-  it('shares a file URL with the JSON type of each platform', async () => {
+  test('shares a file URL with the JSON type of each platform', async () => {
     await files.shareJsonFile('backup.json', '{}');
 
     expect(shareAsync).toHaveBeenCalledWith('file:///cache/exports/backup.json', {
@@ -62,13 +62,13 @@ describe('shareJsonFile', () => {
     });
   });
 
-  it('keeps the file after the share sheet closes', async () => {
+  test('keeps the file after the share sheet closes', async () => {
     await files.shareJsonFile('backup.json', '{"schemaVersion":1}');
 
     expect(contentByUri.get('file:///cache/exports/backup.json')).toBe('{"schemaVersion":1}');
   });
 
-  it('deletes the previous export', async () => {
+  test('deletes the previous export', async () => {
     await files.shareJsonFile('first.json', '{}');
     await files.shareJsonFile('second.json', '{}');
 
@@ -80,7 +80,7 @@ describe('shareJsonFile', () => {
 });
 
 describe('deleteSharedFile', () => {
-  it('leaves nothing in the cache', async () => {
+  test('leaves nothing in the cache', async () => {
     await files.shareJsonFile('backup.json', '{}');
 
     files.deleteSharedFile();
@@ -97,35 +97,35 @@ describe('pickFile', () => {
     getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri: COPY_URI }] });
   });
 
-  it('requests a cached copy of a file of any type', async () => {
+  test('requests a cached copy of a file of any type', async () => {
     await files.pickFile();
 
     expect(getDocumentAsync).toHaveBeenCalledWith({ type: '*/*', copyToCacheDirectory: true });
   });
 
-  it('resolves to null when the user cancels', async () => {
+  test('resolves to null when the user cancels', async () => {
     getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
 
     expect(await files.pickFile()).toBeNull();
   });
 
-  it('measures the copy when the picker reports no size', async () => {
+  test('measures the copy when the picker reports no size', async () => {
     expect(await files.pickFile()).toMatchObject({ sizeBytes: 6 });
   });
 
-  it("reads the copy's bytes", async () => {
+  test("reads the copy's bytes", async () => {
     const file = await files.pickFile();
 
     expect(await file?.readBytes()).toEqual(new TextEncoder().encode('Crème'));
   });
 
-  it('deletes the copy on dispose', async () => {
+  test('deletes the copy on dispose', async () => {
     (await files.pickFile())?.dispose();
 
     expect(contentByUri.has(COPY_URI)).toBe(false);
   });
 
-  it('does not throw on dispose after the system has purged the cache', async () => {
+  test('does not throw on dispose after the system has purged the cache', async () => {
     const file = await files.pickFile();
     contentByUri.clear();
 

@@ -1,5 +1,5 @@
 import { Linking, Platform } from 'react-native';
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { createExpoReminders } from '@/services/reminders/expoReminders';
 
@@ -37,7 +37,7 @@ describe('on iOS', () => {
     Platform.OS = 'ios';
   });
 
-  it('schedules calendar components with a one-based month and no time zone', async () => {
+  test('schedules calendar components with a one-based month and no time zone', async () => {
     await reminders.replaceSchedule([FRIDAY], TEXT);
 
     expect(listScheduledRequests()[0].trigger).toEqual({
@@ -50,7 +50,7 @@ describe('on iOS', () => {
     });
   });
 
-  it('requests alerts and sounds but no badge', async () => {
+  test('requests alerts and sounds but no badge', async () => {
     notifications.getPermissionsAsync.mockResolvedValue({
       status: 'undetermined',
       canAskAgain: true,
@@ -72,7 +72,7 @@ describe('on Android', () => {
     notifications.requestPermissionsAsync.mockResolvedValue({ status: 'granted' });
   });
 
-  it('schedules an instant on the reminder channel', async () => {
+  test('schedules an instant on the reminder channel', async () => {
     await reminders.replaceSchedule([FRIDAY], TEXT);
 
     expect(listScheduledRequests()[0].trigger).toEqual({
@@ -82,7 +82,7 @@ describe('on Android', () => {
     });
   });
 
-  it('renames the channel after a language change', async () => {
+  test('renames the channel after a language change', async () => {
     await reminders.replaceSchedule([FRIDAY], { ...TEXT, channelName: 'Rappel quotidien' });
 
     expect(notifications.setNotificationChannelAsync).toHaveBeenCalledWith('daily-reminder', {
@@ -91,11 +91,11 @@ describe('on Android', () => {
     });
   });
 
-  it('prompts on a fresh Android 13 install, which reports denied', async () => {
+  test('prompts on a fresh Android 13 install, which reports denied', async () => {
     expect(await reminders.requestPermission(TEXT)).toBe(true);
   });
 
-  it('creates the channel before it prompts', async () => {
+  test('creates the channel before it prompts', async () => {
     await reminders.requestPermission(TEXT);
 
     expect(notifications.setNotificationChannelAsync).toHaveBeenCalledBefore(
@@ -103,13 +103,13 @@ describe('on Android', () => {
     );
   });
 
-  it('reports a refused prompt', async () => {
+  test('reports a refused prompt', async () => {
     notifications.requestPermissionsAsync.mockResolvedValue({ status: 'denied' });
 
     expect(await reminders.requestPermission(TEXT)).toBe(false);
   });
 
-  it('has no permission while notifications are switched off in system settings', async () => {
+  test('has no permission while notifications are switched off in system settings', async () => {
     notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', granted: true });
 
     expect(await reminders.hasPermission()).toBe(false);
@@ -121,7 +121,7 @@ describe.each(['ios', 'android'] as const)('on either platform (%s)', (platform)
     Platform.OS = platform;
   });
 
-  it.each([
+  test.each([
     { status: 'granted', canAskAgain: true, expected: true },
     { status: 'denied', canAskAgain: false, expected: false },
   ])('does not prompt once permission is $status', async ({ expected, ...permission }) => {
@@ -131,7 +131,7 @@ describe.each(['ios', 'android'] as const)('on either platform (%s)', (platform)
     expect(notifications.requestPermissionsAsync).not.toHaveBeenCalled();
   });
 
-  it('schedules one notification for each date', async () => {
+  test('schedules one notification for each date', async () => {
     await reminders.replaceSchedule([FRIDAY, SATURDAY], TEXT);
 
     const content = { title: TEXT.title, body: TEXT.body };
@@ -141,7 +141,7 @@ describe.each(['ios', 'android'] as const)('on either platform (%s)', (platform)
     ]);
   });
 
-  it('cancels pending reminders before it schedules', async () => {
+  test('cancels pending reminders before it schedules', async () => {
     await reminders.replaceSchedule([FRIDAY], TEXT);
 
     expect(notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalledBefore(
@@ -149,14 +149,14 @@ describe.each(['ios', 'android'] as const)('on either platform (%s)', (platform)
     );
   });
 
-  it('only cancels when the schedule is empty', async () => {
+  test('only cancels when the schedule is empty', async () => {
     await reminders.replaceSchedule([], TEXT);
 
     expect(notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalledOnce();
     expect(notifications.setNotificationChannelAsync).not.toHaveBeenCalled();
   });
 
-  it("dismisses a date's delivered reminder", async () => {
+  test("dismisses a date's delivered reminder", async () => {
     await reminders.dismissDelivered('2027-01-08');
 
     expect(notifications.dismissNotificationAsync).toHaveBeenCalledWith('reminder-2027-01-08');
@@ -166,7 +166,7 @@ describe.each(['ios', 'android'] as const)('on either platform (%s)', (platform)
 describe('addTapListener', () => {
   const addResponseListener = notifications.addNotificationResponseReceivedListener;
 
-  it('calls the listener on a notification response', () => {
+  test('calls the listener on a notification response', () => {
     const listener = vi.fn();
     reminders.addTapListener(listener);
 
@@ -175,7 +175,7 @@ describe('addTapListener', () => {
     expect(listener).toHaveBeenCalledOnce();
   });
 
-  it('returns a function that removes the subscription', () => {
+  test('returns a function that removes the subscription', () => {
     const remove = vi.fn();
     addResponseListener.mockReturnValue({ remove });
     const removeListener = reminders.addTapListener(vi.fn());
@@ -187,7 +187,7 @@ describe('addTapListener', () => {
 });
 
 describe('openSystemSettings', () => {
-  it("opens the app's page in the system settings", async () => {
+  test("opens the app's page in the system settings", async () => {
     await reminders.openSystemSettings();
 
     expect(Linking.openSettings).toHaveBeenCalledOnce();

@@ -1,7 +1,7 @@
 import { setAudioModeAsync } from 'expo-audio';
 import { getAvailableVoicesAsync, speak, stop, type Voice } from 'expo-speech';
 import { Platform } from 'react-native';
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { createExpoVoice, VOICE_LIST_TIMEOUT_MS } from '@/services/voice/expoVoice';
 
@@ -38,11 +38,11 @@ beforeEach(() => {
 afterEach(() => vi.useRealTimers());
 
 describe('prepare', () => {
-  it('resolves to true when the language has a voice', async () => {
+  test('resolves to true when the language has a voice', async () => {
     expect(await createExpoVoice().prepare('pt')).toBe(true);
   });
 
-  it.each([
+  test.each([
     ['is empty', () => Promise.resolve([])],
     ['rejects', () => Promise.reject(new Error('No speech engine'))],
     ['never resolves', () => new Promise<never>(() => {})],
@@ -59,7 +59,7 @@ describe('prepare', () => {
     expect(voice.isSpeaking()).toBe(false);
   });
 
-  it('enables speech when the voice list arrives after the timeout', async () => {
+  test('enables speech when the voice list arrives after the timeout', async () => {
     vi.mocked(getAvailableVoicesAsync).mockReturnValue(
       new Promise((resolve) => setTimeout(() => resolve(VOICES), VOICE_LIST_TIMEOUT_MS * 2)),
     );
@@ -72,7 +72,7 @@ describe('prepare', () => {
     expect(speak).toHaveBeenCalledOnce();
   });
 
-  it("does not keep the previous language's voice", async () => {
+  test("does not keep the previous language's voice", async () => {
     const voice = await createPreparedVoice('en');
 
     await voice.prepare('ja');
@@ -81,7 +81,7 @@ describe('prepare', () => {
     expect(speak).not.toHaveBeenCalled();
   });
 
-  it('stays silent until the audio mode is set', async () => {
+  test('stays silent until the audio mode is set', async () => {
     vi.mocked(setAudioModeAsync).mockReturnValue(new Promise(() => {}));
     const voice = createExpoVoice();
 
@@ -94,13 +94,13 @@ describe('prepare', () => {
 });
 
 describe('speak', () => {
-  it('passes Android the language code and the voice identifier', async () => {
+  test('passes Android the language code and the voice identifier', async () => {
     (await createPreparedVoice('pt')).speak('Metade');
 
     expect(getSpeechOptions()).toMatchObject({ language: 'pt', voice: 'pt-br-x-afs-local' });
   });
 
-  it('passes iOS the full language tag and no voice identifier', async () => {
+  test('passes iOS the full language tag and no voice identifier', async () => {
     Platform.OS = 'ios';
 
     (await createPreparedVoice('pt')).speak('Metade');
@@ -109,7 +109,7 @@ describe('speak', () => {
     expect(getSpeechOptions()).not.toHaveProperty('voice');
   });
 
-  it('stops the current utterance before the next', async () => {
+  test('stops the current utterance before the next', async () => {
     const calls: string[] = [];
     vi.mocked(speak).mockImplementation((text) => void calls.push(text));
     vi.mocked(stop).mockImplementation(async () => void calls.push('stop'));
@@ -123,17 +123,20 @@ describe('speak', () => {
 });
 
 describe('isSpeaking', () => {
-  it.each(['onDone', 'onStopped', 'onError'] as const)('is true until %s', async (callbackName) => {
-    const voice = await createPreparedVoice();
+  test.each(['onDone', 'onStopped', 'onError'] as const)(
+    'is true until %s',
+    async (callbackName) => {
+      const voice = await createPreparedVoice();
 
-    voice.speak('Cloud Hands');
-    expect(voice.isSpeaking()).toBe(true);
+      voice.speak('Cloud Hands');
+      expect(voice.isSpeaking()).toBe(true);
 
-    getSpeechOptions()?.[callbackName]?.(new Error('Synthesis failed'));
-    expect(voice.isSpeaking()).toBe(false);
-  });
+      getSpeechOptions()?.[callbackName]?.(new Error('Synthesis failed'));
+      expect(voice.isSpeaking()).toBe(false);
+    },
+  );
 
-  it('ignores the end of an interrupted utterance', async () => {
+  test('ignores the end of an interrupted utterance', async () => {
     const voice = await createPreparedVoice();
     voice.speak('Cloud Hands');
     voice.speak('3');
@@ -143,7 +146,7 @@ describe('isSpeaking', () => {
     expect(voice.isSpeaking()).toBe(true);
   });
 
-  it('is false after stop, even when the engine rejects it', async () => {
+  test('is false after stop, even when the engine rejects it', async () => {
     vi.mocked(stop).mockRejectedValue(new Error('Engine shut down'));
     const voice = await createPreparedVoice();
     voice.speak('Cloud Hands');

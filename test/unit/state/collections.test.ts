@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { DEFAULT_GOALS } from '@/domain/records/goals';
 import { selectFavorites, selectIsFavorite, toggleFavorite } from '@/state/favorites';
@@ -25,7 +25,7 @@ const routineInput: RoutineInput = {
 };
 
 describe('routines and favorites', () => {
-  it('editing a routine keeps its creation time', async () => {
+  test('editing a routine keeps its creation time', async () => {
     const { dispatch, getState, services } = await launchStore();
     const routine = dispatch(saveRoutine(routineInput));
     services.clock.advanceTime(60_000);
@@ -37,7 +37,7 @@ describe('routines and favorites', () => {
     ]);
   });
 
-  it('deleting a routine deletes only its own favorite', async () => {
+  test('deleting a routine deletes only its own favorite', async () => {
     const { dispatch, getState } = await launchStore();
     const { id } = dispatch(saveRoutine(routineInput));
     dispatch(toggleFavorite({ sourceType: 'routine', sourceId: id }));
@@ -48,7 +48,7 @@ describe('routines and favorites', () => {
     expect(selectFavorites(getState())).toMatchObject([{ sessionId: 'flow-1' }]);
   });
 
-  it('toggling a favorite twice removes it', async () => {
+  test('toggling a favorite twice removes it', async () => {
     const { dispatch, getState } = await launchStore();
     const source = { sourceType: 'session', sourceId: 'flow-1' } as const;
 
@@ -62,7 +62,7 @@ describe('routines and favorites', () => {
 describe('meal entries', () => {
   const [first, second] = [buildMealEntry({ id: 'first' }), buildMealEntry({ id: 'second' })];
 
-  it('an update keeps the order', async () => {
+  test('an update keeps the order', async () => {
     const { dispatch, getState } = await launchStore({ mealEntries: [first, second] });
 
     dispatch(updateMealEntry(first, { servings: 1.5 }));
@@ -73,7 +73,7 @@ describe('meal entries', () => {
     ]);
   });
 
-  it('undoing a deletion twice adds the entry once', async () => {
+  test('undoing a deletion twice adds the entry once', async () => {
     const { dispatch, getState } = await launchStore({ mealEntries: [first, second] });
     dispatch(deleteMealEntry(second));
 
@@ -85,14 +85,14 @@ describe('meal entries', () => {
 });
 
 describe('step entries', () => {
-  it('are dated by the clock even before Today is refreshed', async () => {
+  test('are dated by the clock even before Today is refreshed', async () => {
     const { dispatch, services } = await launchStore();
     services.clock.setTime('2027-01-11T00:02:00Z');
 
     expect(dispatch(addStepEntry(500)).date).toBe('2027-01-11');
   });
 
-  it('are selected by an inclusive range across months', async () => {
+  test('are selected by an inclusive range across months', async () => {
     const { dispatch, getState } = await launchStore();
     for (const date of ['2026-12-30', '2026-12-31', '2027-01-01', '2027-01-02']) {
       dispatch(addStepEntry(500, date));
@@ -105,7 +105,7 @@ describe('step entries', () => {
 });
 
 describe('weight entries', () => {
-  it('a second entry on a date replaces the first', async () => {
+  test('a second entry on a date replaces the first', async () => {
     const { dispatch, getState } = await launchStore();
 
     dispatch(saveWeightEntry({ weightKg: 70 }));
@@ -114,7 +114,7 @@ describe('weight entries', () => {
     expect(selectWeightEntries(getState())).toMatchObject([{ date: TODAY, weightKg: 70.05 }]);
   });
 
-  it('saving an entry with another date moves it', async () => {
+  test('saving an entry with another date moves it', async () => {
     const { dispatch, getState } = await launchStore();
     const movedEntry = { ...dispatch(saveWeightEntry({ weightKg: 70 })), date: '2027-01-07' };
 
@@ -123,7 +123,7 @@ describe('weight entries', () => {
     expect(selectWeightEntries(getState())).toEqual([movedEntry]);
   });
 
-  it('are selected oldest first', async () => {
+  test('are selected oldest first', async () => {
     const { dispatch, getState } = await launchStore();
 
     dispatch(saveWeightEntry({ weightKg: 70 }));
@@ -134,7 +134,7 @@ describe('weight entries', () => {
 });
 
 describe('practice notes', () => {
-  it.each([
+  test.each([
     [' Felt calm\n', 'Felt calm'],
     ['  ', undefined],
   ])('the text %j is stored as %j', async (text, expectedNote) => {
@@ -148,14 +148,14 @@ describe('practice notes', () => {
 });
 
 describe('invalid input', () => {
-  it('a goal outside its range throws and changes nothing', async () => {
+  test('a goal outside its range throws and changes nothing', async () => {
     const { dispatch, getState } = await launchStore();
 
     expect(() => dispatch(updateGoals({ kcal: 999 }))).toThrow('999');
     expect(selectGoals(getState())).toEqual(DEFAULT_GOALS);
   });
 
-  it('a record that the next launch would drop throws', async () => {
+  test('a record that the next launch would drop throws', async () => {
     const { dispatch } = await launchStore();
 
     expect(() => dispatch(addStepEntry(50_001))).toThrow('50001');

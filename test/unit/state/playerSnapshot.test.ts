@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { endPractice, savePlayerSnapshot, selectPlayerSnapshot } from '@/state/playerSnapshot';
 import { selectPracticeLogsByDate } from '@/state/practiceLogs';
@@ -21,7 +21,7 @@ async function readStoredSnapshot(store: TestStore) {
 }
 
 describe('endPractice', () => {
-  it('logs a run once when it is ended twice', async () => {
+  test('logs a run once when it is ended twice', async () => {
     const store = await launchStore({ playerState: snapshot });
 
     await Promise.all([
@@ -32,7 +32,7 @@ describe('endPractice', () => {
     expect(getLogs(await relaunchStore(store))).toEqual([partialLog]);
   });
 
-  it('discards a run with no completed move', async () => {
+  test('discards a run with no completed move', async () => {
     const emptyRun = buildSnapshot({ completedStepIndexes: [] });
     const store = await launchStore({ playerState: emptyRun });
 
@@ -42,7 +42,7 @@ describe('endPractice', () => {
     expect(await readStoredSnapshot(store)).toBeNull();
   });
 
-  it('keeps the snapshot stored while the log cannot be written', async () => {
+  test('keeps the snapshot stored while the log cannot be written', async () => {
     const store = await launchStore({ playerState: snapshot });
     store.storage.failWhen(({ key }) => key.includes('practiceLogs'));
 
@@ -51,7 +51,7 @@ describe('endPractice', () => {
     expect(await readStoredSnapshot(store)).toEqual(snapshot);
   });
 
-  it('stops offering the run for resuming at once', async () => {
+  test('stops offering the run for resuming at once', async () => {
     const store = await launchStore({ playerState: snapshot });
 
     void store.dispatch(endPractice(snapshot, 'partial'));
@@ -61,7 +61,7 @@ describe('endPractice', () => {
 });
 
 describe('savePlayerSnapshot', () => {
-  it('stores the run with the current time', async () => {
+  test('stores the run with the current time', async () => {
     const store = await launchStore();
     store.services.clock.advanceTime(1000);
 
@@ -73,7 +73,7 @@ describe('savePlayerSnapshot', () => {
     });
   });
 
-  it('ignores a run that is already logged', async () => {
+  test('ignores a run that is already logged', async () => {
     const store = await launchStore({ practiceLogs: [partialLog] });
 
     store.dispatch(savePlayerSnapshot(snapshot));
@@ -81,7 +81,7 @@ describe('savePlayerSnapshot', () => {
     expect(await readStoredSnapshot(store)).toBeNull();
   });
 
-  it('logs the previous run as partial', async () => {
+  test('logs the previous run as partial', async () => {
     const store = await launchStore({ playerState: snapshot });
 
     store.dispatch(savePlayerSnapshot(nextSnapshot));
@@ -89,7 +89,7 @@ describe('savePlayerSnapshot', () => {
     expect(getLogs(await relaunchStore(store))).toEqual([partialLog]);
   });
 
-  it('does not overwrite the previous run while its log cannot be written', async () => {
+  test('does not overwrite the previous run while its log cannot be written', async () => {
     const store = await launchStore({ playerState: snapshot });
     store.storage.failWhen(({ key }) => key.includes('practiceLogs'));
 
@@ -102,7 +102,7 @@ describe('savePlayerSnapshot', () => {
 });
 
 describe('at launch', () => {
-  it('a snapshot of exactly two hours can be resumed', async () => {
+  test('a snapshot of exactly two hours can be resumed', async () => {
     const playerState = buildSnapshot({ savedAt: '2027-01-08T08:00:00.000Z' });
 
     const store = await launchStore({ playerState });
@@ -110,7 +110,7 @@ describe('at launch', () => {
     expect(selectPlayerSnapshot(store.getState())).toEqual(playerState);
   });
 
-  it('an older snapshot becomes a partial log', async () => {
+  test('an older snapshot becomes a partial log', async () => {
     const store = await launchStore({
       playerState: buildSnapshot({ savedAt: '2027-01-08T07:59:59.000Z' }),
     });
@@ -119,7 +119,7 @@ describe('at launch', () => {
     expect(await readStoredSnapshot(store)).toBeNull();
   });
 
-  it('a snapshot of an earlier month joins the logs of its start date', async () => {
+  test('a snapshot of an earlier month joins the logs of its start date', async () => {
     const date = '2026-10-31';
     const store = await launchStore({
       playerState: buildSnapshot({ startDate: date, savedAt: '2026-11-01T00:03:00.000Z' }),
@@ -129,7 +129,7 @@ describe('at launch', () => {
     expect(getLogs(store, date).map((log) => log.id)).toEqual(['earlier-log', 'log']);
   });
 
-  it('a snapshot whose log exists is dropped without changing the log', async () => {
+  test('a snapshot whose log exists is dropped without changing the log', async () => {
     const practiceLogs = [buildPracticeLog({ status: 'completed' })];
 
     const store = await launchStore({ playerState: snapshot, practiceLogs });

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { endPractice } from '@/state/playerSnapshot';
 import {
@@ -19,7 +19,7 @@ function getEnrollments(store: TestStore) {
 }
 
 describe('joining and leaving', () => {
-  it('joining leaves the active season', async () => {
+  test('joining leaves the active season', async () => {
     const store = await launchStore({ seasonEnrollments: [buildEnrollment()] });
 
     store.dispatch(joinSeason('bloom'));
@@ -30,7 +30,7 @@ describe('joining and leaving', () => {
     ]);
   });
 
-  it('restarting on the start date keeps one enrollment', async () => {
+  test('restarting on the start date keeps one enrollment', async () => {
     const store = await launchStore();
 
     store.dispatch(joinSeason('balance'));
@@ -39,7 +39,7 @@ describe('joining and leaving', () => {
     expect(getEnrollments(store)).toEqual([buildEnrollment({ startDate: TODAY })]);
   });
 
-  it('joining counts a practice made earlier that day', async () => {
+  test('joining counts a practice made earlier that day', async () => {
     const store = await launchStore({ practiceLogs: [buildPracticeLog()] });
 
     store.dispatch(joinSeason('bloom'));
@@ -47,7 +47,7 @@ describe('joining and leaving', () => {
     expect(getEnrollments(store)).toMatchObject([{ practicedDates: [TODAY] }]);
   });
 
-  it('a season that was left counts no later practice', async () => {
+  test('a season that was left counts no later practice', async () => {
     const store = await launchStore({ seasonEnrollments: [buildEnrollment()] });
 
     store.dispatch(leaveSeason());
@@ -58,7 +58,7 @@ describe('joining and leaving', () => {
 });
 
 describe('practiced dates', () => {
-  it('count two practices on one date once', async () => {
+  test('count two practices on one date once', async () => {
     const store = await launchStore({ seasonEnrollments: [buildEnrollment()] });
 
     await store.dispatch(endPractice(buildSnapshot({ logId: 'first' }), 'partial'));
@@ -67,7 +67,7 @@ describe('practiced dates', () => {
     expect(getEnrollments(store)).toMatchObject([{ practicedDates: [TODAY] }]);
   });
 
-  it('are completed at launch from the logs within the season', async () => {
+  test('are completed at launch from the logs within the season', async () => {
     const store = await launchStore({
       seasonEnrollments: [buildEnrollment({ startDate: '2026-12-20' })],
       practiceLogs: ['2026-12-19', '2026-12-20', TODAY].map((date) =>
@@ -78,7 +78,7 @@ describe('practiced dates', () => {
     expect(getEnrollments(store)).toMatchObject([{ practicedDates: ['2026-12-20', TODAY] }]);
   });
 
-  it('include a practice that starts on day 28 and ends after midnight', async () => {
+  test('include a practice that starts on day 28 and ends after midnight', async () => {
     const store = await launchStore({
       seasonEnrollments: [buildEnrollment({ startDate: '2026-12-12' })],
     });
@@ -92,7 +92,7 @@ describe('practiced dates', () => {
 });
 
 describe('the end of a season', () => {
-  it.each([
+  test.each([
     [28, 'active', '2026-12-12'],
     [29, 'finished', '2026-12-11'],
   ])('on day %i the season is %s', async (_dayNumber, status, startDate) => {
@@ -112,13 +112,13 @@ describe('the end of a season', () => {
     return launchStoreOn(storage);
   }
 
-  it('is shown even while its logs are unreadable', async () => {
+  test('is shown even while its logs are unreadable', async () => {
     const store = await launchAfterEndWithUnreadableLogs();
 
     expect(selectActiveEnrollment(store.getState())).toBeUndefined();
   });
 
-  it('is stored with every date once its logs are readable', async () => {
+  test('is stored with every date once its logs are readable', async () => {
     const store = await launchAfterEndWithUnreadableLogs();
 
     store.storage.stopFailing();

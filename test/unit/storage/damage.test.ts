@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { addMealEntries, selectMealEntriesByDate } from '@/state/mealEntries';
 import { loadDocuments } from '@/state/persistence/loadDocuments';
@@ -12,7 +12,7 @@ import { createMemoryStorage } from '../../stand-ins/createMemoryStorage';
 import { createStoredValues, getStorageKey } from '../../stand-ins/createStoredValues';
 import { launchStoreOn, relaunchStore } from '../../stand-ins/launchStore';
 import { buildMealEntry, buildSnapshot, TODAY } from '../../stand-ins/records';
-import { createFullBackup, exportData, omitMetadata } from '../backup/backupHelpers';
+import { createFullBackup, exportData, omitMetadata } from '../backup/backupHarness';
 
 const MEAL_PAGE = 'mealEntries/2027-01';
 const DAMAGED_JSON = '[{"id":"é\u0000';
@@ -34,7 +34,7 @@ async function launchWithDocument(name: string, json: string) {
 }
 
 describe.each([...jsonByName.keys()])('with bad JSON in %s', (name) => {
-  it('loads every other document intact', async () => {
+  test('loads every other document intact', async () => {
     const store = await launchWithDocument(name, DAMAGED_JSON);
 
     for (const document of documents.filter((other) => other.name !== name)) {
@@ -43,13 +43,13 @@ describe.each([...jsonByName.keys()])('with bad JSON in %s', (name) => {
     }
   });
 
-  it('leaves storage untouched', async () => {
+  test('leaves storage untouched', async () => {
     const store = await launchWithDocument(name, DAMAGED_JSON);
 
     expect(store.storage.getValues()).toEqual(createValuesWith(name, DAMAGED_JSON));
   });
 
-  it('reports the damage', async () => {
+  test('reports the damage', async () => {
     const store = await launchWithDocument(name, DAMAGED_JSON);
 
     expect(selectStorageProblems(store.getState())).toEqual([
@@ -59,7 +59,7 @@ describe.each([...jsonByName.keys()])('with bad JSON in %s', (name) => {
 });
 
 describe('changing a damaged document', () => {
-  it('first copies the stored value aside', async () => {
+  test('first copies the stored value aside', async () => {
     const store = await launchWithDocument(MEAL_PAGE, DAMAGED_JSON);
 
     const entries = store.dispatch(addMealEntries([buildMealEntry()]));
@@ -71,7 +71,7 @@ describe('changing a damaged document', () => {
     });
   });
 
-  it('does not overwrite it while the copy fails', async () => {
+  test('does not overwrite it while the copy fails', async () => {
     const store = await launchWithDocument(MEAL_PAGE, DAMAGED_JSON);
     store.storage.failWhen(({ key }) => key.includes('/damaged/'));
 
@@ -81,7 +81,7 @@ describe('changing a damaged document', () => {
     expect(store.storage.getValues()[getStorageKey(MEAL_PAGE)]).toBe(DAMAGED_JSON);
   });
 
-  it('keeps the copy of earlier damage', async () => {
+  test('keeps the copy of earlier damage', async () => {
     const firstStore = await launchWithDocument(`damaged/${MEAL_PAGE}/1`, 'first');
     await firstStore.storage.set(getStorageKey(MEAL_PAGE), 'second');
     const store = await relaunchStore(firstStore);
@@ -97,7 +97,7 @@ describe('changing a damaged document', () => {
 });
 
 describe('recovery', () => {
-  it('keeps the valid records of a page', async () => {
+  test('keeps the valid records of a page', async () => {
     const [first, last] = [buildMealEntry({ id: 'first' }), buildMealEntry({ id: 'last' })];
     const json = JSON.stringify([first, buildMealEntry({ kcal: -1 }), null, last]);
 
@@ -106,7 +106,7 @@ describe('recovery', () => {
     expect(selectMealEntriesByDate(store.getState(), TODAY)).toEqual([first, last]);
   });
 
-  it('keeps the valid fields of the profile', async () => {
+  test('keeps the valid fields of the profile', async () => {
     const profile = { ...backup.profile, locale: 'de', largeText: true };
 
     const store = await launchWithDocument('profile', JSON.stringify({ ...profile, theme: 7 }));
@@ -114,7 +114,7 @@ describe('recovery', () => {
     expect(selectProfile(store.getState())).toEqual(profile);
   });
 
-  it.each([DAMAGED_JSON, '', 'null', '[]', '{}'])(
+  test.each([DAMAGED_JSON, '', 'null', '[]', '{}'])(
     'does not restart onboarding for the profile %j',
     async (json) => {
       const store = await launchWithDocument('profile', json);
@@ -126,13 +126,13 @@ describe('recovery', () => {
     },
   );
 
-  it('opens a generation whose completion marker is damaged', async () => {
+  test('opens a generation whose completion marker is damaged', async () => {
     const store = await launchWithDocument('complete', DAMAGED_JSON);
 
     expect(await exportData(store)).toEqual(omitMetadata(backup));
   });
 
-  it('stops reporting damage that the user dismissed', async () => {
+  test('stops reporting damage that the user dismissed', async () => {
     const store = await launchWithDocument(MEAL_PAGE, DAMAGED_JSON);
 
     store.dispatch(dismissStorageProblems());

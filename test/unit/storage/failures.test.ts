@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { addMealEntries, selectMealEntriesByDate } from '@/state/mealEntries';
 import { RETRY_INTERVAL_MS } from '@/state/persistence/listeners';
@@ -20,7 +20,7 @@ import {
   type TestStore,
 } from '../../stand-ins/launchStore';
 import { buildMealEntries, buildMealEntry, TODAY } from '../../stand-ins/records';
-import { createFullBackup, exportData } from '../backup/backupHelpers';
+import { createFullBackup, exportData } from '../backup/backupHarness';
 
 const MEAL_PAGE = 'mealEntries/2027-01';
 const mealEntries = buildMealEntries(100);
@@ -40,7 +40,7 @@ beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
 describe('a failed read', () => {
-  it('is reported', async () => {
+  test('is reported', async () => {
     const store = await launchWithUnreadable(MEAL_PAGE, { mealEntries });
 
     expect(selectStorageProblems(store.getState())).toEqual([
@@ -48,7 +48,7 @@ describe('a failed read', () => {
     ]);
   });
 
-  it('blocks writes to its page', async () => {
+  test('blocks writes to its page', async () => {
     const store = await launchWithUnreadable(MEAL_PAGE, { mealEntries });
 
     store.dispatch(addMealEntries([buildMealEntry()]));
@@ -56,7 +56,7 @@ describe('a failed read', () => {
     expect(await readStoredMeals(store)).toEqual(mealEntries);
   });
 
-  it('still shows an entry added to its page', async () => {
+  test('still shows an entry added to its page', async () => {
     const store = await launchWithUnreadable(MEAL_PAGE, { mealEntries });
 
     const newEntries = store.dispatch(addMealEntries([buildMealEntry()]));
@@ -65,7 +65,7 @@ describe('a failed read', () => {
     expect(selectMealEntriesByDate(store.getState(), TODAY)).toEqual(newEntries);
   });
 
-  it('is retried until the old and the new entries are merged', async () => {
+  test('is retried until the old and the new entries are merged', async () => {
     const store = await launchWithUnreadable(MEAL_PAGE, { mealEntries });
     const newEntries = store.dispatch(addMealEntries([buildMealEntry()]));
     await vi.advanceTimersByTimeAsync(3 * RETRY_INTERVAL_MS);
@@ -76,13 +76,13 @@ describe('a failed read', () => {
     expect(await readStoredMeals(store)).toEqual([...mealEntries, ...newEntries]);
   });
 
-  it('of the profile does not restart onboarding', async () => {
+  test('of the profile does not restart onboarding', async () => {
     const store = await launchWithUnreadable('profile', {});
 
     expect(selectProfile(store.getState()).onboardingDone).toBe(true);
   });
 
-  it('of the profile merges a changed setting with the stored settings', async () => {
+  test('of the profile merges a changed setting with the stored settings', async () => {
     const store = await launchWithUnreadable('profile', { profile: { heightCm: 170 } });
     store.dispatch(updateProfile({ largeText: true }));
 
@@ -93,7 +93,7 @@ describe('a failed read', () => {
     expect(selectProfile(getState())).toMatchObject({ heightCm: 170, largeText: true });
   });
 
-  it('of the key list recovers on retry', async () => {
+  test('of the key list recovers on retry', async () => {
     const storage = createMemoryStorage(createStoredValues({ mealEntries }));
     storage.failWhen(({ method }) => method === 'listKeys');
     const store = await launchStoreOn(storage);
@@ -115,7 +115,7 @@ describe('a failed write', () => {
     return store;
   }
 
-  it('is reported', async () => {
+  test('is reported', async () => {
     const store = await launchWithFailedWrite();
 
     expect(selectStorageProblems(store.getState())).toEqual([
@@ -123,7 +123,7 @@ describe('a failed write', () => {
     ]);
   });
 
-  it('is retried until it succeeds', async () => {
+  test('is retried until it succeeds', async () => {
     const store = await launchWithFailedWrite();
     await vi.advanceTimersByTimeAsync(3 * RETRY_INTERVAL_MS);
 
@@ -134,7 +134,7 @@ describe('a failed write', () => {
     expect(selectStorageProblems(store.getState())).toEqual([]);
   });
 
-  it('leaves no retry timer after it succeeds', async () => {
+  test('leaves no retry timer after it succeeds', async () => {
     const store = await launchWithFailedWrite();
 
     store.storage.stopFailing();
@@ -151,7 +151,7 @@ describe('any timing of changes and failures', () => {
   });
   const operationBehavior = fc.record({ shouldFail: fc.boolean(), latencyMs: fc.nat(20) });
 
-  it('loses no old or new record', async () => {
+  test('loses no old or new record', async () => {
     const backup = createFullBackup(1, 50);
     await fc.assert(
       fc.asyncProperty(

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { EMPTY_BACKUP_DATA } from '@/domain/backup/backup';
 import { resetAllData, restoreBackup } from '@/state/backup/replaceData';
@@ -9,7 +9,7 @@ import { createMemoryStorage } from '../../stand-ins/createMemoryStorage';
 import { createStoredValues } from '../../stand-ins/createStoredValues';
 import { launchStoreOn, relaunchStore } from '../../stand-ins/launchStore';
 import { buildEnrollment, buildSnapshot, TODAY } from '../../stand-ins/records';
-import { createFullBackup, exportData, omitMetadata } from '../backup/backupHelpers';
+import { createFullBackup, exportData, omitMetadata } from '../backup/backupHarness';
 
 type Fault = (operationIndex: number, faultIndex: number) => boolean;
 
@@ -45,7 +45,7 @@ const newBackup = createFullBackup(2);
 const oldValues = createStoredValues(oldData);
 
 describe.each(FAULTS)('when %s', (_description, fault) => {
-  it.each([
+  test.each([
     [
       'a restore',
       oldValues,
@@ -73,7 +73,7 @@ describe.each(FAULTS)('when %s', (_description, fault) => {
     },
   );
 
-  it('the end of a session leaves either its snapshot or its log', async () => {
+  test('the end of a session leaves either its snapshot or its log', async () => {
     const snapshot = buildSnapshot();
     const values = createStoredValues({
       playerState: snapshot,

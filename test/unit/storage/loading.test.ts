@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { addMealEntries, selectMealEntriesByDate } from '@/state/mealEntries';
 import { loadMonths } from '@/state/pages';
@@ -11,7 +11,7 @@ import { getStorageKey } from '../../stand-ins/createStoredValues';
 import { createTestServices } from '../../stand-ins/createTestServices';
 import { launchStore, launchStoreOn, type TestStore } from '../../stand-ins/launchStore';
 import { buildMealEntries, buildMealEntry, TODAY } from '../../stand-ins/records';
-import { createFullBackup } from '../backup/backupHelpers';
+import { createFullBackup } from '../backup/backupHarness';
 
 function listOperationKeys({ storage }: TestStore, method: string) {
   return storage.operations
@@ -20,7 +20,7 @@ function listOperationKeys({ storage }: TestStore, method: string) {
 }
 
 describe('start-up', () => {
-  it('takes language and units from the device on a fresh install', async () => {
+  test('takes language and units from the device on a fresh install', async () => {
     const services = createTestServices();
     services.device.regionalSettings = { language: 'es', units: 'imperial', uses24HourClock: null };
 
@@ -33,14 +33,14 @@ describe('start-up', () => {
     });
   });
 
-  it('reads the same keys for three years of history as for two months', async () => {
+  test('reads the same keys for three years of history as for two months', async () => {
     const shortStore = await launchStore(createFullBackup(1, 60));
     const longStore = await launchStore(createFullBackup(1, 1096));
 
     expect(listOperationKeys(longStore, 'get')).toEqual(listOperationKeys(shortStore, 'get'));
   });
 
-  it.each(['weightEntries', 'customFoods'])('does not read %s', async (name) => {
+  test.each(['weightEntries', 'customFoods'])('does not read %s', async (name) => {
     const store = await launchStore(createFullBackup(1));
 
     expect(listOperationKeys(store, 'get')).not.toContain(getStorageKey(name));
@@ -48,7 +48,7 @@ describe('start-up', () => {
 });
 
 describe('pages', () => {
-  it('logging several entries writes their page once and nothing else', async () => {
+  test('logging several entries writes their page once and nothing else', async () => {
     const store = await launchStore(createFullBackup(1, 60));
 
     store.dispatch(addMealEntries(buildMealEntries(3)));
@@ -57,7 +57,7 @@ describe('pages', () => {
     expect(listOperationKeys(store, 'set')).toEqual([getStorageKey('mealEntries/2027-01')]);
   });
 
-  it('overlapping requests read a page once', async () => {
+  test('overlapping requests read a page once', async () => {
     const store = await launchStore();
     store.storage.operations.length = 0;
 
@@ -66,7 +66,7 @@ describe('pages', () => {
     expect(listOperationKeys(store, 'get')).toEqual([getStorageKey('mealEntries/2026-03')]);
   });
 
-  it('a change made during a read is merged with the stored records', async () => {
+  test('a change made during a read is merged with the stored records', async () => {
     const date = '2026-03-05';
     const store = await launchStore({ mealEntries: buildMealEntries(2, date) });
 
@@ -77,7 +77,7 @@ describe('pages', () => {
     expect(selectMealEntriesByDate(store.getState(), date)).toHaveLength(3);
   });
 
-  it('a selection keeps its identity when another document changes', async () => {
+  test('a selection keeps its identity when another document changes', async () => {
     const store = await launchStore({ mealEntries: buildMealEntries(2) });
     const entries = selectMealEntriesByDate(store.getState(), TODAY);
 
@@ -88,7 +88,7 @@ describe('pages', () => {
 });
 
 describe('refreshToday', () => {
-  it('loads the pages of a new month', async () => {
+  test('loads the pages of a new month', async () => {
     const mealEntries = buildMealEntries(1, '2027-02-01');
     const store = await launchStore({ mealEntries });
     store.services.clock.setTime('2027-02-01T00:02:00Z');
@@ -100,7 +100,7 @@ describe('refreshToday', () => {
     );
   });
 
-  it('leaves the state unchanged within a day', async () => {
+  test('leaves the state unchanged within a day', async () => {
     const store = await launchStore(createFullBackup(1));
     const state = store.getState();
 

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { selectPlayerSnapshot } from '@/state/playerSnapshot';
 import { selectStorageProblems } from '@/state/storageProblems';
@@ -8,18 +8,18 @@ import backup from '../../fixtures/backup-v1.json';
 import storedValues from '../../fixtures/store-v1.json';
 import { createMemoryStorage } from '../../stand-ins/createMemoryStorage';
 import { launchStore, launchStoreOn } from '../../stand-ins/launchStore';
-import { exportJson, restoreContent } from '../backup/backupHelpers';
+import { exportJson, restoreContent } from '../backup/backupHarness';
 
 // Every release must open these fixtures. Add new ones for a new format; never edit these.
 describe('a version 1 store', () => {
-  it('opens with every record', async () => {
+  test('opens with every record', async () => {
     const store = await launchStoreOn(createMemoryStorage(storedValues));
 
     expect(JSON.parse(await exportJson(store))).toMatchObject(backup);
     expect(selectStorageProblems(store.getState())).toEqual([]);
   });
 
-  it('offers its snapshot for resuming', async () => {
+  test('offers its snapshot for resuming', async () => {
     const store = await launchStoreOn(createMemoryStorage(storedValues));
 
     expect(selectPlayerSnapshot(store.getState())).toMatchObject({
@@ -30,7 +30,7 @@ describe('a version 1 store', () => {
 });
 
 describe('a version 1 backup', () => {
-  it.each([
+  test.each([
     ['every field', backup],
     ['only the required fields', requiredFieldsBackup],
   ])('restores with %s', async (_description, fixture) => {

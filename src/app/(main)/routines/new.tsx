@@ -1,1 +1,1 @@
-export { NewRoutineScreen as default } from '@/features/routines/screens/NewRoutineScreen';
+export { CreateRoutineScreen as default } from '@/features/routines/screens/CreateRoutineScreen';

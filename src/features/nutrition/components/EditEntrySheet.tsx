@@ -8,8 +8,8 @@ import { useAppDispatch } from '@/state/hooks';
 import { deleteMealEntry, saveMealEntry, updateMealEntry } from '@/state/mealEntries';
 
 import { PortionSheet } from './PortionSheet';
-import { getEntryText } from '../foodText';
 import { useFoods } from '../hooks/useFoods';
+import { getEntryText } from '../model/foodText';
 
 type EditEntrySheetProps = { entry: MealEntry; onClose: () => void };
 

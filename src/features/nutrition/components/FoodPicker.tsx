@@ -16,12 +16,12 @@ import type { MealSlot } from '@/domain/nutrition/mealEntryDraft';
 import type { MealEntry } from '@/domain/records/mealEntry';
 import { SPACING } from '@/theme/metrics';
 
-import { FoodItem } from './FoodItem';
+import { FoodPickerItem } from './FoodPickerItem';
 import { LogPortionSheet } from './LogPortionSheet';
-import { type FoodListRow, listSuggestionRows } from '../foodSuggestions';
 import { useFoodSearch } from '../hooks/useFoodSearch';
 import { useFoods } from '../hooks/useFoods';
 import { useLogPortion } from '../hooks/useLogEntries';
+import { type FoodListRow, listSuggestionRows } from '../model/foodSuggestions';
 
 /** Below the default, because each keystroke renders every row within this distance again. */
 const DRAW_DISTANCE = 100;
@@ -71,7 +71,7 @@ export function FoodPicker({
         {t(`nutrition.search.sections.${item}`)}
       </Heading>
     ) : (
-      <FoodItem
+      <FoodPickerItem
         food={item.food}
         servings={item.servings}
         isLogged={slotEntries.some(({ foodId }) => foodId === item.food.id)}

@@ -5,8 +5,8 @@ import type { Portion } from '@/domain/nutrition/food';
 import type { MealSlot } from '@/domain/nutrition/mealEntryDraft';
 
 import { PortionSheet } from './PortionSheet';
-import { getFoodText } from '../foodText';
 import { useLogPortion } from '../hooks/useLogEntries';
+import { getFoodText } from '../model/foodText';
 
 type LogPortionSheetProps = { portion: Portion; slot: MealSlot; onClose: () => void };
 

@@ -12,8 +12,8 @@ import { useTheme } from '@/theme/useTheme';
 
 import { MealHeader } from './MealHeader';
 import { RepeatMealItem } from './RepeatMealItem';
-import { formatCalories, formatPortion, getEntryText } from '../foodText';
 import { useFoods } from '../hooks/useFoods';
+import { formatCalories, formatPortion, getEntryText } from '../model/foodText';
 
 type MealCardProps = {
   slot: MealSlot;

@@ -8,7 +8,7 @@ import type { Nutrients } from '@/domain/records/customFood';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
-import { UNIT_BY_NUTRIENT } from '../foodText';
+import { UNIT_BY_NUTRIENT } from '../model/foodText';
 
 type NutrientProgressProps = { nutrient: Nutrient; consumed: Nutrients; goals: Nutrients };
 

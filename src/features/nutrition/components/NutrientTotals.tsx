@@ -7,7 +7,7 @@ import type { Nutrient } from '@/domain/nutrition/nutrients';
 import type { Nutrients } from '@/domain/records/customFood';
 import { SPACING } from '@/theme/metrics';
 
-import { formatNutrient } from '../foodText';
+import { formatNutrient } from '../model/foodText';
 
 const NUTRIENTS: readonly Nutrient[] = ['kcal', 'proteinG', 'fiberG'];
 

@@ -18,9 +18,9 @@ import { selectToday } from '@/state/today';
 import { CONTROL_HEIGHT, SPACING } from '@/theme/metrics';
 
 import { MealHeader } from './MealHeader';
-import { formatCalories, formatPortion, getFoodText } from '../foodText';
 import { useLogEntries } from '../hooks/useLogEntries';
 import { useMealEntries } from '../hooks/useMealEntries';
+import { formatCalories, formatPortion, getFoodText } from '../model/foodText';
 
 type PlannedMealCardProps = { planDay: MealPlanDay; meal: Meal };
 

@@ -14,7 +14,7 @@ import { SERVING_OPTIONS } from '@/domain/records/mealEntry';
 import { useFormatters } from '@/localization/useFormatters';
 
 import { NutrientTotals } from './NutrientTotals';
-import { type FoodText, formatPortion } from '../foodText';
+import { type FoodText, formatPortion } from '../model/foodText';
 
 type PortionSheetProps = PropsWithChildren<{
   foodText: FoodText;

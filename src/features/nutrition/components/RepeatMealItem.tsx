@@ -15,9 +15,9 @@ import { selectToday } from '@/state/today';
 import { MIN_TARGET_SIZE } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
-import { formatCalories, getEntryText } from '../foodText';
 import { useFoods } from '../hooks/useFoods';
 import { useLogEntries } from '../hooks/useLogEntries';
+import { formatCalories, getEntryText } from '../model/foodText';
 
 type RepeatMealItemProps = { entries: readonly MealEntry[]; targetDate: LocalDate };
 

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { resolveLanguage } from '@/domain/language';
+import { resolveLanguage } from '@/domain/localization/language';
 import type { Food } from '@/domain/nutrition/food';
 import { createSearchIndex } from '@/domain/search/searchIndex';
 
-import { getFoodName } from '../foodText';
+import { getFoodName } from '../model/foodText';
 
 /** Returns the foods that match `query` in the current language, best first. */
 export function useFoodSearch<Item extends Food>(foods: readonly Item[], query: string): Item[] {

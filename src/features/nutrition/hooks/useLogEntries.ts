@@ -10,7 +10,7 @@ import {
 import { useAppDispatch } from '@/state/hooks';
 import { addMealEntries, deleteMealEntry } from '@/state/mealEntries';
 
-import { getFoodName } from '../foodText';
+import { getFoodName } from '../model/foodText';
 
 /** Returns a function that saves `drafts` and shows `message` with Undo. */
 export function useLogEntries(): (drafts: readonly MealEntryDraft[], message: string) => void {

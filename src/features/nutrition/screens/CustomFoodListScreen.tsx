@@ -14,9 +14,9 @@ import { ListItem } from '@/components/ui/ListItem';
 import { SearchField } from '@/components/ui/SearchField';
 import type { CustomFood } from '@/domain/records/customFood';
 
-import { formatPortion, getFoodText } from '../foodText';
 import { useFoodSearch } from '../hooks/useFoodSearch';
 import { useFoods } from '../hooks/useFoods';
+import { formatPortion, getFoodText } from '../model/foodText';
 
 export function CustomFoodListScreen(): ReactElement {
   const { t } = useTranslation();

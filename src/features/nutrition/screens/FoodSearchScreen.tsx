@@ -14,10 +14,10 @@ import { joinPhrases } from '@/localization/formatters';
 import { useFormatters } from '@/localization/useFormatters';
 
 import { FoodPicker } from '../components/FoodPicker';
-import { formatCalories } from '../foodText';
 import { useFoods } from '../hooks/useFoods';
 import { useMealEntries } from '../hooks/useMealEntries';
 import { useMealSlotParams } from '../hooks/useMealSlotParams';
+import { formatCalories } from '../model/foodText';
 
 const HISTORY_DAY_COUNT = 60;
 

@@ -15,8 +15,8 @@ import { createPracticeLog } from '@/domain/records/playerState';
 import { SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
+import { PracticeLogCard } from './PracticeLogCard';
 import { PracticeNoteField } from './PracticeNoteField';
-import { PracticeSummary } from './PracticeSummary';
 import { usePlayerSelector } from '../hooks/usePlayer';
 
 export function EndView(): ReactElement {
@@ -35,7 +35,7 @@ export function EndView(): ReactElement {
         bottomInset={insets.bottom}
         footer={<Button label={t('player.end.backToToday')} onPress={navigateToToday} />}
       >
-        <View style={[styles.greeting, !isCompact && styles.roomyGreeting]}>
+        <View style={[styles.greeting, !isCompact && styles.expandedGreeting]}>
           <CraneMark size={isCompact ? 64 : 104} />
           <Heading level={1} variant={isCompact ? 'heading' : 'display'} align="center">
             {title}
@@ -44,7 +44,7 @@ export function EndView(): ReactElement {
             {t(log ? 'player.end.message' : 'player.end.skippedMessage')}
           </Text>
         </View>
-        {log && <PracticeSummary log={log} />}
+        {log && <PracticeLogCard log={log} />}
         {log && <PracticeNoteField log={log} />}
       </ScreenBody>
     </ScreenFrame>
@@ -53,5 +53,5 @@ export function EndView(): ReactElement {
 
 const styles = StyleSheet.create({
   greeting: { alignItems: 'center', gap: SPACING.sm, paddingTop: SPACING.lg },
-  roomyGreeting: { gap: SPACING.md, paddingTop: SPACING.xxl, paddingBottom: SPACING.sm },
+  expandedGreeting: { gap: SPACING.md, paddingTop: SPACING.xxl, paddingBottom: SPACING.sm },
 });

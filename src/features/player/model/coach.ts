@@ -1,4 +1,4 @@
-import type { Language } from '@/domain/language';
+import type { Language } from '@/domain/localization/language';
 import { canInterrupt, type CoachLine, findDueLine } from '@/domain/player/coachLine';
 import type { Voice } from '@/services/voice/voice';
 

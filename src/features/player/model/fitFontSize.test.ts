@@ -1,29 +1,29 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { fitFontSize, MIN_FONT_SIZE } from './fitFontSize';
 
 const BOX = { width: 300, height: 80 };
 const LONG_TEXT = 'Shift your weight forward and part your hands slowly.';
 
-it('uses the largest size for a short text', () => {
+test('uses the largest size for a short text', () => {
   expect(fitFontSize(['Rock back.'], BOX, 32)).toBe(32);
 });
 
-it('gives several texts the size of the longest', () => {
+test('gives several texts the size of the longest', () => {
   const longTextSize = fitFontSize([LONG_TEXT], BOX, 32);
 
   expect(longTextSize).toBeLessThan(32);
   expect(fitFontSize(['Rock back.', LONG_TEXT], BOX, 32)).toBe(longTextSize);
 });
 
-it('shrinks a long word rather than breaking it', () => {
+test('shrinks a long word rather than breaking it', () => {
   expect(fitFontSize(['Gleichgewichtsübung'], { width: 240, height: 500 }, 32)).toBe(21);
 });
 
-it('wraps Chinese text between characters', () => {
+test('wraps Chinese text between characters', () => {
   expect(fitFontSize(['手'.repeat(20)], BOX, 32)).toBe(30);
 });
 
-it('never goes below the smallest size', () => {
+test('never goes below the smallest size', () => {
   expect(fitFontSize([LONG_TEXT.repeat(10)], BOX, 32)).toBe(MIN_FONT_SIZE);
 });

@@ -81,8 +81,8 @@ export type PlayerLayout = PlayerMetrics & {
 
 function getPlayerSize(width: number, height: number): PlayerSize {
   if (Math.min(width, height) >= 600) return 'large';
-  const isRoomy = width > height ? height >= 440 : width >= 360 && height >= 680;
-  return isRoomy ? 'medium' : 'small';
+  const fitsMediumSize = width > height ? height >= 440 : width >= 360 && height >= 680;
+  return fitsMediumSize ? 'medium' : 'small';
 }
 
 /** The player never scrolls, so its sizes follow the `width` and `height` of the safe area. */

@@ -11,7 +11,7 @@ import { getInitialVersion } from '@/state/practicePlan';
 import { selectProfile } from '@/state/profile';
 
 import { MoveLesson } from '../components/lesson/MoveLesson';
-import { formatMoveSubtitle } from '../moveSubtitle';
+import { formatMoveSubtitle } from '../model/moveSubtitle';
 
 export function MoveScreen(): ReactElement {
   const { t } = useTranslation();

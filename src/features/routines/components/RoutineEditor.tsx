@@ -13,8 +13,8 @@ import { MAX_ROUTINE_NAME_LENGTH } from '@/domain/records/routine';
 import { hasDraftChanged, type RoutineDraft } from '@/domain/routines/routineDraft';
 
 import { DeleteRoutineButton } from './DeleteRoutineButton';
+import { DraftStepsSection } from './DraftStepsSection';
 import { DraftTotal } from './DraftTotal';
-import { StepsSection } from './StepsSection';
 import { TimersSection } from './TimersSection';
 import { useRoutineForm } from '../hooks/useRoutineForm';
 
@@ -65,7 +65,7 @@ export function RoutineEditor({ initialDraft, routineId }: RoutineEditorProps): 
           }
           onChangeText={(name) => setDraft({ ...draft, name })}
         />
-        <StepsSection
+        <DraftStepsSection
           steps={draft.steps}
           onUpdate={(updateSteps) =>
             setDraft((current) => ({ ...current, steps: updateSteps(current.steps) }))

@@ -10,7 +10,7 @@ import { selectActiveSeason } from '@/state/practicePlan';
 import { updateProfile } from '@/state/profile';
 import { joinSeason } from '@/state/seasonEnrollments';
 
-import { ConfirmedButton } from './ConfirmedButton';
+import { SeasonActionButton } from './SeasonActionButton';
 
 /** Makes the week pattern of `season` and `comfort` the user's plan. */
 export function JoinButton({
@@ -32,5 +32,5 @@ export function JoinButton({
 
   if (!activeSeason) return <Button label={t('seasons.join')} onPress={applyPlan} />;
   if (season === activeSeason) return <Button label={t('seasons.usePlan')} onPress={applyPlan} />;
-  return <ConfirmedButton action="change" onConfirm={applyPlan} />;
+  return <SeasonActionButton action="change" onConfirm={applyPlan} />;
 }

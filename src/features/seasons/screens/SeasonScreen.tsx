@@ -19,10 +19,10 @@ import { joinSeason, leaveSeason, selectActiveEnrollment } from '@/state/seasonE
 import { selectToday } from '@/state/today';
 import type { AppThunk } from '@/state/types';
 
-import { ConfirmedButton } from '../components/ConfirmedButton';
 import { JoinButton } from '../components/JoinButton';
+import { SeasonActionButton } from '../components/SeasonActionButton';
 import { WeekPatternList } from '../components/WeekPatternList';
-import { describeWeekPattern } from '../describeWeekPattern';
+import { describeWeekPattern } from '../model/describeWeekPattern';
 
 export function SeasonScreen(): ReactElement {
   const { t } = useTranslation();
@@ -72,12 +72,12 @@ export function SeasonScreen(): ReactElement {
       </Section>
       {isActive && (
         <>
-          <ConfirmedButton
+          <SeasonActionButton
             action="restart"
             variant="secondary"
             onConfirm={() => applyAndShowToday(joinSeason(season.id))}
           />
-          <ConfirmedButton
+          <SeasonActionButton
             action="leave"
             variant="plain"
             onConfirm={() => applyAndShowToday(leaveSeason())}

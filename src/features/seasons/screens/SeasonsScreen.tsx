@@ -14,7 +14,7 @@ import { selectActiveEnrollment } from '@/state/seasonEnrollments';
 import { selectToday } from '@/state/today';
 
 import { SeasonCard } from '../components/SeasonCard';
-import { describeWeekPattern } from '../describeWeekPattern';
+import { describeWeekPattern } from '../model/describeWeekPattern';
 
 export function SeasonsScreen(): ReactElement {
   const { t } = useTranslation();

@@ -16,7 +16,7 @@ import { createStylesHook } from '@/theme/createStylesHook';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
-function WeekDay({ date, isToday }: { date: LocalDate; isToday: boolean }): ReactElement {
+function WeekStripDay({ date, isToday }: { date: LocalDate; isToday: boolean }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { isCompact } = useTheme();
@@ -54,7 +54,7 @@ export function WeekStrip({ today }: { today: LocalDate }): ReactElement {
   return (
     <View style={styles.strip}>
       {listWeekDates(today).map((date) => (
-        <WeekDay key={date} date={date} isToday={date === today} />
+        <WeekStripDay key={date} date={date} isToday={date === today} />
       ))}
     </View>
   );

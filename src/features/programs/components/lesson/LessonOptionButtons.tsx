@@ -7,7 +7,7 @@ import { MOVE_VERSIONS, type SidePattern, SIDES } from '@/domain/movement/moveTi
 import { TEACHER_VIEWS } from '@/domain/records/profile';
 import { SPACING } from '@/theme/metrics';
 
-import { LESSON_PACES, type LessonOptions } from './lessonOptions';
+import { LESSON_PACES, type LessonOptions } from '../../model/lessonOptions';
 
 type LessonOptionButtonsProps = {
   pattern: SidePattern;

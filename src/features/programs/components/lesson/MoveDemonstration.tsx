@@ -10,8 +10,8 @@ import { SPACING } from '@/theme/metrics';
 
 import { PlaybackButtons } from './PlaybackButtons';
 import { PoseCaption } from './PoseCaption';
-import { type LessonOptions, SPEED_BY_PACE } from './lessonOptions';
 import { useLoopPlayback } from '../../hooks/useLoopPlayback';
+import { type LessonOptions, SPEED_BY_PACE } from '../../model/lessonOptions';
 
 /** Fractions of the window height. */
 const PORTRAIT_STAGE_RATIO = 0.4;

@@ -5,7 +5,7 @@ import type { Move } from '@/data/moves/move';
 import { LessonOptionButtons } from './LessonOptionButtons';
 import { MoveDemonstration } from './MoveDemonstration';
 import { MoveInstructions } from './MoveInstructions';
-import type { LessonOptions } from './lessonOptions';
+import type { LessonOptions } from '../../model/lessonOptions';
 
 type MoveLessonProps = { move: Move; initialOptions: LessonOptions };
 

@@ -18,7 +18,7 @@ import { selectIsSaved } from '@/state/persistence/selectors';
 import { selectNeedsRetry } from '@/state/storageProblems';
 import { SPACING } from '@/theme/metrics';
 
-export function PracticeSummary({ log }: { log: PracticeLog }): ReactElement {
+export function PracticeLogCard({ log }: { log: PracticeLog }): ReactElement {
   const { t } = useTranslation();
   const getPracticeName = usePracticeName();
   const pageName = getPageByDate('practiceLogs', log.date).name;

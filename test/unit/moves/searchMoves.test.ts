@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { searchMoves } from '@/components/moves/searchMoves';
 import { MOVES } from '@/data/moves/catalog';
 
-import { loadTranslator } from '../stand-ins/localeFiles';
+import { loadTranslator } from '../../stand-ins/localeFiles';
 
 const t = loadTranslator('en');
 

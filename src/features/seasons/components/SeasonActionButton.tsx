@@ -4,17 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 
-type ConfirmedButtonProps = Pick<ComponentProps<typeof Button>, 'variant'> & {
+type SeasonActionButtonProps = Pick<ComponentProps<typeof Button>, 'variant'> & {
   action: 'change' | 'restart' | 'leave';
   onConfirm: () => void;
 };
 
 /** A button for an action that ends the active enrollment, and so asks for confirmation. */
-export function ConfirmedButton({
+export function SeasonActionButton({
   action,
   variant,
   onConfirm,
-}: ConfirmedButtonProps): ReactElement {
+}: SeasonActionButtonProps): ReactElement {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
 

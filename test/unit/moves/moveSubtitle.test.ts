@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
 
 import { getMove } from '@/data/moves/catalog';
-import type { Language } from '@/domain/language';
-import { formatMoveSubtitle } from '@/features/programs/moveSubtitle';
+import type { Language } from '@/domain/localization/language';
+import { formatMoveSubtitle } from '@/features/programs/model/moveSubtitle';
 
-import { loadTranslator } from '../stand-ins/localeFiles';
+import { loadTranslator } from '../../stand-ins/localeFiles';
 
 function getSubtitle(moveId: string, language: Language) {
   return formatMoveSubtitle(getMove(moveId), loadTranslator(language));

@@ -4,7 +4,7 @@ import { getGuideOfDay, GUIDE_TOPICS, GUIDES } from '@/data/guides';
 import { countWords, estimateReadingMinutes } from '@/domain/guides/article';
 import { listDates } from '@/domain/time/localDate';
 
-import { loadTranslator } from '../stand-ins/localeFiles';
+import { loadTranslator } from '../../stand-ins/localeFiles';
 
 const t = loadTranslator('en');
 

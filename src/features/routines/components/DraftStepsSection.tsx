@@ -18,13 +18,13 @@ import { SortableList } from './SortableList';
 import { StepCard } from './StepCard';
 import { UnavailableMovesNotice } from './UnavailableMovesNotice';
 
-type StepsSectionProps = {
+type DraftStepsSectionProps = {
   steps: readonly DraftStep[];
   /** Takes an updater, because an Undo can run after further edits. */
   onUpdate: (updateSteps: (steps: readonly DraftStep[]) => DraftStep[]) => void;
 };
 
-export function StepsSection({ steps, onUpdate }: StepsSectionProps): ReactElement {
+export function DraftStepsSection({ steps, onUpdate }: DraftStepsSectionProps): ReactElement {
   const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 

@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 
-import { LANGUAGES } from '@/domain/language';
+import { LANGUAGES } from '@/domain/localization/language';
 import { convertToEpochMs, convertToLocalDateTime } from '@/domain/time/timeZone';
 import { getFormatters } from '@/localization/formatters';
 

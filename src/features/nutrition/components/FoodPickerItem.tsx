@@ -12,22 +12,22 @@ import type { Portion } from '@/domain/nutrition/food';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
-import { formatPortion, getFoodText } from '../foodText';
+import { formatPortion, getFoodText } from '../model/foodText';
 
-type FoodItemProps = Portion & {
+type FoodPickerItemProps = Portion & {
   /** Whether the meal already has this food. */
   isLogged: boolean;
   onSelect: (portion: Portion) => void;
   onQuickAdd: (portion: Portion) => void;
 };
 
-export function FoodItem({
+export function FoodPickerItem({
   food,
   servings,
   isLogged,
   onSelect,
   onQuickAdd,
-}: FoodItemProps): ReactElement {
+}: FoodPickerItemProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const foodText = getFoodText(food, t);

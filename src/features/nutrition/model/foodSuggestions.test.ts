@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { COMMON_FOOD_IDS, findBundledFood } from '@/data/foodCatalog';
 
@@ -13,20 +13,20 @@ function listRowIds(loggedFoodIds, customFoods = []) {
 }
 
 describe('listSuggestionRows', () => {
-  it('lists the common foods of a meal without history', () => {
+  test('lists the common foods of a meal without history', () => {
     expect(listRowIds([])).toEqual(['common', ...COMMON_FOOD_IDS.snack]);
   });
 
-  it('lists usual foods, then custom foods, then common foods', () => {
+  test('lists usual foods, then custom foods, then common foods', () => {
     const rowIds = listRowIds(['pear'], [{ id: 'seed-bar' }]);
     expect(rowIds.slice(0, 5)).toEqual(['usual', 'pear', 'custom', 'seed-bar', 'common']);
   });
 
-  it('lists a food once when it is both usual and common', () => {
+  test('lists a food once when it is both usual and common', () => {
     expect(listRowIds(['apple']).filter((rowId) => rowId === 'apple')).toHaveLength(1);
   });
 
-  it('omits a logged food that was deleted', () => {
+  test('omits a logged food that was deleted', () => {
     expect(listRowIds(['deleted-food'])).toEqual(listRowIds([]));
   });
 });

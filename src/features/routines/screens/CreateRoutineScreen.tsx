@@ -8,7 +8,7 @@ import { createDraftFromSession, EMPTY_DRAFT } from '@/domain/routines/routineDr
 import { RoutineEditor } from '../components/RoutineEditor';
 
 /** Starts empty, or as a copy of the session in the `sessionId` parameter. */
-export function NewRoutineScreen(): ReactElement {
+export function CreateRoutineScreen(): ReactElement {
   const { t } = useTranslation();
   const { sessionId = '' } = useLocalSearchParams<{ sessionId?: string }>();
   const session = findSession(sessionId);

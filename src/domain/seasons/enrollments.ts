@@ -1,6 +1,6 @@
-import { deduplicateRecords, RECORD_TYPES } from './records/collections';
-import { SEASON_LENGTH_DAYS, type SeasonEnrollment } from './records/seasonEnrollment';
-import { addCalendarDays, countCalendarDays, type LocalDate } from './time/localDate';
+import { deduplicateRecords, RECORD_TYPES } from '../records/collections';
+import { SEASON_LENGTH_DAYS, type SeasonEnrollment } from '../records/seasonEnrollment';
+import { addCalendarDays, countCalendarDays, type LocalDate } from '../time/localDate';
 
 /** The date of day 28. */
 export function getSeasonEndDate(enrollment: SeasonEnrollment): LocalDate {

@@ -1,10 +1,10 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { getBundledFood } from '@/data/foodCatalog';
-import { formatPortion, getEntryText, getFoodText } from '@/features/nutrition/foodText';
+import { formatPortion, getEntryText, getFoodText } from '@/features/nutrition/model/foodText';
 
-import { loadTranslator } from '../stand-ins/localeFiles';
-import { buildCustomFood, buildMealEntry } from '../stand-ins/records';
+import { loadTranslator } from '../../stand-ins/localeFiles';
+import { buildCustomFood, buildMealEntry } from '../../stand-ins/records';
 
 const t = loadTranslator('en');
 
@@ -13,16 +13,16 @@ function formatFoodPortion(food, servings) {
 }
 
 describe('formatPortion', () => {
-  it('scales the grams and calories of a bundled food', () => {
+  test('scales the grams and calories of a bundled food', () => {
     expect(formatFoodPortion(getBundledFood('banana'), 2)).toBe('2 × 1 medium · 236 g · 210 kcal');
   });
 
-  it('uses a default label for a custom food without one', () => {
+  test('uses a default label for a custom food without one', () => {
     const food = buildCustomFood({ servingLabel: '', kcal: 250 });
     expect(formatFoodPortion(food, 1)).toBe('1 serving · 250 kcal');
   });
 
-  it('does not interpolate a typed serving label', () => {
+  test('does not interpolate a typed serving label', () => {
     const servingLabel = '{{servings, number}} $t(common.save) $&';
     const food = buildCustomFood({ servingLabel, kcal: 250 });
     expect(formatFoodPortion(food, 2)).toBe(`2 × ${servingLabel} · 500 kcal`);
@@ -33,11 +33,11 @@ describe('getEntryText for an entry without a name snapshot', () => {
   const food = buildCustomFood();
   const entry = buildMealEntry({ foodId: food.id });
 
-  it('uses the name of its custom food', () => {
+  test('uses the name of its custom food', () => {
     expect(getEntryText(entry, food, t).name).toBe(food.name);
   });
 
-  it('uses a generic name when its food was deleted', () => {
+  test('uses a generic name when its food was deleted', () => {
     expect(getEntryText(entry, undefined, t).name).toBe('Deleted food');
   });
 });

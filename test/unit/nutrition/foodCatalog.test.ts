@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import {
   BUNDLED_FOODS,
@@ -13,26 +13,26 @@ import foodNames from '@/localization/locales/en/foods.json';
 import servingLabels from '@/localization/locales/en/servings.json';
 
 describe('bundled foods', () => {
-  it('has at least 300 foods', () => {
+  test('has at least 300 foods', () => {
     expect(BUNDLED_FOODS.length).toBeGreaterThanOrEqual(300);
   });
 
-  it.each(['id', 'usda'])('has a unique %s for each food', (field) => {
+  test.each(['id', 'usda'])('has a unique %s for each food', (field) => {
     expect(new Set(BUNDLED_FOODS.map((food) => food[field])).size).toBe(BUNDLED_FOODS.length);
   });
 
-  it('has only nutrients that a meal entry accepts', () => {
+  test('has only nutrients that a meal entry accepts', () => {
     expect(BUNDLED_FOODS.filter((food) => !v.is(NutrientsSchema, food))).toEqual([]);
   });
 
-  it('has no serving with more nutrients than its weight allows', () => {
+  test('has no serving with more nutrients than its weight allows', () => {
     const impossibleFoods = BUNDLED_FOODS.filter(
       ({ kcal, proteinG, fiberG, grams }) => kcal > 9 * grams || proteinG + fiberG > grams,
     );
     expect(impossibleFoods).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['nameKey', 'foods', foodNames],
     ['servingLabel', 'servings', servingLabels],
   ])('uses exactly the English keys as %s', (field, keyPrefix, translations) => {
@@ -40,12 +40,12 @@ describe('bundled foods', () => {
     expect(new Set(BUNDLED_FOODS.map((food) => food[field]))).toEqual(new Set(expectedKeys));
   });
 
-  it('contains every common food', () => {
+  test('contains every common food', () => {
     const commonFoodIds = Object.values(COMMON_FOOD_IDS).flat();
     expect(commonFoodIds.filter((foodId) => !findBundledFood(foodId))).toEqual([]);
   });
 
-  it('marks no food named after meat, fish or soup as vegetarian', () => {
+  test('marks no food named after meat, fish or soup as vegetarian', () => {
     const animalProduct = /\b(meat|beef|pork|ham|chicken|turkey|fish|salmon|tuna|shrimp|soup)/i;
     const vegetarianNames = BUNDLED_FOODS.filter((food) => food.vegetarian).map(
       ({ id }) => foodNames[id],
@@ -53,7 +53,7 @@ describe('bundled foods', () => {
     expect(vegetarianNames.filter((name) => animalProduct.test(name))).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['ricePilaf', 'broth'],
     ['borscht', 'broth'],
     ['yogurtFruit', 'gelatin'],
@@ -64,7 +64,7 @@ describe('bundled foods', () => {
     expect(getBundledFood(foodId).vegetarian).toBe(false);
   });
 
-  it.each([
+  test.each([
     ['eggs', 'Egg, boiled'],
     ['milk', 'Milk, whole'],
     ['rice', 'Rice, white, cooked'],
