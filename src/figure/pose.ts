@@ -89,11 +89,15 @@ export type Prop =
 
 /**
  * `corner` is `front` with a side view that suits a step to the corner.
+ * `nearFront` shows both a forward reach and a sideways one.
  * At `pastProfile` and `back`, a wall or counter that she faces is beyond her and hides nothing.
  */
 export type ViewAngle =
-  'front' | 'corner' | 'threeQuarter' | 'side' | 'profile' | 'pastProfile' | 'back';
+  'front' | 'corner' | 'nearFront' | 'threeQuarter' | 'side' | 'profile' | 'pastProfile' | 'back';
 export type Framing = 'wholeBody' | 'upperBody' | 'lowerBody';
+export type CirclingJoint = 'toes' | 'heel' | 'hips' | 'shoulders';
+/** The body part whose path is drawn ahead of it. */
+export type TrailSource = 'hands' | CirclingJoint;
 
 export interface Choreography {
   poses: readonly Pose[];
@@ -102,4 +106,5 @@ export interface Choreography {
   /** The angle of the `facing` view. */
   bestAngle: ViewAngle;
   framing: Framing;
+  trail: TrailSource;
 }

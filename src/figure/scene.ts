@@ -5,7 +5,7 @@ import type { MoveTiming, Side } from '@/domain/movement/moveTiming';
 import type { TeacherView } from '@/domain/records/profile';
 
 import { drawSkeleton } from './drawing/drawSkeleton';
-import { getFrameShapes, type Shape } from './drawing/slots';
+import { getFrameShapes, NO_TRAILS, type Shape } from './drawing/slots';
 import { createMotion, type Motion, sampleSkeleton } from './motion/motion';
 import { resolvePose } from './motion/resolvePose';
 import type { Choreography } from './pose';
@@ -67,6 +67,6 @@ export function createStillScene(
   const rig = resolvePose(poses[poseIndex] ?? neutralPose, side, prop);
   const skeleton = solveSkeleton(rig, STILL_BREATH_LEVEL);
   const stage = fitStage([skeleton], createCamera(view, choreography), prop, 'wholeBody');
-  const figure = getFrameShapes(drawSkeleton(skeleton, stage.camera, ''));
+  const figure = getFrameShapes(drawSkeleton(skeleton, stage.camera, NO_TRAILS));
   return { stage, shapes: [...stage.background, ...figure, ...stage.foreground] };
 }

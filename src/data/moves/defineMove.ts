@@ -55,6 +55,7 @@ function createVariant(
   const defaultProp: Prop | undefined = position === 'chair' ? { kind: 'chair' } : undefined;
   const prop = easier?.prop ?? definition.prop ?? defaultProp;
   const bestAngle = easier?.bestAngle ?? definition.bestAngle;
+  const trail = easier?.trail ?? definition.trail ?? 'hands';
 
   function toVersionPose(row: Pose & { easier?: Partial<Pose> }): Pose {
     return easier ? { ...row, ...easier.adjustPose?.(row), ...row.easier } : row;
@@ -67,7 +68,7 @@ function createVariant(
     cues: cues.map((cue) => cue[version]),
     equipment: prop?.kind ?? null,
     leavesSeat: position === 'chair' && poses.some((pose) => !pose.stance.isSeated),
-    choreography: { poses, neutralPose, prop, bestAngle, framing },
+    choreography: { poses, neutralPose, prop, bestAngle, framing, trail },
   };
 }
 

@@ -1,6 +1,6 @@
 import type { TranslationKey } from '@/domain/localization/translationKey';
 import type { PoseTiming, SidePattern } from '@/domain/movement/moveTiming';
-import type { Framing, Pose, Prop, ViewAngle } from '@/figure/pose';
+import type { Framing, Pose, Prop, TrailSource, ViewAngle } from '@/figure/pose';
 
 import type { CueKeys, Move } from './move';
 
@@ -31,6 +31,7 @@ export interface EasierDefinition {
   /** These replace the standard version's values. */
   prop?: Prop;
   bestAngle?: ViewAngle;
+  trail?: TrailSource;
   setupKey?: TranslationKey;
 }
 
@@ -42,6 +43,8 @@ export interface MoveDefinition extends Pick<Move, 'id' | 'position' | 'defaultS
   bestAngle: ViewAngle;
   /** Defaults to `wholeBody`. */
   framing?: Framing;
+  /** Defaults to `hands`. Any other value needs four poses, a quarter of a circle apart. */
+  trail?: TrailSource;
   /** Defaults to the chair for a chair move. */
   prop?: Prop;
   isOneLegged?: boolean;

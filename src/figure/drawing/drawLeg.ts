@@ -1,20 +1,20 @@
+import { drawTrouser } from './drawTrouser';
 import { drawEllipse, drawOpenCapsule, type Point } from './path';
-import { BODY } from '../dimensions';
+import type { Frame } from './slots';
 import type { Foot, Leg } from '../skeleton/leg';
-import { type Camera, project } from '../stage/camera';
-import { type Transform, transformPoint } from '../transform';
+import type { Skeleton } from '../skeleton/skeleton';
+import { type Camera, isViewedFromBehind, project } from '../stage/camera';
+import { transformPoint } from '../transform';
 import { addScaled, lerpVector } from '../vector';
 
-const ANKLE_RADIUS = 0.022;
-/** Narrower than the thigh, so that the hip stays inside the jacket. */
-const HIP_RADIUS = 0.047;
-const THIGH_FULLNESS = 0.006;
-const CALF_RADIUS = 0.036;
-const CALF_FULLNESS = 0.0068;
 const SOCK_RADIUS = 0.0155;
 const FULL_GLOW_RADIUS = 0.12;
 /** The height of a circle on the floor as a fraction of its width. */
 const FLOOR_ASPECT = 0.26;
+/** The magnitude of the camera's `near.z` above which seated thighs are seen end-on. */
+const END_ON_THRESHOLD = 0.9;
+
+type LegPaths = Pick<Frame, `${'far' | 'near'}${'Sole' | 'Shoe' | 'Leg'}`>;
 
 interface FootDrawing {
   shoe: string;
@@ -23,8 +23,7 @@ interface FootDrawing {
 }
 
 interface LegDrawing extends FootDrawing {
-  thigh: string;
-  shin: string;
+  trouser: string;
 }
 
 /** A cloth shoe. Its contrasting sole and sock show the angle of the foot. */
@@ -35,12 +34,14 @@ function drawFoot(foot: Foot, sockTop: Point, camera: Camera): FootDrawing {
   const ball = project(camera, lerpVector(foot.heel, foot.ball, 0.85));
   const toe = project(camera, lerpVector(foot.ball, foot.toe, 0.62));
   const ankle = project(camera, foot.ankle);
-  const instep = addScaled(lerpVector(heel, ball, 0.75), up, 0.023);
+  // From behind, the sock hides the instep. The instep is lowered, because the shoe is drawn last.
+  const recession = Math.max(0, -project(camera, foot.heading).z) ** 4;
+  const instep = addScaled(lerpVector(heel, ball, 0.75), up, 0.023 - 0.012 * recession);
   return {
     shoe:
       drawEllipse(instep, 0.0195, 0.0195) +
       drawOpenCapsule(instep, 0.0195, addScaled(heel, up, 0.02), 0.0165, 0.001) +
-      drawOpenCapsule(instep, 0.0195, addScaled(toe, up, 0.017), 0.014, 0.002),
+      drawOpenCapsule(instep, 0.0195, addScaled(toe, up, 0.017 - 0.008 * recession), 0.014, 0.002),
     sole:
       drawOpenCapsule(sockTop, SOCK_RADIUS, addScaled(ankle, up, -0.008), SOCK_RADIUS) +
       drawOpenCapsule(addScaled(ball, up, 0.0155), 0.019, addScaled(heel, up, 0.012), 0.0155) +
@@ -48,30 +49,42 @@ function drawFoot(foot: Foot, sockTop: Point, camera: Camera): FootDrawing {
   };
 }
 
-export function drawLeg(leg: Leg, camera: Camera): LegDrawing {
+function drawLeg(leg: Leg, camera: Camera): LegDrawing {
   'worklet';
   const hip = project(camera, leg.hip);
   const knee = project(camera, leg.knee);
   const ankle = project(camera, leg.ankle);
-  const calf = lerpVector(knee, ankle, 0.6);
   const hem = lerpVector(knee, ankle, 0.95);
   const { shoe, sole } = drawFoot(leg.foot, hem, camera);
-  return {
-    shoe,
-    sole,
-    thigh:
-      drawEllipse(hip, HIP_RADIUS, BODY.thighRadius) +
-      drawOpenCapsule(hip, HIP_RADIUS, knee, BODY.kneeRadius, THIGH_FULLNESS),
-    shin:
-      drawOpenCapsule(calf, CALF_RADIUS, knee, BODY.kneeRadius) +
-      drawOpenCapsule(hem, ANKLE_RADIUS, calf, CALF_RADIUS, CALF_FULLNESS),
-  };
+  return { shoe, sole, trouser: drawTrouser(hip, knee, hem) };
 }
 
-/** Closes the gap between seated thighs that are seen end-on. */
-export function drawLap(pelvis: Transform, camera: Camera): string {
+export function drawLegs({ body, rig }: Skeleton, camera: Camera): LegPaths {
   'worklet';
-  return drawEllipse(project(camera, transformPoint(pelvis, 0, -0.012, 0.06)), 0.075, 0.05);
+  // The order depends only on the camera, so the legs never swap slots mid-move.
+  const far = drawLeg(camera.near.x < 0 ? body.leftLeg : body.rightLeg, camera);
+  const near = drawLeg(camera.near.x < 0 ? body.rightLeg : body.leftLeg, camera);
+  let farLeg = far.trouser;
+  let nearLeg = near.trouser;
+  if (rig.trunk.seated === 1 && Math.abs(camera.near.z) > END_ON_THRESHOLD) {
+    // The legs share one slot, and the pelvis in the other closes the gap between them.
+    const pelvis = drawEllipse(
+      project(camera, transformPoint(body.pelvis, 0, -0.016, 0)),
+      0.098,
+      0.05,
+    );
+    const bothLegs = far.trouser + near.trouser;
+    farLeg = isViewedFromBehind(camera) ? bothLegs : pelvis;
+    nearLeg = isViewedFromBehind(camera) ? pelvis : bothLegs;
+  }
+  return {
+    farSole: far.sole,
+    farShoe: far.shoe,
+    farLeg,
+    nearSole: near.sole,
+    nearShoe: near.shoe,
+    nearLeg,
+  };
 }
 
 /** A pool of light on the floor, sized by the foot's `weightShare` from 0 to 1. */

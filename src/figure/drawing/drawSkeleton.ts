@@ -1,24 +1,21 @@
 import { type ArmDrawing, drawArm } from './drawArm';
 import { drawFace } from './drawFace';
 import { drawHair } from './drawHair';
-import { drawLap, drawLeg, drawWeightGlow } from './drawLeg';
+import { drawLegs, drawWeightGlow } from './drawLeg';
 import { drawTrunk } from './drawTrunk';
 import { drawOpenCapsule } from './path';
-import type { Frame } from './slots';
+import type { Frame, Trails } from './slots';
 import type { Skeleton } from '../skeleton/skeleton';
-import { type Camera, project, projectTransform } from '../stage/camera';
+import { type Camera, isViewedFromBehind, project, projectTransform } from '../stage/camera';
 import { transformPoint } from '../transform';
 
 type ForearmPaths = Pick<ArmDrawing, 'forearm' | 'cuff' | 'hand' | 'palm'>;
 
 const NO_FOREARM: ForearmPaths = { forearm: '', cuff: '', hand: '', palm: '' };
-/** The camera's `near.z` below which the trunk covers the space in which the hands move. */
-const BACK_TURNED_THRESHOLD = -0.3;
-const END_ON_THRESHOLD = 0.9;
 
-export function drawSkeleton(skeleton: Skeleton, camera: Camera, trails: string): Frame {
+export function drawSkeleton(skeleton: Skeleton, camera: Camera, trails: Trails): Frame {
   'worklet';
-  const { pelvis, chest, leftLeg, rightLeg } = skeleton.body;
+  const { chest, leftLeg, rightLeg } = skeleton.body;
   const { feet, trunk } = skeleton.rig;
   const head = {
     ...projectTransform(camera.eyeLevel, skeleton.head),
@@ -41,31 +38,26 @@ export function drawSkeleton(skeleton: Skeleton, camera: Camera, trails: string)
     (farArm.isUpperArmInFront ? '' : farArm.upperArm) +
     (nearArm.isUpperArmInFront ? '' : nearArm.upperArm);
   const standing = 1 - trunk.seated;
-  // These depend only on the camera, so trails and trouser shades never swap mid-move.
-  const isBackTurned = camera.near.z < BACK_TURNED_THRESHOLD;
-  const farLeg = drawLeg(camera.near.x < 0 ? leftLeg : rightLeg, camera);
-  const nearLeg = drawLeg(camera.near.x < 0 ? rightLeg : leftLeg, camera);
-  const areThighsEndOn = trunk.seated === 1 && Math.abs(camera.near.z) > END_ON_THRESHOLD;
-  const areShinsInFront = areThighsEndOn && !isBackTurned;
-  const lap = areThighsEndOn ? drawLap(pelvis, camera) : '';
+  const isBackTurned = isViewedFromBehind(camera);
+  const legs = drawLegs(skeleton, camera);
 
   return {
     glow:
       drawWeightGlow(leftLeg.foot, feet.leftWeight * standing, camera) +
       drawWeightGlow(rightLeg.foot, (1 - feet.leftWeight) * standing, camera),
-    backTrails: isBackTurned ? trails : '',
+    backTrails: trails.backTrails,
     backUpperArms: isBackTurned ? '' : coveredUpperArms,
     backForearms: farBack.forearm + nearBack.forearm,
     backCuffs: farBack.cuff + nearBack.cuff,
     backHands: farBack.hand + nearBack.hand,
     backPalms: farBack.palm + nearBack.palm,
     middleUpperArms: isBackTurned ? coveredUpperArms : '',
-    farSole: farLeg.sole,
-    farShoe: farLeg.shoe,
-    farLeg: lap + farLeg.thigh + (areShinsInFront ? nearLeg.thigh : farLeg.shin),
-    nearSole: nearLeg.sole,
-    nearShoe: nearLeg.shoe,
-    nearLeg: nearLeg.shin + (areShinsInFront ? farLeg.shin : nearLeg.thigh),
+    farSole: legs.farSole,
+    farShoe: legs.farShoe,
+    farLeg: legs.farLeg,
+    nearSole: legs.nearSole,
+    nearShoe: legs.nearShoe,
+    nearLeg: legs.nearLeg,
     neck: drawOpenCapsule(neckBase, 0.0225, transformPoint(head, 0, -0.035, -0.006), 0.0205),
     jacket: jacket + hairpin,
     trim,
@@ -87,6 +79,6 @@ export function drawSkeleton(skeleton: Skeleton, camera: Camera, trails: string)
     frontCuff: front.cuff,
     frontHand: front.hand,
     frontPalm: front.palm,
-    frontTrails: isBackTurned ? '' : trails,
+    frontTrails: trails.frontTrails,
   };
 }

@@ -58,13 +58,13 @@ function getHemArc({ pelvis, leftLeg, rightLeg }: Body, camera: Camera): Point[]
   const rightThigh = getDirection(rightLeg.hip, rightLeg.knee);
   const meanThigh = lerpVector(leftThigh, rightThigh, 0.5);
   const flexion = clamp(1 + dot(meanThigh, pelvis.up), 0, 1);
-  const center = addScaled(pelvis.origin, meanThigh, HEM_LENGTH * (1 - 0.82 * flexion));
+  const center = addScaled(pelvis.origin, meanThigh, HEM_LENGTH * (1 - 0.72 * flexion));
   const stride = scale(subtract(leftThigh, rightThigh), HEM_LENGTH / 2);
   const depth = 0.064 + 0.018 * flexion + 0.55 * Math.abs(dot(stride, pelvis.forward));
   return getNearArc(
     project(camera, center),
     project(camera, addScaled(stride, pelvis.left, 0.104 - 0.008 * flexion)),
-    project(camera, sumScaled(pelvis.forward, depth, pelvis.up, 0.014 * flexion)),
+    project(camera, sumScaled(pelvis.forward, depth, pelvis.up, 0.02 * flexion)),
   );
 }
 

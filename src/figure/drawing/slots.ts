@@ -7,6 +7,7 @@ export type TeacherColor =
   | 'nearShoe'
   | 'farTrouser'
   | 'nearTrouser'
+  | 'trouserLine'
   | 'jacket'
   | 'jacketLine'
   | 'sleeve'
@@ -21,6 +22,7 @@ export type TeacherColor =
   | 'hair'
   | 'hairLine'
   | 'floor'
+  | 'footprint'
   | 'wood'
   | 'woodShade'
   | 'cabinet'
@@ -39,13 +41,14 @@ export interface Paint {
 }
 
 const LINE_WIDTH = 22;
+const TROUSER_LINE_WIDTH = 30;
 const FINGER_WIDTH = 88;
 
 const SLEEVE: Paint = { fill: 'sleeve', stroke: 'jacketLine', strokeWidth: LINE_WIDTH };
 const CUFF: Paint = { fill: 'trim', stroke: 'jacketLine', strokeWidth: LINE_WIDTH };
 const HAND_OUTLINE: Paint = { stroke: 'skinLine', strokeWidth: FINGER_WIDTH + 30 };
 const HAND: Paint = { fill: 'skin', stroke: 'skin', strokeWidth: FINGER_WIDTH };
-const SOLE: Paint = { fill: 'sole', stroke: 'soleLine', strokeWidth: 16 };
+const SOLE: Paint = { fill: 'sole', stroke: 'soleLine', strokeWidth: LINE_WIDTH };
 const HAIR: Paint = { fill: 'hair', stroke: 'hairLine', strokeWidth: 18 };
 
 /**
@@ -64,10 +67,16 @@ export const SLOTS = [
   { name: 'middleUpperArms', paint: SLEEVE },
   { name: 'farSole', paint: SOLE },
   { name: 'farShoe', paint: { fill: 'farShoe' } },
-  { name: 'farLeg', paint: { fill: 'farTrouser' } },
+  {
+    name: 'farLeg',
+    paint: { fill: 'farTrouser', stroke: 'trouserLine', strokeWidth: TROUSER_LINE_WIDTH },
+  },
   { name: 'nearSole', paint: SOLE },
   { name: 'nearShoe', paint: { fill: 'nearShoe' } },
-  { name: 'nearLeg', paint: { fill: 'nearTrouser' } },
+  {
+    name: 'nearLeg',
+    paint: { fill: 'nearTrouser', stroke: 'trouserLine', strokeWidth: TROUSER_LINE_WIDTH },
+  },
   { name: 'neck', paint: { fill: 'skinShade' } },
   { name: 'jacket', paint: { fill: 'jacket', stroke: 'jacketLine', strokeWidth: LINE_WIDTH } },
   { name: 'trim', paint: { fill: 'trim' } },
@@ -96,6 +105,10 @@ export type SlotName = (typeof SLOTS)[number]['name'];
 
 /** Path data for each slot; an unused slot is an empty string. */
 export type Frame = Record<SlotName, string>;
+
+export type Trails = Pick<Frame, 'backTrails' | 'frontTrails'>;
+
+export const NO_TRAILS: Trails = { backTrails: '', frontTrails: '' };
 
 export interface Shape {
   path: string;

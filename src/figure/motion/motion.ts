@@ -4,6 +4,7 @@ import type { Side } from '@/domain/movement/moveTiming';
 import type { PoseReference } from '@/domain/movement/segments';
 
 import { blendFeet } from './blendFeet';
+import { createJointCircles, type JointCircle } from './jointCircles';
 import { resolvePose } from './resolvePose';
 import {
   blendArc,
@@ -20,14 +21,21 @@ import { lerp } from '../vector';
 /** A choreography's resolved key poses. Plain data, so a worklet can capture it. */
 export interface Motion extends Record<Side, readonly Rig[]> {
   neutral: Rig;
+  /** Null when the trails follow the hands. */
+  circles: Record<Side, readonly JointCircle[]> | null;
 }
 
-export function createMotion({ poses, neutralPose, prop }: Choreography): Motion {
-  return {
-    left: poses.map((pose) => resolvePose(pose, 'left', prop)),
-    right: poses.map((pose) => resolvePose(pose, 'right', prop)),
-    neutral: resolvePose(neutralPose, 'left', prop),
-  };
+export function createMotion({ poses, neutralPose, prop, trail }: Choreography): Motion {
+  const left = poses.map((pose) => resolvePose(pose, 'left', prop));
+  const right = poses.map((pose) => resolvePose(pose, 'right', prop));
+  const circles =
+    trail === 'hands'
+      ? null
+      : {
+          left: createJointCircles(trail, left, 'left'),
+          right: createJointCircles(trail, right, 'right'),
+        };
+  return { left, right, neutral: resolvePose(neutralPose, 'left', prop), circles };
 }
 
 function getRig(motion: Motion, { poseSide, poseIndex }: PoseReference): Rig {

@@ -11,13 +11,19 @@ const UP: Vector = { x: 0, y: 1, z: 0 };
 
 /** Degrees above the horizon. */
 const FRONT_TILT = 10;
+/** Higher, so that the forward part of a diagonal step shows. */
+const CORNER_TILT = 16;
 const PROFILE_TILT = 6;
 const EYE_LEVEL_TILT = 1;
 
+/** The camera's `near.z` below which the trunk covers the space in which the hands move. */
+const BACK_TURNED_THRESHOLD = -0.3;
+
 /** Degrees by which the teacher is turned toward the left of the screen. */
 const VIEW_YAWS: Record<ViewAngle, Record<TeacherView, number>> = {
-  front: { facing: 0, side: 84, behind: 0 },
+  front: { facing: 0, side: 72, behind: 0 },
   corner: { facing: 0, side: 32, behind: 0 },
+  nearFront: { facing: 28, side: 84, behind: 24 },
   threeQuarter: { facing: 42, side: 84, behind: 30 },
   side: { facing: 67, side: 88, behind: 56 },
   profile: { facing: 83, side: 89, behind: 60 },
@@ -58,12 +64,18 @@ export function createCamera(view: TeacherView, { bestAngle, prop }: Choreograph
   // Turning the other way puts a counter on her left beyond her.
   const turnsRight = isFromBehind && prop?.kind === 'counter' && prop.placement === 'left';
   const yaw = VIEW_YAWS[bestAngle][view] * (turnsRight ? -1 : 1);
+  const frontTilt = bestAngle === 'corner' ? CORNER_TILT : FRONT_TILT;
   // A lower camera keeps a lifted near foot clear of the far one.
-  const tilt = lerp(FRONT_TILT, PROFILE_TILT, Math.abs(yaw) / 90);
+  const tilt = lerp(frontTilt, PROFILE_TILT, Math.abs(yaw) / 90);
   return {
     ...createProjection(yaw, tilt, isFromBehind),
     eyeLevel: createProjection(yaw, EYE_LEVEL_TILT, isFromBehind),
   };
+}
+
+export function isViewedFromBehind(camera: Camera): boolean {
+  'worklet';
+  return camera.near.z < BACK_TURNED_THRESHOLD;
 }
 
 /** Orthographic. The result's x and y are in picture units; z is nearness in body heights. */

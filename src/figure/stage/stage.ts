@@ -1,4 +1,5 @@
 import { type Camera, PICTURE_SCALE, project } from './camera';
+import { drawFootprints } from './footprints';
 import { createChair } from './props/chair';
 import { createCounter } from './props/counter';
 import type { PropPart } from './props/propPart';
@@ -116,13 +117,13 @@ export function fitStage(
   const parts = createPropParts(prop, skeletons, camera);
   const propPoints = parts.flatMap((part) => part.polygons.flat());
   const feet = skeletons.flatMap(({ body }) => [body.leftLeg.foot, body.rightLeg.foot]);
-  const footprints = [
+  const floorPoints = [
     ...MIN_FLOOR_POINTS,
     ...feet.flatMap(({ heel, toe }) => [heel, toe]),
     ...propPoints,
   ];
   const floor = getBounds(
-    footprints.map((point) => project(camera, { ...point, y: 0 })),
+    floorPoints.map((point) => project(camera, { ...point, y: 0 })),
     FLOOR_MARGIN_X,
     FLOOR_MARGIN_Y,
   );
@@ -130,6 +131,10 @@ export function fitStage(
     { x: floor.x + floor.width / 2, y: floor.y + floor.height / 2 },
     floor.width / 2 / PICTURE_SCALE,
     floor.height / 2 / PICTURE_SCALE,
+  );
+  const footprintsPath = drawFootprints(
+    skeletons.map(({ rig }) => rig.feet),
+    camera,
   );
 
   const showsFloor = framing === 'wholeBody';
@@ -147,6 +152,7 @@ export function fitStage(
       : subject,
     background: [
       { path: floorPath, paint: { fill: 'floor' } },
+      { path: footprintsPath, paint: { fill: 'footprint' } },
       ...drawPropParts(
         parts.filter((part) => !part.isInFront),
         camera,

@@ -4,7 +4,7 @@ import { ON_HIP, ON_SIDE_COUNTER } from '../vocabulary/hands';
 import { EASY, pivotOnBall, placeFoot, suspendFoot } from '../vocabulary/stances';
 
 const TEXT = 'movesMorning.morningAnkleCircle';
-const ANKLE = { x: 0.045, y: 0.11, z: 0.2 };
+const ANKLE = { x: 0.1, y: 0.115, z: 0.12 };
 const SUPPORTED = { stance: EASY, leftHand: ON_SIDE_COUNTER, rightHand: ON_HIP };
 
 /** The easier version keeps the ball of the foot on the floor and circles the heel. */
@@ -14,7 +14,7 @@ function turnFoot(pitch: number, turnOut: number): PoseRow {
     ...SUPPORTED,
     weight: [0, 100],
     leftFoot: suspendFoot(ANKLE, pitch, turnOut),
-    easier: { leftFoot: { ...pivotOnBall(placeFoot(0.06, 0.12), turnOut), pitch: pitch / 2 - 30 } },
+    easier: { leftFoot: { ...pivotOnBall(placeFoot(0.06, 0.19), turnOut), pitch: pitch / 2 - 30 } },
   };
 }
 
@@ -26,11 +26,12 @@ export const MORNING_ANKLE_CIRCLE = defineMove({
   text: TEXT,
   position: 'standing',
   pattern: 'sided',
-  bestAngle: 'profile',
+  bestAngle: 'front',
   defaultSec: 48,
   loads: ['hips', 'balance'],
   isOneLegged: true,
   framing: 'lowerBody',
+  trail: 'toes',
   prop: { kind: 'counter', placement: 'left' },
   poses: [
     { ...turnFoot(24, 5), breath: 'exhale', isStill: true },
@@ -49,4 +50,5 @@ export const MORNING_ANKLE_CIRCLE = defineMove({
     },
   ],
   neutralPose: SUPPORTED,
+  easier: { bestAngle: 'side', trail: 'heel' },
 });

@@ -15,6 +15,7 @@ export const MORNING_HIP_CIRCLE = defineMove({
   bestAngle: 'front',
   defaultSec: 48,
   loads: ['hips', 'back'],
+  trail: 'hips',
   poses: [
     { seconds: 1.5, breath: 'exhale', ...HANDS_ON_HIPS, pelvisForward: 0.03, hinge: -5 },
     {
@@ -44,6 +45,7 @@ export const MORNING_HIP_CIRCLE = defineMove({
   easier: {
     prop: { kind: 'counter', placement: 'front' },
     bestAngle: 'back',
+    trail: 'hands',
     setupKey: `${TEXT}.easierSetup`,
     adjustPose: () => ({ leftHand: ON_FRONT_COUNTER, pelvisForward: 0, hinge: 0, gaze: {} }),
   },

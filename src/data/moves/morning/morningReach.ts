@@ -56,4 +56,5 @@ export const MORNING_REACH = defineMove({
       easier: { leftHand: placeHand('chest', 'diagonal', 'down') },
     },
   ],
+  easier: { bestAngle: 'side' },
 });

@@ -9,10 +9,11 @@ export const MORNING_SHOULDER_ROLL = defineMove({
   text: TEXT,
   position: 'standing',
   pattern: 'symmetric',
-  bestAngle: 'threeQuarter',
+  bestAngle: 'side',
   defaultSec: 36,
   loads: ['shoulders', 'neck'],
   framing: 'upperBody',
+  trail: 'shoulders',
   poses: [
     { seconds: 1.5, breath: 'exhale', stance: EASY, shoulderLift: -0.004, leftHand: HANG },
     {

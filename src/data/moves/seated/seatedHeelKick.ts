@@ -13,7 +13,7 @@ export const SEATED_HEEL_KICK = defineMove({
   traditionalName: { chinese: '蹬脚', pinyin: 'dēng jiǎo' },
   position: 'chair',
   pattern: 'alternating',
-  bestAngle: 'front',
+  bestAngle: 'side',
   defaultSec: 48,
   loads: ['knees', 'hips', 'shoulders'],
   poses: [
@@ -47,20 +47,19 @@ export const SEATED_HEEL_KICK = defineMove({
       cue: createSidedCue(`${TEXT}.cues.kick`),
       isStill: true,
       stance: SEATED,
-      leftFoot: { x: 0.29, z: 0.46, turnOut: 30, lift: 0.125, pitch: 75 },
+      leftFoot: { z: 0.525, lift: 0.14, pitch: 75 },
       weight: [45, 55],
-      leftHand: placeHand('shoulder', 'diagonal', ['front', 'outward'], {
+      leftHand: placeHand('shoulder', 'far', 'front', {
         fingers: 'up',
-        offset: { x: 0.02, y: 0.04 },
+        offset: { y: 0.02, z: -0.02 },
       }),
       rightHand: placeHand('shoulder', 'wide', ['outward', 'outward', 'front'], {
         fingers: 'up',
-        offset: { x: -0.04, y: 0.03, z: -0.03 },
+        offset: { x: -0.04, y: 0.05, z: -0.08 },
       }),
-      gaze: { turn: 30 },
       easier: {
         cue: createSidedCue(`${TEXT}.cues.slide`),
-        leftFoot: { x: 0.24, z: 0.38, turnOut: 28, lift: SLIDE_LIFT, pitch: 45 },
+        leftFoot: { z: 0.42, lift: SLIDE_LIFT, pitch: 45 },
       },
     },
     {

@@ -22,7 +22,7 @@ export const SEATED_OPEN_CLOSE = defineMove({
         fingers: ['up', 'up', 'front'],
         offset: { z: 0.03, x: -0.055, y: 0.02 },
       }),
-      easier: { leftHand: placeHand('belly', 'mid', 'inward', { offset: { x: -0.055 } }) },
+      easier: { leftHand: placeHand('belly', 'mid', 'inward', { offset: { x: -0.055, y: 0.03 } }) },
     },
     {
       seconds: 4,
@@ -35,7 +35,7 @@ export const SEATED_OPEN_CLOSE = defineMove({
         fingers: ['up', 'up', 'front'],
         offset: { x: 0.085, y: 0.02, z: 0.03 },
       }),
-      easier: { leftHand: placeHand('belly', 'mid', 'inward', { offset: { x: 0.085 } }) },
+      easier: { leftHand: placeHand('belly', 'mid', 'inward', { offset: { x: 0.085, y: 0.03 } }) },
     },
     {
       seconds: 2,
@@ -46,7 +46,8 @@ export const SEATED_OPEN_CLOSE = defineMove({
         fingers: ['up', 'up', 'front'],
         offset: { z: 0.03, x: 0.01, y: 0.015 },
       }),
-      easier: { leftHand: placeHand('belly', 'mid', 'inward') },
+      easier: { leftHand: placeHand('belly', 'mid', 'inward', { offset: { y: 0.03 } }) },
     },
   ],
+  easier: { bestAngle: 'nearFront' },
 });

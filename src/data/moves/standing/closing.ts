@@ -10,7 +10,7 @@ export const CLOSING = defineMove({
   traditionalName: { chinese: '十字手、收势', pinyin: 'shí zì shǒu, shōu shì' },
   position: 'standing',
   pattern: 'symmetric',
-  bestAngle: 'front',
+  bestAngle: 'nearFront',
   defaultSec: 42,
   loads: ['shoulders', 'knees'],
   poses: [
@@ -21,7 +21,7 @@ export const CLOSING = defineMove({
       cue: `${TEXT}.cues.open`,
       stance: PARALLEL,
       leftHand: placeHand('shoulder', 'wide', 'front'),
-      easier: { leftHand: placeHand('ribs', 'diagonal', ['front', 'up']) },
+      easier: { leftHand: placeHand('ribs', 'wide', ['front', 'up'], { offset: { x: -0.06 } }) },
     },
     {
       seconds: 3.5,

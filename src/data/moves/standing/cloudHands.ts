@@ -29,7 +29,7 @@ export const CLOUD_HANDS = defineMove({
       }),
       gaze: 'leftHand',
       easier: {
-        leftHand: placeHand('chest', 'midAcross', 'back'),
+        leftHand: placeHand('chest', 'midAcross', 'back', { offset: { y: 0.02 } }),
         rightHand: placeHand('belly', 'mid', 'down', { offset: { x: 0.1, y: 0.03, z: -0.03 } }),
       },
     },
@@ -38,12 +38,14 @@ export const CLOUD_HANDS = defineMove({
       cue: createSidedCue(`${TEXT}.cues.drift`),
       stance: HORSE,
       leftHand: placeHand('face', 'midCenter', 'back', {
-        offset: { x: 0.04, y: -0.04 },
+        offset: { x: 0.065, y: 0.02 },
         elbow: ['down', 'outward'],
       }),
       rightHand: placeHand('belly', 'near', ['back', 'inward'], { offset: { x: -0.03, y: -0.03 } }),
       gaze: 'leftHand',
-      easier: { leftHand: placeHand('chest', 'midCenter', 'back') },
+      easier: {
+        leftHand: placeHand('chest', 'midCenter', 'back', { offset: { x: 0.04, y: 0.04 } }),
+      },
     },
     {
       seconds: 1.6,
@@ -52,12 +54,15 @@ export const CLOUD_HANDS = defineMove({
       weight: [75, 25],
       waist: 35,
       leftHand: placeHand('face', 'mid', ['front', 'inward'], {
-        offset: { x: 0.06, y: -0.04, z: -0.02 },
+        offset: { x: 0.06, y: 0.01, z: -0.02 },
       }),
       rightHand: placeHand('ribs', 'nearAcross', ['back', 'up'], { offset: { y: -0.03 } }),
       gaze: 'leftHand',
       easier: {
-        leftHand: placeHand('chest', 'mid', ['down', 'inward'], { offset: { x: 0.06, y: 0.02 } }),
+        leftHand: placeHand('chest', 'mid', ['front', 'inward'], {
+          fingers: 'up',
+          offset: { x: 0.12, y: 0.04, z: -0.03 },
+        }),
       },
     },
   ],

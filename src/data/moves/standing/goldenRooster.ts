@@ -65,6 +65,7 @@ export const GOLDEN_ROOSTER = defineMove({
   ],
   easier: {
     prop: { kind: 'counter', placement: 'left' },
+    bestAngle: 'profile',
     setupKey: `${TEXT}.easierSetup`,
     adjustPose: ({ leftHand }) => ({
       ...FACING_FRONT,

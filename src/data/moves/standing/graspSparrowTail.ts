@@ -32,11 +32,13 @@ export const GRASP_SPARROW_TAIL = defineMove({
       seconds: 2.5,
       breath: 'exhale',
       cue: createSidedCue(`${TEXT}.cues.wardOff`),
+      isStill: true,
       ...FORWARD,
-      waist: 42,
+      waist: 22,
       leftHand: placeHand('shoulder', 'mid', 'back', {
-        offset: { x: -0.02, y: -0.02, z: 0.02 },
-        elbow: ['outward', 'outward', 'down'],
+        offset: { x: 0.02, y: 0.015, z: 0.01 },
+        fingers: 'inward',
+        elbow: ['outward', 'down'],
       }),
       rightHand: BESIDE_HIP,
     },
@@ -44,7 +46,6 @@ export const GRASP_SPARROW_TAIL = defineMove({
       seconds: 1.2,
       breath: 'exhale',
       cue: `${TEXT}.cues.rollBack`,
-      isStill: true,
       ...FORWARD,
       leftHand: placeHand('shoulder', 'far', ['down', 'down', 'front'], {
         offset: { y: 0.02, z: -0.02 },
@@ -69,11 +70,11 @@ export const GRASP_SPARROW_TAIL = defineMove({
       cue: `${TEXT}.cues.press`,
       ...FORWARD,
       leftHand: placeHand('chest', 'farCenter', 'back', {
-        offset: { y: 0.04, z: -0.02 },
-        elbow: ['outward', 'down'],
+        offset: { x: 0.01, y: 0.1, z: 0.02 },
+        elbow: ['outward', 'down', 'down'],
       }),
       rightHand: placeHand('chest', 'midCenter', 'front', {
-        offset: { x: -0.01, y: 0.05, z: 0.01 },
+        offset: { x: 0, y: 0.03, z: 0.01 },
       }),
     },
     {

@@ -10,7 +10,7 @@ export const OPEN_CHEST = defineMove({
   traditionalName: { chinese: '开阔胸怀', pinyin: 'kāi kuò xiōng huái' },
   position: 'standing',
   pattern: 'symmetric',
-  bestAngle: 'front',
+  bestAngle: 'threeQuarter',
   defaultSec: 50,
   loads: ['shoulders', 'knees'],
   poses: [

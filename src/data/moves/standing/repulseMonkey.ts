@@ -5,12 +5,10 @@ import { BACK, BALL_ONLY, HOME, SOFT, SOLE_FLAT, T_STEP } from '../vocabulary/st
 
 const TEXT = 'movesStanding.repulseMonkey';
 
-/** Points a little outside room front while the chest is turned toward the other hand. */
+/** Points to room front while the chest is turned toward the other hand. */
 const PALM_UP_AHEAD = placeHand('shoulder', 'diagonal', 'up', {
-  offset: { x: 0.08, y: -0.02, z: -0.04 },
+  offset: { x: -0.04, y: -0.02, z: 0.04 },
 });
-/** Aimed a little outward, so that the step shows at the `front` angle. */
-const WIDE_BACK = { ...BACK, left: { ...BACK.left, x: 0.115, z: -0.19 } };
 
 export const REPULSE_MONKEY = defineMove({
   id: 'repulse-monkey',
@@ -18,7 +16,7 @@ export const REPULSE_MONKEY = defineMove({
   traditionalName: { chinese: '倒卷肱', pinyin: 'dào juǎn gōng' },
   position: 'standing',
   pattern: 'alternating',
-  bestAngle: 'front',
+  bestAngle: 'profile',
   defaultSec: 60,
   loads: ['knees', 'shoulders', 'balance'],
   poses: [
@@ -29,7 +27,7 @@ export const REPULSE_MONKEY = defineMove({
       weight: [0, 100],
       waist: -35,
       leftHand: PALM_UP_AHEAD,
-      rightHand: placeHand('face', 'wide', 'up', { offset: { x: -0.02, y: -0.03, z: -0.03 } }),
+      rightHand: placeHand('face', 'wide', 'up', { offset: { x: -0.02, y: -0.01, z: -0.07 } }),
       gaze: { turn: -55 },
     },
     {
@@ -37,13 +35,13 @@ export const REPULSE_MONKEY = defineMove({
       breath: 'inhale',
       cue: createSidedCue(`${TEXT}.cues.step`),
       isStill: true,
-      stance: WIDE_BACK,
+      stance: BACK,
       leftFoot: BALL_ONLY,
       weight: [5, 95],
       waist: -25,
       leftHand: PALM_UP_AHEAD,
       rightHand: placeHand('face', 'side', ['front', 'inward'], {
-        offset: { x: 0.06, y: 0.03, z: -0.03 },
+        offset: { x: 0.05, y: 0.03, z: -0.055 },
       }),
       easier: { cue: createSidedCue(`${TEXT}.cues.fold`) },
     },
@@ -51,33 +49,35 @@ export const REPULSE_MONKEY = defineMove({
       seconds: 1.9,
       breath: 'exhale',
       cue: createSidedCue(`${TEXT}.cues.push`),
-      stance: WIDE_BACK,
+      stance: BACK,
       weight: [60, 40],
       waist: -10,
-      leftHand: placeHand('chest', 'mid', 'up', { offset: { x: 0.08, y: -0.03 } }),
+      leftHand: placeHand('chest', 'mid', 'up', { offset: { y: -0.03 } }),
       rightHand: placeHand('shoulder', 'mid', ['front', 'front', 'down'], {
-        offset: { x: 0.04, y: 0.03 },
+        offset: { x: -0.03, y: 0.02 },
       }),
     },
     {
       seconds: 1.8,
       breath: 'exhale',
-      stance: WIDE_BACK,
+      stance: BACK,
       rightFoot: BALL_ONLY,
       weight: [90, 10],
       waist: 10,
       leftHand: AT_WAIST,
-      rightHand: placeHand('shoulder', 'far', 'front', { offset: { x: 0.12, y: 0.02, z: -0.03 } }),
+      rightHand: placeHand('shoulder', 'far', 'front', { offset: { y: 0.01 } }),
     },
     {
       seconds: 3,
       breath: 'inhale',
       cue: `${TEXT}.cues.shift`,
-      stance: WIDE_BACK,
+      stance: BACK,
       weight: [25, 75],
       waist: 20,
-      leftHand: placeHand('belly', 'wide', ['up', 'front'], { offset: { x: -0.08, z: -0.1 } }),
-      rightHand: placeHand('shoulder', 'diagonal', 'up', { offset: { x: 0.03, y: -0.02 } }),
+      leftHand: placeHand('belly', 'wide', ['up', 'front'], { offset: { x: -0.06, z: -0.11 } }),
+      rightHand: placeHand('shoulder', 'diagonal', 'up', {
+        offset: { x: -0.09, y: -0.02, z: 0.07 },
+      }),
       easier: { cue: `${TEXT}.cues.turn` },
     },
     {
@@ -86,7 +86,7 @@ export const REPULSE_MONKEY = defineMove({
       cue: createSidedCue(`${TEXT}.cues.gather`),
       stance: HOME,
       waist: 30,
-      leftHand: placeHand('chest', 'wide', 'up', { offset: { y: 0.03, z: -0.05 } }),
+      leftHand: placeHand('chest', 'wide', 'up', { offset: { y: 0.03, z: -0.09 } }),
       rightHand: PALM_UP_AHEAD,
       gaze: { turn: 40 },
       easier: { cue: createSidedCue(`${TEXT}.cues.open`) },

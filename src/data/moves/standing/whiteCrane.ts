@@ -1,7 +1,7 @@
 import { defineMove } from '../defineMove';
 import { createSidedCue } from '../moveDefinition';
 import { BALL_BOTTOM, BALL_TOP, FLOAT, HANG, placeHand } from '../vocabulary/hands';
-import { HOME, SOFT, SOLE_FLAT, T_STEP, TOE_EMPTY } from '../vocabulary/stances';
+import { READY, READY_T_STEP, SOFT, SOLE_FLAT, TOE_EMPTY } from '../vocabulary/stances';
 
 const TEXT = 'movesStanding.whiteCrane';
 
@@ -11,14 +11,14 @@ export const WHITE_CRANE = defineMove({
   traditionalName: { chinese: '白鹤亮翅', pinyin: 'bái hè liàng chì' },
   position: 'standing',
   pattern: 'sided',
-  bestAngle: 'front',
+  bestAngle: 'corner',
   defaultSec: 48,
   loads: ['knees', 'shoulders', 'balance'],
   poses: [
     {
       seconds: 2.5,
       breath: 'exhale',
-      stance: T_STEP,
+      stance: READY_T_STEP,
       weight: [0, 100],
       waist: 15,
       leftHand: BALL_TOP,
@@ -29,7 +29,7 @@ export const WHITE_CRANE = defineMove({
       seconds: 2.5,
       breath: 'inhale',
       cue: createSidedCue(`${TEXT}.cues.lift`),
-      stance: T_STEP,
+      stance: READY_T_STEP,
       weight: [0, 100],
       waist: -25,
       leftHand: placeHand('chest', 'nearAcross', 'down', { offset: { x: 0.03 } }),
@@ -44,19 +44,20 @@ export const WHITE_CRANE = defineMove({
       isStill: true,
       stance: TOE_EMPTY,
       weight: [10, 90],
-      waist: 12,
+      waist: 28,
+      pelvisTurn: 28,
       leftHand: FLOAT,
       rightHand: placeHand('brow', 'side', ['inward', 'front'], {
-        offset: { x: 0.03, y: 0.065, z: 0.07 },
+        offset: { x: 0.05, y: 0.065, z: 0.03 },
         fingers: ['up', 'up', 'inward'],
         elbow: ['down', 'outward', 'outward'],
       }),
-      gaze: { turn: 12 },
+      gaze: { turn: 32 },
       easier: {
         leftFoot: SOLE_FLAT,
         weight: [25, 75],
         rightHand: placeHand('shoulder', 'diagonal', ['inward', 'front'], {
-          offset: { x: -0.05, z: -0.06 },
+          offset: { x: 0.02, z: -0.14 },
           fingers: 'up',
         }),
       },
@@ -67,12 +68,12 @@ export const WHITE_CRANE = defineMove({
       cue: `${TEXT}.cues.gather`,
       stance: TOE_EMPTY,
       weight: [10, 90],
-      waist: 10,
+      waist: 18,
       leftHand: placeHand('chest', 'diagonal', 'down', { offset: { x: -0.04, z: -0.04 } }),
       rightHand: placeHand('ribs', 'diagonal', ['up', 'front'], { offset: { x: 0.04, z: -0.08 } }),
       easier: { leftFoot: SOLE_FLAT },
     },
   ],
-  neutralPose: { stance: HOME, sink: SOFT, leftHand: HANG },
+  neutralPose: { stance: READY, sink: SOFT, leftHand: HANG },
   easier: { adjustPose: () => ({ sink: SOFT }) },
 });

@@ -64,8 +64,6 @@ export const HOME = createEvenStance(placeFoot(0.045, 0, 25), SUNK);
 export const T_STEP: Stance = { ...HOME, left: { ...HOME.left, ...BALL_ONLY } };
 export const BOW: Stance = { ...HOME, left: placeFoot(0.095, 0.23) };
 export const HEEL: Stance = { ...BOW, left: { ...BOW.left, ...HEEL_ONLY } };
-/** Aimed a little outward, because a step straight ahead is invisible at the `front` angle. */
-export const TOE_EMPTY: Stance = { ...HOME, left: { ...placeFoot(0.11, 0.14, 25), pitch: -30 } };
 export const HEEL_EMPTY: Stance = { ...HOME, left: { ...placeFoot(0.045, 0.21), ...HEEL_ONLY } };
 export const BACK: Stance = { ...HOME, left: placeFoot(0.075, -0.21, 30) };
 
@@ -73,8 +71,9 @@ export const BACK: Stance = { ...HOME, left: placeFoot(0.075, -0.21, 30) };
 // In these stances the right foot stays where it is in READY.
 export const READY = createEvenStance(placeFoot(0.05, 0, 8), SUNK);
 export const READY_T_STEP: Stance = { ...READY, left: { ...READY.left, ...BALL_ONLY } };
-export const CORNER_BOW: Stance = { ...READY, left: placeFoot(0.21, 0.06, 58) };
+export const CORNER_BOW: Stance = { ...READY, left: placeFoot(0.192, 0.105, 50) };
 export const CORNER_HEEL: Stance = { ...READY, left: { ...CORNER_BOW.left, ...HEEL_ONLY } };
+export const TOE_EMPTY: Stance = { ...READY, left: { ...placeFoot(0.135, 0.12, 42), pitch: -30 } };
 export const ONE_LEG: Stance = {
   ...READY,
   left: { ...placeFoot(0.11, 0.12, 40), pitch: -25, lift: 0.11 },

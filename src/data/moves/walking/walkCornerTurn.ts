@@ -21,8 +21,8 @@ const LEFT_HALF_TURNED_OUT = { ...FACING_FRONT, left: pivotOnHeel(EASY.left, 27)
 const HALF_FACING_CORNER = { ...LEFT_HALF_TURNED_OUT, right: placeFoot(0.04, 0.042, -17) };
 
 /** Hands carried ahead of the chest show which way it faces. */
-const AROUND_BALL = placeHand('ribs', 'mid', 'back', {
-  offset: { x: 0.02, y: 0.04, z: 0.01 },
+const AROUND_BALL = placeHand('chest', 'mid', ['back', 'inward'], {
+  offset: { x: 0.045, y: 0.045 },
   elbow: ['down', 'outward'],
 });
 

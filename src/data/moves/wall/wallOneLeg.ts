@@ -32,7 +32,7 @@ export const WALL_ONE_LEG = defineMove({
       cue: createSidedCue(`${TEXT}.cues.lift`),
       isStill: true,
       ...FACING_WALL,
-      leftFoot: { z: 0.03, lift: 0.06, pitch: -25 },
+      leftFoot: { z: 0.085, lift: 0.06, pitch: -15 },
       weight: [0, 100],
       leftHand: FINGERTIPS_ON_WALL,
       easier: {

@@ -1,14 +1,19 @@
-import { FACING_WALL, FRONT_WALL, PALM_ON_WALL } from './wallPoses';
+import { FACING_WALL } from './wallPoses';
 import { defineMove } from '../defineMove';
 import { createSidedCue } from '../moveDefinition';
+import { placeHandOnWall } from '../vocabulary/hands';
 import { BALL_ONLY } from '../vocabulary/stances';
 
 const TEXT = 'movesWall.wallSideLeg';
 
+/** Close enough to bend the elbows, so that the forearms are upright and not seen end-on. */
+const WALL_Z = 0.22;
+const PALM_ON_WALL = placeHandOnWall(WALL_Z, 0.83);
+
 /** The hands show on both sides of the trunk at the `back` angle. */
 const HANDS_WIDE = {
   ...FACING_WALL,
-  leftHand: { ...PALM_ON_WALL, position: { ...PALM_ON_WALL.position, x: 0.17, y: 0.8 } },
+  leftHand: { ...PALM_ON_WALL, position: { ...PALM_ON_WALL.position, x: 0.235 } },
 };
 
 export const WALL_SIDE_LEG = defineMove({
@@ -20,7 +25,7 @@ export const WALL_SIDE_LEG = defineMove({
   defaultSec: 60,
   loads: ['hips', 'balance'],
   isOneLegged: true,
-  prop: FRONT_WALL,
+  prop: { kind: 'wall', z: WALL_Z },
   poses: [
     {
       seconds: 3,
