@@ -6,11 +6,11 @@ import { findSeason, type Season } from '@/data/seasons';
 import { SUGGESTED_SESSION_BY_COMFORT } from '@/data/sessions/programs';
 import type { SessionId } from '@/data/sessions/sessionMoves';
 import { findSession } from '@/data/sessions/sessions';
-import { hasSeasonEnded } from '@/domain/enrollments';
 import { chooseMoveVersion, type VersionPreferences } from '@/domain/practice/moveVersion';
 import type { PracticePlan } from '@/domain/practice/practicePlan';
 import type { MoveVersion, PlayerStep } from '@/domain/records/playerState';
 import type { PracticeSource } from '@/domain/records/practiceLog';
+import { hasSeasonEnded } from '@/domain/seasons/enrollments';
 import { getWeekdayIndex, type LocalDate } from '@/domain/time/localDate';
 
 import { selectProfile } from './profile';
