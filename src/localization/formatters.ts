@@ -23,7 +23,7 @@ const DATE_FORMATS = {
   weekdayInitial: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-export type DateFormat = keyof typeof DATE_FORMATS;
+type DateFormat = keyof typeof DATE_FORMATS;
 
 export type Formatters = {
   formatNumber(value: number, maximumFractionDigits?: number): string;

@@ -1,46 +1,8 @@
-import { useEffect } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 
-import type { YearMonth } from '@/domain/time/localDate';
-import { findDocuments, getPageName, type PagedCollection } from '@/storage/documents';
-
-import type { LoadStatus } from './persistence/documentsSlice';
-import { loadDocuments } from './persistence/loadDocuments';
-import { selectLoadStatus } from './persistence/selectors';
 import type { AppStore } from './store';
 import type { AppDispatch, RootState } from './types';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();
 export const useAppStore = useStore.withTypes<AppStore>();
-
-function useLoadedDocuments(names: readonly string[]): LoadStatus {
-  const dispatch = useAppDispatch();
-  // A string keeps the effect's dependency stable when `names` is a new array on each render.
-  const pendingNames = useAppSelector((state) =>
-    names.filter((name) => selectLoadStatus(state, name) === 'loading').join(','),
-  );
-  const isUnreadable = useAppSelector((state) =>
-    names.some((name) => selectLoadStatus(state, name) === 'unreadable'),
-  );
-
-  useEffect(() => {
-    if (pendingNames) void dispatch(loadDocuments(findDocuments(pendingNames.split(','))));
-  }, [dispatch, pendingNames]);
-
-  if (pendingNames) return 'loading';
-  return isUnreadable ? 'unreadable' : 'loaded';
-}
-
-/** Loads the pages of `months`. Until the status is `loaded`, selectors may lack their records. */
-export function useLoadedMonths(
-  collection: PagedCollection,
-  months: readonly YearMonth[],
-): LoadStatus {
-  return useLoadedDocuments(months.map((month) => getPageName(collection, month)));
-}
-
-/** Loads one of the collections that start-up does not read. */
-export function useLoadedCollection(collection: 'customFoods' | 'weightEntries'): LoadStatus {
-  return useLoadedDocuments([collection]);
-}

@@ -1,13 +1,10 @@
+import type { MealEntryDraft } from '@/domain/nutrition/mealEntryDraft';
 import type { MealEntry } from '@/domain/records/mealEntry';
 import type { LocalDate } from '@/domain/time/localDate';
-import { getCurrentDate } from '@/services/clock/clock';
 
 import { createRangeSelector, getPageByDate } from './pages';
 import { deleteRecord, saveRecord } from './persistence/changeDocument';
 import type { AppThunk, RootState } from './types';
-
-/** `date` defaults to the clock's current date. */
-export type MealEntryInput = Omit<MealEntry, 'id' | 'date'> & { date?: LocalDate };
 
 export const selectMealEntriesInRange = createRangeSelector('mealEntries');
 
@@ -20,16 +17,10 @@ export function saveMealEntry(entry: MealEntry): AppThunk<MealEntry> {
   return saveRecord(getPageByDate('mealEntries', entry.date), entry);
 }
 
-/** Gives each of `inputs` a new id and returns the new entries. */
-export function addMealEntries(inputs: readonly MealEntryInput[]): AppThunk<MealEntry[]> {
-  return (dispatch, _getState, { services }) => {
-    const today = getCurrentDate(services.clock);
-    return inputs.map((input) =>
-      dispatch(
-        saveMealEntry({ ...input, id: services.device.createId(), date: input.date ?? today }),
-      ),
-    );
-  };
+/** Gives each of `drafts` a new id and returns the new entries. */
+export function addMealEntries(drafts: readonly MealEntryDraft[]): AppThunk<MealEntry[]> {
+  return (dispatch, _getState, { services }) =>
+    drafts.map((draft) => dispatch(saveMealEntry({ ...draft, id: services.device.createId() })));
 }
 
 export function updateMealEntry(

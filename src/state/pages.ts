@@ -1,13 +1,12 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { RecordByCollection } from '@/domain/records/collections';
-import { getYearMonth, listMonths, type LocalDate, type YearMonth } from '@/domain/time/localDate';
+import { getYearMonth, listMonths, type LocalDate } from '@/domain/time/localDate';
 import type { ListDocument } from '@/storage/documentDefinition';
 import { getPage, type PagedCollection } from '@/storage/documents';
 
-import { loadDocuments } from './persistence/loadDocuments';
 import { selectDocument } from './persistence/selectors';
-import type { AppThunk, RootState } from './types';
+import type { RootState } from './types';
 
 type RangeSelector<T> = (
   state: RootState,
@@ -23,13 +22,6 @@ export function getPageByDate<C extends PagedCollection>(
   date: LocalDate,
 ): ListDocument<RecordByCollection[C]> {
   return getPage(collection, getYearMonth(date));
-}
-
-export function loadMonths(
-  collection: PagedCollection,
-  months: readonly YearMonth[],
-): AppThunk<Promise<void>> {
-  return loadDocuments(months.map((month) => getPage(collection, month)));
 }
 
 /**

@@ -17,7 +17,7 @@ import { addPracticeLog, selectPracticeLogsByDate } from './practiceLogs';
 import { markDatePracticed } from './seasonEnrollments';
 import type { AppThunk, RootState } from './types';
 
-export function selectLogOfRun(
+function selectLogOfRun(
   state: RootState,
   run: Pick<PlayerRun, 'logId' | 'startDate'>,
 ): PracticeLog | undefined {

@@ -1,16 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { WeightEntry } from '@/domain/records/weightEntry';
-import type { LocalDate } from '@/domain/time/localDate';
-import { getCurrentDate } from '@/services/clock/clock';
 import { DOCUMENTS } from '@/storage/documents';
 
 import { deleteRecord, saveRecord } from './persistence/changeDocument';
 import { selectDocument } from './persistence/selectors';
 import type { AppThunk, RootState } from './types';
 
-/** `date` defaults to the clock's current date. */
-export type WeightEntryInput = { weightKg: number; date?: LocalDate; id?: string };
+type WeightEntryInput = Omit<WeightEntry, 'id'> & { id?: string };
 
 /** Oldest first. Requires `useLoadedCollection('weightEntries')`. */
 export const selectWeightEntries = createSelector(
@@ -23,10 +20,10 @@ export const selectWeightEntries = createSelector(
 export function saveWeightEntry(input: WeightEntryInput): AppThunk<WeightEntry> {
   return (dispatch, getState, { services }) => {
     const id = input.id ?? services.device.createId();
-    const date = input.date ?? getCurrentDate(services.clock);
     const previousEntry = selectWeightEntries(getState()).find((entry) => entry.id === id);
-    const savedEntry = dispatch(saveRecord(DOCUMENTS.weightEntries, { ...input, id, date }));
-    if (previousEntry && previousEntry.date !== date) dispatch(deleteWeightEntry(previousEntry));
+    const savedEntry = dispatch(saveRecord(DOCUMENTS.weightEntries, { ...input, id }));
+    if (previousEntry && previousEntry.date !== input.date)
+      dispatch(deleteWeightEntry(previousEntry));
     return savedEntry;
   };
 }

@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { launchApp, relaunchApp } from './support/app';
 import { test } from './support/fixtures';
@@ -9,11 +9,11 @@ import { buildCustomFood, buildMealEntry } from '../stand-ins/records';
 const food = buildCustomFood({ name: 'Barley soup', kcal: 250 });
 const entry = buildMealEntry({ foodId: food.id, foodName: food.name, kcal: food.kcal });
 
-function getField(page, name) {
+function getField(page: Page, name: string) {
   return page.getByRole('textbox', { name });
 }
 
-async function openLoggedFoodEditor(page) {
+async function openLoggedFoodEditor(page: Page) {
   const data = { customFoods: [food], mealEntries: [entry] };
   await launchApp(page, { path: '/nutrition/my-foods', data });
   await getRows(page, 'Barley soup').click();

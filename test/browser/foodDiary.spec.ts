@@ -1,15 +1,14 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { launchApp, relaunchApp } from './support/app';
 import { test } from './support/fixtures';
 import { getButton, getVisibleText } from './support/locators';
 import { expectCaloriesLeft, getRows, savePortion } from './support/nutrition';
-import { buildCustomFood, buildMealEntry } from '../stand-ins/records';
+import { buildCustomFood, buildMealEntry, YESTERDAY } from '../stand-ins/records';
 
-const YESTERDAY = '2027-01-07';
 const customFoods = [buildCustomFood({ name: 'Barley soup', kcal: 250 })];
 
-function launchDiary(page, data = {}) {
+function launchDiary(page: Page, data = {}) {
   return launchApp(page, { path: '/nutrition', data });
 }
 

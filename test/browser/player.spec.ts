@@ -5,7 +5,7 @@ import type { Profile } from '@/domain/records/profile';
 
 import { launchApp, relaunchApp } from './support/app';
 import { test } from './support/fixtures';
-import { getButton, getVisibleText } from './support/locators';
+import { getButton, getTeacherMarkup, getVisibleText } from './support/locators';
 import {
   advancePlayer,
   freezeClock,
@@ -41,10 +41,6 @@ async function openMove(
 async function pauseAtMoveStart(page: Page) {
   await getButton(page, 'Pause').click();
   await getButton(page, 'Previous').click();
-}
-
-function getTeacherMarkup(page: Page) {
-  return page.getByTestId('animated-teacher').innerHTML();
 }
 
 /** The text of every element that scrolls or leaves the window. */

@@ -1,15 +1,11 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { launchApp, relaunchApp } from './support/app';
 import { test } from './support/fixtures';
-import { getButton, getVisibleText } from './support/locators';
+import { getButton, getTeacherMarkup, getVisibleText } from './support/locators';
 import { freezeClock, getCountdown } from './support/player';
 
 const REDUCED_MOTION = { profile: { reduceMotion: true } };
-
-function getTeacherMarkup(page: Page) {
-  return page.getByTestId('animated-teacher').innerHTML();
-}
 
 test('a program leads to a session, which starts the player', async ({ page }) => {
   await launchApp(page, { path: '/programs' });

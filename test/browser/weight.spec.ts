@@ -3,10 +3,9 @@ import { expect, type Page } from '@playwright/test';
 import { launchApp } from './support/app';
 import { test } from './support/fixtures';
 import { getButton, getVisibleText } from './support/locators';
-import { getStorageKey } from '../stand-ins/createStoredValues';
-import { buildWeightEntry, TODAY } from '../stand-ins/records';
+import { readStoredDocument } from './support/storage';
+import { buildWeightEntry, TODAY, YESTERDAY } from '../stand-ins/records';
 
-const YESTERDAY = '2027-01-07';
 const path = '/progress?section=weight';
 
 async function submitWeight(page: Page, text: string) {
@@ -20,12 +19,9 @@ async function addWeight(page: Page, text: string) {
 }
 
 async function expectStoredWeights(page: Page, expected: { date: string; weightKg: number }[]) {
-  const readEntries = () =>
-    page.evaluate(
-      (key) => JSON.parse(localStorage.getItem(key) ?? '[]'),
-      getStorageKey('weightEntries'),
-    );
-  await expect.poll(readEntries).toMatchObject(expected);
+  await expect
+    .poll(async () => (await readStoredDocument(page, 'weightEntries')) ?? [])
+    .toMatchObject(expected);
 }
 
 test(

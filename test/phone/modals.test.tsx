@@ -1,16 +1,13 @@
-import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Dimensions, Modal, Platform } from 'react-native';
 
 import { selectWeightEntries } from '@/state/weightEntries';
 
+import { pressButton } from './support/buttons';
 import { renderApp } from './support/renderApp';
 import { TODAY } from '../stand-ins/records';
 
 const initialWindow = Dimensions.get('window');
-
-function pressButton(name: string | RegExp) {
-  return fireEventAsync.press(screen.getByRole('button', { name }));
-}
 
 /** iOS reports the end of a hidden modal's closing animation. */
 async function finishDismissals() {

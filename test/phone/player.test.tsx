@@ -11,6 +11,7 @@ import {
 
 import { selectPracticeLogsByDate } from '@/state/practiceLogs';
 
+import { pressButton } from './support/buttons';
 import { renderApp } from './support/renderApp';
 import { createTestServices } from '../stand-ins/createTestServices';
 import { buildSnapshot, TODAY } from '../stand-ins/records';
@@ -37,10 +38,6 @@ function emitAppState(eventName: AppStateEvent, status: AppStateStatus) {
       if (listenerEventName === eventName) listener(status);
     }
   });
-}
-
-function pressButton(name: string) {
-  return act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 function pressSystemBack() {

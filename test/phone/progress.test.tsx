@@ -1,4 +1,4 @@
-import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { AccessibilityInfo, View } from 'react-native';
 
@@ -6,6 +6,7 @@ import { ListCell } from '@/components/navigation/ListCell';
 import { selectStepEntriesByDate } from '@/state/stepEntries';
 import { selectWeightEntries } from '@/state/weightEntries';
 
+import { getButton, pressButton } from './support/buttons';
 import { renderApp } from './support/renderApp';
 import { TODAY } from '../stand-ins/records';
 
@@ -14,14 +15,10 @@ jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(() => Promise.resolve()),
 }));
 
-function getButton(name: string) {
-  return screen.getByRole('button', { name });
-}
-
 test('quick-add gives haptic feedback', async () => {
   await renderApp('/progress');
 
-  await fireEventAsync.press(getButton('Add 500 steps'));
+  await pressButton('Add 500 steps');
 
   expect(impactAsync).toHaveBeenCalledTimes(1);
 });
@@ -47,7 +44,7 @@ test('a weight is saved on the date picked in the calendar', async () => {
   fireEvent.changeText(screen.getByLabelText('Weight (kg)'), '93,5');
   fireEvent.press(getButton('Date · Today'));
   fireEvent.press(screen.getByLabelText('Monday, January 4'));
-  await fireEventAsync.press(getButton('Save'));
+  await pressButton('Save');
 
   expect(selectWeightEntries(store.getState())).toMatchObject([
     { date: '2027-01-04', weightKg: 93.5 },
@@ -57,7 +54,7 @@ test('a weight is saved on the date picked in the calendar', async () => {
 test('a screen reader is told of the day that the date switcher selects', async () => {
   await renderApp('/progress');
 
-  await fireEventAsync.press(getButton('Previous day'));
+  await pressButton('Previous day');
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
     'Thursday, January 7',
@@ -69,7 +66,7 @@ test('a layout event that arrives after its row was deleted is ignored', async (
   await renderApp('/progress?section=weight', { weightEntries });
   const { onLayout } = screen.UNSAFE_getByType(ListCell).findByType(View).props;
 
-  await fireEventAsync.press(screen.getByRole('button', { name: /^Delete/ }));
+  await pressButton(/^Delete/);
 
   expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 80 } } })).not.toThrow();
 });

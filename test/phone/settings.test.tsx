@@ -1,13 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { pressButton } from './support/buttons';
 import { renderApp } from './support/renderApp';
 import { createTestServices } from '../stand-ins/createTestServices';
-
-async function pressButton(name: RegExp) {
-  const button = screen.getByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 test('only Android warns that a reminder at 21:00 may arrive in quiet hours', async () => {
   await renderApp('/settings', { reminder: { time: '21:00' } });

@@ -5,9 +5,8 @@ import { createMealEntryDraft } from '@/domain/nutrition/mealEntryDraft';
 import type { Meal } from '@/domain/records/mealEntry';
 
 import type { Scenario } from './scenario';
-import { buildCustomFood, TODAY } from '../stand-ins/records';
+import { buildCustomFood, TODAY, YESTERDAY } from '../stand-ins/records';
 
-const YESTERDAY = '2027-01-07';
 const SEARCH_PATH = '/nutrition/add?meal=lunch';
 
 function buildEntry(date: string, meal: Meal, foodId: string, servings = 1) {

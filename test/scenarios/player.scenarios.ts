@@ -12,7 +12,7 @@ const SNAPSHOT = buildSnapshot({
   remainingSec: 58,
 });
 
-function resumeAt(fields: Partial<PlayerState> = {}, reduceMotion = false) {
+function createResumeOptions(fields: Partial<PlayerState> = {}, reduceMotion = false) {
   return {
     path: `/player?resumeSavedAt=${SNAPSHOT.savedAt}`,
     data: { playerState: { ...SNAPSHOT, ...fields }, profile: { reduceMotion } },
@@ -26,22 +26,25 @@ async function openDialog(page: Page, buttonName: string) {
 
 export const scenarios: Scenario[] = [
   { name: 'player-lead-in', path: '/player?sourceType=session&sourceId=seated-1' },
-  { name: 'player-move', ...resumeAt() },
-  { name: 'player-reduce-motion', ...resumeAt({ stepIndex: 3 }, true) },
-  { name: 'player-rest', ...resumeAt({ stepIndex: 3, phase: 'rest', remainingSec: 30 }) },
+  { name: 'player-move', ...createResumeOptions() },
+  { name: 'player-reduce-motion', ...createResumeOptions({ stepIndex: 3 }, true) },
+  {
+    name: 'player-rest',
+    ...createResumeOptions({ stepIndex: 3, phase: 'rest', remainingSec: 30 }),
+  },
   {
     name: 'player-options',
-    ...resumeAt(),
+    ...createResumeOptions(),
     prepare: (page, t) => openDialog(page, t('player.options.title')),
   },
   {
     name: 'player-exit',
-    ...resumeAt(),
+    ...createResumeOptions(),
     prepare: (page, t) => openDialog(page, t('player.controls.exit')),
   },
   {
     name: 'player-end',
-    ...resumeAt({
+    ...createResumeOptions({
       stepIndex: 4,
       remainingSec: 0.1,
       completedStepIndexes: [0, 1, 2, 3],
@@ -51,7 +54,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'player-end-skipped',
-    ...resumeAt({ stepIndex: 4, completedStepIndexes: [] }),
+    ...createResumeOptions({ stepIndex: 4, completedStepIndexes: [] }),
     async prepare(page, t) {
       await page.getByRole('button', { name: t('player.controls.skip'), exact: true }).click();
       await page.getByText(t('player.end.skippedMessage')).waitFor();

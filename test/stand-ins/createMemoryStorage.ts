@@ -5,7 +5,7 @@ import type { KeyValueStorage } from '@/storage/keyValueStorage';
 const ANDROID_READ_LIMIT_BYTES = 2 * 1024 * 1024;
 
 /** `key` is empty for `listKeys`. */
-export type StorageOperation = { method: keyof KeyValueStorage; key: string };
+type StorageOperation = { method: keyof KeyValueStorage; key: string };
 
 export type MemoryStorage = KeyValueStorage & {
   /** Every attempted operation, in order. */

@@ -156,5 +156,3 @@ export function createTestServices() {
     voice: createTestVoice(),
   } satisfies Services;
 }
-
-export type TestServices = ReturnType<typeof createTestServices>;

@@ -9,6 +9,7 @@ import type { WeightEntry } from '@/domain/records/weightEntry';
 
 /** The date of the test clock. */
 export const TODAY = '2027-01-08';
+export const YESTERDAY = '2027-01-07';
 
 export function buildMealEntry(fields: Partial<MealEntry> = {}): MealEntry {
   return {

@@ -1,7 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { getYearMonth, type LocalDate, type YearMonth } from '@/domain/time/localDate';
 import { joinPhrases } from '@/localization/formatters';
@@ -11,6 +11,7 @@ import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/theme/metrics';
 
 import { MonthCalendar } from './MonthCalendar';
 import { Icon } from '../ui/Icon';
+import { LabeledField } from '../ui/LabeledField';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -37,10 +38,7 @@ export function DateField({ date, today, onChange }: DateFieldProps): ReactEleme
   }
 
   return (
-    <View style={styles.field}>
-      <Text variant="captionStrong" aria-hidden>
-        {t('calendar.date')}
-      </Text>
+    <LabeledField label={t('calendar.date')}>
       <Touchable
         aria-label={joinPhrases(t('calendar.date'), dateText)}
         onPress={openCalendar}
@@ -61,12 +59,11 @@ export function DateField({ date, today, onChange }: DateFieldProps): ReactEleme
           />
         </Sheet>
       )}
-    </View>
+    </LabeledField>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  field: { gap: SPACING.xs },
   button: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -9,15 +9,13 @@ import { TopBar, type TopBarProps } from './TopBar';
 import { navigateBack } from './navigate';
 import { IconButton } from '../ui/IconButton';
 
-type StackScreenProps = Pick<TopBarProps, 'title' | 'subtitle' | 'actions'> &
-  ScreenContentProps & { onBack?: () => void };
+type StackScreenProps = Pick<TopBarProps, 'title' | 'subtitle' | 'actions'> & ScreenContentProps;
 
 /** The layout of a screen outside the tabs. */
 export function StackScreen({
   title,
   subtitle,
   actions,
-  onBack = navigateBack,
   ...contentProps
 }: StackScreenProps): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +26,7 @@ export function StackScreen({
         title={title}
         titleVariant="heading"
         subtitle={subtitle}
-        leading={<IconButton icon={ChevronLeft} label={t('common.back')} onPress={onBack} />}
+        leading={<IconButton icon={ChevronLeft} label={t('common.back')} onPress={navigateBack} />}
         actions={actions}
       />
       <ScreenBody bottomInset={insets.bottom} {...contentProps} />

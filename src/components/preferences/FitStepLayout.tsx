@@ -1,12 +1,12 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { createStylesHook } from '@/theme/createStylesHook';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
 import { FIT_STEPS, type FitStep } from './fitSteps';
+import { SegmentedProgress } from '../charts/SegmentedProgress';
 import { StackScreen } from '../navigation/StackScreen';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
@@ -29,7 +29,6 @@ export function FitStepLayout({
 }: FitStepLayoutProps): ReactElement {
   const { t } = useTranslation();
   const { isCompact } = useTheme();
-  const styles = useStyles();
   const stepIndex = FIT_STEPS.indexOf(step);
 
   return (
@@ -43,11 +42,7 @@ export function FitStepLayout({
         </ButtonRow>
       }
     >
-      <View style={styles.progress}>
-        {FIT_STEPS.map((key, index) => (
-          <View key={key} style={[styles.segment, index <= stepIndex && styles.reachedSegment]} />
-        ))}
-      </View>
+      <SegmentedProgress segmentCount={FIT_STEPS.length} filledCount={stepIndex + 1} />
       <View style={styles.question}>
         <Heading variant={isCompact ? 'subheading' : 'heading'}>
           {t(`preferences.${step}.question`)}
@@ -61,9 +56,6 @@ export function FitStepLayout({
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  progress: { flexDirection: 'row', gap: SPACING.xs },
-  segment: { flex: 1, height: 6, borderRadius: RADIUS.full, backgroundColor: colors.hairline },
-  reachedSegment: { backgroundColor: colors.accent },
+const styles = StyleSheet.create({
   question: { gap: SPACING.xs, paddingVertical: SPACING.xs },
-}));
+});

@@ -13,8 +13,6 @@ interface TeacherStillProps {
   version?: MoveVersion;
   view?: TeacherView;
   side?: Side;
-  /** Defaults to the move's `stillPoseIndex`. */
-  poseIndex?: number;
   mirrored?: boolean;
 }
 
@@ -24,13 +22,11 @@ export function TeacherStill({
   version = 'standard',
   view = 'facing',
   side = 'left',
-  poseIndex,
   mirrored = false,
 }: TeacherStillProps): ReactElement {
   const { choreography } = move.versions[version];
-  const shownPoseIndex = poseIndex ?? move.stillPoseIndex;
   const poseSide = move.timing.pattern === 'symmetric' ? 'left' : side;
-  const { stage, shapes } = createStillScene(choreography, shownPoseIndex, poseSide, view);
+  const { stage, shapes } = createStillScene(choreography, move.stillPoseIndex, poseSide, view);
 
   return (
     <TeacherContainer mirrored={mirrored} testID="teacher-still">

@@ -17,7 +17,7 @@ const CONTENT_COLOR_BY_VARIANT = {
   destructive: 'destructive',
 } satisfies Record<string, ColorRole>;
 
-type ButtonProps = Omit<TouchableProps, 'children'> & {
+export type ButtonProps = Omit<TouchableProps, 'children'> & {
   label: string;
   variant?: keyof typeof CONTENT_COLOR_BY_VARIANT;
   icon?: LucideIcon;

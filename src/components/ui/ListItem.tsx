@@ -11,8 +11,6 @@ import { Touchable, type TouchableProps } from './Touchable';
 export type ListItemProps = Pick<TouchableProps, 'role' | 'aria-label' | 'aria-checked'> & {
   title: string;
   detail?: string;
-  /** Further content below the detail. */
-  children?: ReactNode;
   leading?: ReactNode;
   /** Decoration at the end of the pressable area. Defaults to a chevron when `onPress` is set. */
   trailing?: ReactNode;
@@ -24,7 +22,6 @@ export type ListItemProps = Pick<TouchableProps, 'role' | 'aria-label' | 'aria-c
 export function ListItem({
   title,
   detail,
-  children,
   leading,
   trailing,
   action,
@@ -42,7 +39,6 @@ export function ListItem({
             {detail}
           </Text>
         ) : null}
-        {children}
       </View>
       {showsChevron ? <Icon icon={ChevronRight} color="secondaryText" /> : trailing}
     </>

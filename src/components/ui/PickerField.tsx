@@ -6,7 +6,7 @@ import { createStylesHook } from '@/theme/createStylesHook';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
-import { Text } from './Text';
+import { LabeledField } from './LabeledField';
 import type { SelectProps } from './selectProps';
 import { useInputTextStyle } from './useInputTextStyle';
 
@@ -34,10 +34,7 @@ export function PickerField<Value extends string | number>({
   }
 
   return (
-    <View style={styles.field}>
-      <Text variant="captionStrong" aria-hidden>
-        {label}
-      </Text>
+    <LabeledField label={label}>
       <View style={styles.outline}>
         <Picker
           aria-label={label}
@@ -60,12 +57,11 @@ export function PickerField<Value extends string | number>({
           ))}
         </Picker>
       </View>
-    </View>
+    </LabeledField>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  field: { gap: SPACING.xs },
   outline: {
     overflow: 'hidden',
     paddingHorizontal: SPACING.sm,

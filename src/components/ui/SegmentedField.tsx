@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/theme/metrics';
-
+import { LabeledField } from './LabeledField';
 import { SegmentedButtons } from './SegmentedButtons';
-import { Text } from './Text';
 import type { SelectProps } from './selectProps';
 
 /** `SegmentedButtons` below a visible label. */
@@ -12,15 +9,8 @@ export function SegmentedField<Value extends string | number>(
   props: SelectProps<Value>,
 ): ReactElement {
   return (
-    <View style={styles.field}>
-      <Text variant="captionStrong" aria-hidden>
-        {props.label}
-      </Text>
+    <LabeledField label={props.label}>
       <SegmentedButtons {...props} />
-    </View>
+    </LabeledField>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { gap: SPACING.xs },
-});

@@ -1,4 +1,6 @@
 import type { TranslationKey } from '@/domain/localization/translationKey';
+import { getTotalSec, roundToMinutes } from '@/domain/practice/duration';
+import type { NumberRange } from '@/domain/records/fields';
 
 import { type ProgramId, PROGRAMS } from './programs';
 import { COVER_MOVE_ID_BY_SESSION } from './sessionCovers';
@@ -36,4 +38,10 @@ export function getSession(sessionId: SessionId): Session {
   const session = findSession(sessionId);
   if (!session) throw new Error(`Session "${sessionId}" is not in any program's sessionIds.`);
   return session;
+}
+
+/** The lengths of the shortest and the longest of `sessionIds`, in whole minutes. */
+export function getMinuteRange(sessionIds: readonly SessionId[]): NumberRange {
+  const minuteCounts = sessionIds.map((id) => roundToMinutes(getTotalSec(getSession(id))));
+  return { min: Math.min(...minuteCounts), max: Math.max(...minuteCounts) };
 }

@@ -47,9 +47,3 @@ export function getMovingSec(timing: MoveTiming): number {
 export function getHoldSec(timing: MoveTiming): number {
   return timing.poses.reduce((total, pose) => total + (pose.holdSec ?? 0), 0);
 }
-
-/** The cue in effect when the teacher reaches `poseIndex`. */
-export function getPoseCueIndex(timing: MoveTiming, poseIndex: number): number {
-  const precedingPoses = [...timing.poses, ...timing.poses.slice(0, poseIndex + 1)];
-  return precedingPoses.findLast((pose) => pose.cueIndex !== undefined)?.cueIndex ?? 0;
-}

@@ -23,7 +23,10 @@ describe('parseCustomFoodForm', () => {
     ['proteinG', '200', 200],
     ['fiberG', '0.046', 0.046],
   ])('parses %s %j as %j', (field, input, expected) => {
-    expect(parseCustomFoodForm({ ...VALID_VALUES, [field]: input }).fields[field]).toBe(expected);
+    expect(parseCustomFoodForm({ ...VALID_VALUES, [field]: input })).toHaveProperty(
+      ['fields', field],
+      expected,
+    );
   });
 
   test.each([
@@ -43,7 +46,7 @@ describe('parseCustomFoodForm', () => {
   });
 
   test('reports every invalid field at once', () => {
-    const { errors } = parseCustomFoodForm({ ...VALID_VALUES, name: '', fiberG: '-1' });
-    expect(errors).toEqual({ name: 'empty', fiberG: 'outOfRange' });
+    const result = parseCustomFoodForm({ ...VALID_VALUES, name: '', fiberG: '-1' });
+    expect(result).toEqual({ success: false, errors: { name: 'empty', fiberG: 'outOfRange' } });
   });
 });

@@ -1,10 +1,18 @@
 import { describe, expect, test } from 'vitest';
 
+import type { Food } from './food';
 import { copyMealEntry, createMealEntryDraft } from './mealEntryDraft';
 
 const NUTRIENTS = { kcal: 250, proteinG: 12, fiberG: 4 };
-const SOUP = { id: 'soup', name: 'Soup', servingLabel: '1 mug', custom: true, ...NUTRIENTS };
-const SLOT = { date: '2027-01-07', meal: 'lunch' };
+const SOUP: Food = {
+  id: 'soup',
+  name: 'Soup',
+  servingLabel: '1 mug',
+  vegetarian: true,
+  custom: true,
+  ...NUTRIENTS,
+};
+const SLOT = { date: '2027-01-07', meal: 'lunch' } as const;
 const SOUP_DRAFT = {
   ...SLOT,
   ...NUTRIENTS,
@@ -20,7 +28,16 @@ describe('createMealEntryDraft', () => {
   });
 
   test('keeps no text of a bundled food, so that its name follows the language', () => {
-    const food = { id: 'paella', servingLabel: 'servings.cup', custom: false, ...NUTRIENTS };
+    const food: Food = {
+      id: 'paella',
+      nameKey: 'foods.paella',
+      servingLabel: 'servings.cup',
+      grams: 240,
+      vegetarian: false,
+      custom: false,
+      usda: '00000',
+      ...NUTRIENTS,
+    };
     const expected = { ...SLOT, ...NUTRIENTS, foodId: 'paella', servings: 1 };
     expect(createMealEntryDraft({ food, servings: 1 }, SLOT)).toEqual(expected);
   });

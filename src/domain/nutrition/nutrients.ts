@@ -1,4 +1,5 @@
 import type { Portion } from './food';
+import { roundToDigits } from '../numbers/arithmetic';
 import type { Nutrients } from '../records/customFood';
 
 export type Nutrient = keyof Nutrients;
@@ -8,8 +9,7 @@ const DISPLAY_FRACTION_DIGITS: Record<Nutrient, number> = { kcal: 0, proteinG: 1
 /** Rounds each computed amount as it is displayed, so that figures on one screen add up. */
 function computeNutrients(computeAmount: (nutrient: Nutrient) => number): Nutrients {
   function computeRoundedAmount(nutrient: Nutrient): number {
-    const scale = 10 ** DISPLAY_FRACTION_DIGITS[nutrient];
-    return Math.round(computeAmount(nutrient) * scale) / scale;
+    return roundToDigits(computeAmount(nutrient), DISPLAY_FRACTION_DIGITS[nutrient]);
   }
 
   return {

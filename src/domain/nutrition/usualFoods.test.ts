@@ -1,14 +1,16 @@
 import { describe, expect, test } from 'vitest';
 
+import type { MealEntry } from '../records/mealEntry';
 import { rankUsualFoods } from './usualFoods';
 
-const SLOT = { date: '2027-01-08', meal: 'breakfast' };
+const SLOT = { date: '2027-01-08', meal: 'breakfast' } as const;
+const NUTRIENTS = { kcal: 0, proteinG: 0, fiberG: 0 };
 
-function buildEntry(foodId, date, overrides = {}) {
-  return { foodId, date, meal: 'breakfast', servings: 1, ...overrides };
+function buildEntry(foodId: string, date: string, fields: Partial<MealEntry> = {}): MealEntry {
+  return { id: 'entry', foodId, date, meal: 'breakfast', servings: 1, ...NUTRIENTS, ...fields };
 }
 
-function rankFoodIds(entries) {
+function rankFoodIds(entries: MealEntry[]) {
   return rankUsualFoods(entries, SLOT).map(({ foodId }) => foodId);
 }
 

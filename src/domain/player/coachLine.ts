@@ -1,7 +1,7 @@
 export const COUNTDOWN_SEC = 3;
 
 /** How long a timed line may wait for a late tick or a slow voice before it is dropped. */
-export const MAX_SPEECH_DELAY_SEC = 0.75;
+const MAX_SPEECH_DELAY_SEC = 0.75;
 
 /** One utterance of the coach. Times are seconds since the start of the phase. */
 export type CoachLine = {

@@ -1,6 +1,6 @@
 import { getCurrentStep, isActive, isLeadIn, startPhase, type Timeline } from './timeline';
 
-export const REST_EXTENSION_SEC = 15;
+const REST_EXTENSION_SEC = 15;
 
 /** From a move, goes to the next move; from a rest, to the move that it previews. */
 function skipPhase(timeline: Timeline): Timeline {

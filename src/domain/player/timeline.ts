@@ -5,7 +5,7 @@ import type { PlayerRun, PlayerStep } from '../records/playerState';
 export const LEAD_IN_SEC = 15;
 
 /** A longer gap between ticks means that the app was suspended, so it is not practice time. */
-export const MAX_TICK_GAP_MS = 5000;
+const MAX_TICK_GAP_MS = 5000;
 
 export type Timeline = {
   run: PlayerRun;

@@ -1,4 +1,4 @@
-import type { MoveVersion } from '../records/playerState';
+import type { MoveVersion } from '../movement/moveTiming';
 import type { BodyArea, Profile } from '../records/profile';
 
 type MoveDemands = { loads: readonly BodyArea[]; isOneLegged: boolean; leavesSeat: boolean };

@@ -34,7 +34,7 @@ export function createIntegerSchema(range: NumberRange): v.GenericSchema<number>
 }
 
 /** Counts code points, so a surrogate pair is one character. */
-export function countCharacters(text: string): number {
+function countCharacters(text: string): number {
   return [...text].length;
 }
 

@@ -23,9 +23,7 @@ export const BODY_AREAS = [
 export const HEIGHT_CM_RANGE: NumberRange = { min: 100, max: 250 };
 
 export type Comfort = (typeof COMFORT_LEVELS)[number];
-export type Energy = (typeof ENERGY_LEVELS)[number];
 export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
-export type ThemePreference = (typeof THEME_PREFERENCES)[number];
 export type TeacherView = (typeof TEACHER_VIEWS)[number];
 export type Pace = (typeof PACES)[number];
 export type MealPlanVariant = (typeof MEAL_PLAN_VARIANTS)[number];

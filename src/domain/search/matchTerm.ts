@@ -6,7 +6,7 @@ export type SearchableName = {
   joinedText: string;
 };
 
-export type TermMatch = {
+type TermMatch = {
   /** Lower is closer. */
   cost: number;
   /** The number of characters in the matched text beyond the term. */

@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { createSearchIndex } from './searchIndex';
-import { LANGUAGES } from '../localization/language';
+import { type Language, LANGUAGES } from '../localization/language';
 
-function searchNames(names, query, language = 'en') {
+function searchNames(names: string[], query: string, language: Language = 'en') {
   return createSearchIndex(names, (name) => name, language).search(query);
 }
 
@@ -19,7 +19,7 @@ describe('matching', () => {
     ['en', 'ｅｇｇ', 'Egg'],
     ['ja', 'ばなな', 'バナナ'],
     ['ja', 'ﾘﾝｺﾞ', 'りんご'],
-  ])('ignores case, accents and script in %s: %s finds %s', (language, query, name) => {
+  ] as const)('ignores case, accents and script in %s: %s finds %s', (language, query, name) => {
     expect(searchNames(['Kiwi', name], query, language)).toEqual([name]);
   });
 
@@ -42,7 +42,7 @@ describe('matching', () => {
     ['ru', 'огурцы', 'Огурец'],
     ['ru', 'курица', 'Суп с курицей'],
     ['ko', '사과들', '사과'],
-  ])('ignores inflection in %s: %s finds %s', (language, query, name) => {
+  ] as const)('ignores inflection in %s: %s finds %s', (language, query, name) => {
     expect(searchNames(['Kiwi', name], query, language)).toEqual([name]);
   });
 
@@ -54,7 +54,7 @@ describe('matching', () => {
     ['ja', 'ゆで卵', '卵（ゆで）'],
     ['ko', '삶은달걀', '삶은 달걀'],
     ['ko', '달걀 삶은', '삶은 달걀'],
-  ])('ignores word order and spacing in %s: %s finds %s', (language, query, name) => {
+  ] as const)('ignores word order and spacing in %s: %s finds %s', (language, query, name) => {
     expect(searchNames(['Kiwi', name], query, language)).toEqual([name]);
   });
 
@@ -63,9 +63,12 @@ describe('matching', () => {
     ['fr', 'côte d’agneau', 'Agneau, côte'],
     ['it', 'petto di pollo', 'Pollo, petto'],
     ['pt', 'peito de frango', 'Frango, peito'],
-  ])('ignores a preposition between two words in %s: %s finds %s', (language, query, name) => {
-    expect(searchNames(['Kiwi', name], query, language)).toEqual([name]);
-  });
+  ] as const)(
+    'ignores a preposition between two words in %s: %s finds %s',
+    (language, query, name) => {
+      expect(searchNames(['Kiwi', name], query, language)).toEqual([name]);
+    },
+  );
 
   test('matches a final preposition as the prefix of a word', () => {
     const names = ['Leche, entera', 'Leche, descremada'];
@@ -117,9 +120,12 @@ describe('ranking', () => {
     ['en', 'ban', 'Banana', 'Banana bread'],
     ['zh', '蛋', '鸡蛋', '蛋糕'],
     ['ko', '우유', '저지방우유', '우유식빵'],
-  ])('ranks the plain item first in %s: %s gives %s before %s', (language, query, plain, dish) => {
-    expect(searchNames([dish, plain], query, language)).toEqual([plain, dish]);
-  });
+  ] as const)(
+    'ranks the plain item first in %s: %s gives %s before %s',
+    (language, query, plain, dish) => {
+      expect(searchNames([dish, plain], query, language)).toEqual([plain, dish]);
+    },
+  );
 
   test('keeps the original order of equally ranked items', () => {
     const names = ['Chicken breast', 'Chicken soup'];

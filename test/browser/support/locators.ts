@@ -8,3 +8,7 @@ export function getButton(scope: Page | Locator, name: string | RegExp) {
 export function getVisibleText(scope: Page | Locator, text: string | RegExp) {
   return scope.getByText(text, { exact: true }).filter({ visible: true });
 }
+
+export function getTeacherMarkup(page: Page) {
+  return page.getByTestId('animated-teacher').innerHTML();
+}

@@ -3,10 +3,11 @@ import { describe, expect, test } from 'vitest';
 import { EMPTY_BACKUP_DATA } from '@/domain/backup/backup';
 import { resetAllData, restoreBackup } from '@/state/backup/replaceData';
 import { addMealEntries } from '@/state/mealEntries';
-import { loadMonths } from '@/state/pages';
+import { loadDocuments } from '@/state/persistence/loadDocuments';
 import { selectProfile } from '@/state/profile';
 import { selectRoutines } from '@/state/routines';
 import { addStepEntry } from '@/state/stepEntries';
+import { getPage } from '@/storage/documents';
 
 import {
   createFullBackup,
@@ -156,7 +157,7 @@ describe('resetAllData', () => {
     store.dispatch(addMealEntries([buildMealEntry(), buildMealEntry({ date: '2026-03-05' })]));
 
     await store.dispatch(resetAllData());
-    await store.dispatch(loadMonths('mealEntries', ['2026-03']));
+    await store.dispatch(loadDocuments([getPage('mealEntries', '2026-03')]));
 
     expect(await exportData(await relaunchStore(store))).toEqual(EMPTY_BACKUP_DATA);
   });

@@ -9,15 +9,20 @@ import {
 } from '@/data/foodCatalog';
 import { NutrientsSchema } from '@/domain/records/customFood';
 import { createSearchIndex } from '@/domain/search/searchIndex';
+import { getFoodName } from '@/features/nutrition/model/foodText';
 import foodNames from '@/localization/locales/en/foods.json';
 import servingLabels from '@/localization/locales/en/servings.json';
+
+import { loadTranslator } from '../../stand-ins/localeFiles';
+
+const t = loadTranslator('en');
 
 describe('bundled foods', () => {
   test('has at least 300 foods', () => {
     expect(BUNDLED_FOODS.length).toBeGreaterThanOrEqual(300);
   });
 
-  test.each(['id', 'usda'])('has a unique %s for each food', (field) => {
+  test.each(['id', 'usda'] as const)('has a unique %s for each food', (field) => {
     expect(new Set(BUNDLED_FOODS.map((food) => food[field])).size).toBe(BUNDLED_FOODS.length);
   });
 
@@ -35,7 +40,7 @@ describe('bundled foods', () => {
   test.each([
     ['nameKey', 'foods', foodNames],
     ['servingLabel', 'servings', servingLabels],
-  ])('uses exactly the English keys as %s', (field, keyPrefix, translations) => {
+  ] as const)('uses exactly the English keys as %s', (field, keyPrefix, translations) => {
     const expectedKeys = Object.keys(translations).map((key) => `${keyPrefix}.${key}`);
     expect(new Set(BUNDLED_FOODS.map((food) => food[field]))).toEqual(new Set(expectedKeys));
   });
@@ -47,8 +52,8 @@ describe('bundled foods', () => {
 
   test('marks no food named after meat, fish or soup as vegetarian', () => {
     const animalProduct = /\b(meat|beef|pork|ham|chicken|turkey|fish|salmon|tuna|shrimp|soup)/i;
-    const vegetarianNames = BUNDLED_FOODS.filter((food) => food.vegetarian).map(
-      ({ id }) => foodNames[id],
+    const vegetarianNames = BUNDLED_FOODS.filter((food) => food.vegetarian).map((food) =>
+      getFoodName(food, t),
     );
     expect(vegetarianNames.filter((name) => animalProduct.test(name))).toEqual([]);
   });
@@ -72,7 +77,8 @@ describe('bundled foods', () => {
     ['chicken', 'Chicken breast, roasted'],
     ['coffee', 'Coffee, black'],
   ])('lists the plain food first for the query %s', (query, expectedName) => {
-    const index = createSearchIndex(BUNDLED_FOODS, ({ id }) => foodNames[id], 'en');
-    expect(foodNames[index.search(query)[0].id]).toBe(expectedName);
+    const index = createSearchIndex(BUNDLED_FOODS, (food) => getFoodName(food, t), 'en');
+    const [firstName] = index.search(query).map((food) => getFoodName(food, t));
+    expect(firstName).toBe(expectedName);
   });
 });

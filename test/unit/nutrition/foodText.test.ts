@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { getBundledFood } from '@/data/foodCatalog';
+import type { Food } from '@/domain/nutrition/food';
 import { formatPortion, getEntryText, getFoodText } from '@/features/nutrition/model/foodText';
 
 import { loadTranslator } from '../../stand-ins/localeFiles';
@@ -8,7 +9,7 @@ import { buildCustomFood, buildMealEntry } from '../../stand-ins/records';
 
 const t = loadTranslator('en');
 
-function formatFoodPortion(food, servings) {
+function formatFoodPortion(food: Food, servings: number) {
   return formatPortion(getFoodText(food, t), food, servings, t).replaceAll('\u00A0', ' ');
 }
 

@@ -108,15 +108,18 @@ describe('weight entries', () => {
   test('a second entry on a date replaces the first', async () => {
     const { dispatch, getState } = await launchStore();
 
-    dispatch(saveWeightEntry({ weightKg: 70 }));
-    dispatch(saveWeightEntry({ weightKg: 70.05 }));
+    dispatch(saveWeightEntry({ weightKg: 70, date: TODAY }));
+    dispatch(saveWeightEntry({ weightKg: 70.05, date: TODAY }));
 
     expect(selectWeightEntries(getState())).toMatchObject([{ date: TODAY, weightKg: 70.05 }]);
   });
 
   test('saving an entry with another date moves it', async () => {
     const { dispatch, getState } = await launchStore();
-    const movedEntry = { ...dispatch(saveWeightEntry({ weightKg: 70 })), date: '2027-01-07' };
+    const movedEntry = {
+      ...dispatch(saveWeightEntry({ weightKg: 70, date: TODAY })),
+      date: '2027-01-07',
+    };
 
     dispatch(saveWeightEntry(movedEntry));
 
@@ -126,7 +129,7 @@ describe('weight entries', () => {
   test('are selected oldest first', async () => {
     const { dispatch, getState } = await launchStore();
 
-    dispatch(saveWeightEntry({ weightKg: 70 }));
+    dispatch(saveWeightEntry({ weightKg: 70, date: TODAY }));
     dispatch(saveWeightEntry({ weightKg: 71, date: '2026-12-01' }));
 
     expect(selectWeightEntries(getState())).toMatchObject([{ weightKg: 71 }, { weightKg: 70 }]);

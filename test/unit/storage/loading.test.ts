@@ -1,10 +1,11 @@
 import { describe, expect, test } from 'vitest';
 
 import { addMealEntries, selectMealEntriesByDate } from '@/state/mealEntries';
-import { loadMonths } from '@/state/pages';
+import { loadDocuments } from '@/state/persistence/loadDocuments';
 import { selectProfile } from '@/state/profile';
 import { addStepEntry } from '@/state/stepEntries';
 import { refreshToday, selectToday } from '@/state/today';
+import { getPage } from '@/storage/documents';
 
 import { createMemoryStorage } from '../../stand-ins/createMemoryStorage';
 import { getStorageKey } from '../../stand-ins/createStoredValues';
@@ -12,6 +13,8 @@ import { createTestServices } from '../../stand-ins/createTestServices';
 import { launchStore, launchStoreOn, type TestStore } from '../../stand-ins/launchStore';
 import { buildMealEntries, buildMealEntry, TODAY } from '../../stand-ins/records';
 import { createFullBackup } from '../backup/backupHarness';
+
+const MARCH_PAGE = getPage('mealEntries', '2026-03');
 
 function listOperationKeys({ storage }: TestStore, method: string) {
   return storage.operations
@@ -61,7 +64,7 @@ describe('pages', () => {
     const store = await launchStore();
     store.storage.operations.length = 0;
 
-    await Promise.all([1, 2].map(() => store.dispatch(loadMonths('mealEntries', ['2026-03']))));
+    await Promise.all([1, 2].map(() => store.dispatch(loadDocuments([MARCH_PAGE]))));
 
     expect(listOperationKeys(store, 'get')).toEqual([getStorageKey('mealEntries/2026-03')]);
   });
@@ -70,7 +73,7 @@ describe('pages', () => {
     const date = '2026-03-05';
     const store = await launchStore({ mealEntries: buildMealEntries(2, date) });
 
-    const loading = store.dispatch(loadMonths('mealEntries', ['2026-03', '2026-03']));
+    const loading = store.dispatch(loadDocuments([MARCH_PAGE, MARCH_PAGE]));
     store.dispatch(addMealEntries([buildMealEntry({ date })]));
     await loading;
 

@@ -2,7 +2,8 @@ import { findBundledFood } from '@/data/foodCatalog';
 import type { Food } from '@/domain/nutrition/food';
 import type { CustomFood } from '@/domain/records/customFood';
 import { selectCustomFoods } from '@/state/customFoods';
-import { useAppSelector, useLoadedCollection } from '@/state/hooks';
+import { useAppSelector } from '@/state/hooks';
+import { useLoadedCollection } from '@/state/useLoadedDocuments';
 
 type Foods = {
   isLoading: boolean;

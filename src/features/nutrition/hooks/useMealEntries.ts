@@ -1,7 +1,8 @@
 import type { MealEntry } from '@/domain/records/mealEntry';
 import { listMonths, type LocalDate } from '@/domain/time/localDate';
-import { useAppSelector, useLoadedMonths } from '@/state/hooks';
+import { useAppSelector } from '@/state/hooks';
 import { selectMealEntriesInRange } from '@/state/mealEntries';
+import { useLoadedMonths } from '@/state/useLoadedDocuments';
 
 type MealEntries = { isLoading: boolean; entries: readonly MealEntry[] };
 

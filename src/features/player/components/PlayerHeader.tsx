@@ -2,15 +2,15 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { SegmentedProgress } from '@/components/charts/SegmentedProgress';
 import { Heading } from '@/components/ui/Heading';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { getTotalRemainingSec, isLeadIn } from '@/domain/player/timeline';
 import { formatMinutesAndSeconds } from '@/localization/formatters';
-import { createStylesHook } from '@/theme/createStylesHook';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { SPACING } from '@/theme/metrics';
 
 import { usePlayerSelector } from '../hooks/usePlayer';
 
@@ -28,7 +28,6 @@ function TimeLeft(): ReactElement {
 
 export function PlayerHeader({ onExit, onOpenOptions }: PlayerHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const steps = usePlayerSelector(({ run }) => run.steps);
   const stepIndex = usePlayerSelector(({ run }) => run.stepIndex);
   const isRest = usePlayerSelector(({ run }) => run.phase === 'rest');
@@ -55,19 +54,13 @@ export function PlayerHeader({ onExit, onOpenOptions }: PlayerHeaderProps): Reac
           onPress={onOpenOptions}
         />
       </View>
-      <View aria-hidden style={styles.row}>
-        {steps.map((_, index) => (
-          <View key={index} style={[styles.segment, index < reachedStepCount && styles.reached]} />
-        ))}
-      </View>
+      <SegmentedProgress segmentCount={steps.length} filledCount={reachedStepCount} />
     </View>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   header: { gap: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   titles: { flex: 1, alignItems: 'center' },
-  segment: { flex: 1, height: 6, borderRadius: RADIUS.full, backgroundColor: colors.hairline },
-  reached: { backgroundColor: colors.accent },
-}));
+});

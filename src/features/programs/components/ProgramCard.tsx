@@ -3,15 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Program } from '@/data/sessions/programs';
-import { getSession } from '@/data/sessions/sessions';
-import { getTotalSec, roundToMinutes } from '@/domain/practice/duration';
+import { getMinuteRange } from '@/data/sessions/sessions';
 import { joinPhrases } from '@/localization/formatters';
 
 import { CoverCard } from './CoverCard';
 
 export function ProgramCard({ program }: { program: Program }): ReactElement {
   const { t } = useTranslation();
-  const minuteCounts = program.sessionIds.map((id) => roundToMinutes(getTotalSec(getSession(id))));
   return (
     <CoverCard
       coverMoveId={program.coverMoveId}
@@ -19,10 +17,7 @@ export function ProgramCard({ program }: { program: Program }): ReactElement {
       description={t(`catalog.programs.${program.id}.summary`)}
       detail={joinPhrases(
         t('programs.sessionCount', { count: program.sessionIds.length }),
-        t('programs.minuteRange', {
-          min: Math.min(...minuteCounts),
-          max: Math.max(...minuteCounts),
-        }),
+        t('programs.minuteRange', getMinuteRange(program.sessionIds)),
       )}
       onPress={() => router.navigate(`/programs/${program.id}`)}
     />

@@ -6,20 +6,21 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { MonthCalendar } from '@/components/calendar/MonthCalendar';
 import { MIN_GRID_WIDTH } from '@/components/calendar/calendarLayout';
 import { useSelectedDate } from '@/components/calendar/useSelectedDate';
+import { ScreenScrollArea } from '@/components/navigation/ScreenScrollArea';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { EmptyMessage } from '@/components/ui/EmptyMessage';
 import { summarizePracticeLogs } from '@/domain/practice/practiceSummary';
 import type { PracticeLog } from '@/domain/records/practiceLog';
 import { getYearMonth, type YearMonth } from '@/domain/time/localDate';
-import { useAppSelector, useLoadedMonths } from '@/state/hooks';
+import { useAppSelector } from '@/state/hooks';
 import { selectPracticeLogsByMonth } from '@/state/practiceLogs';
+import { useLoadedMonths } from '@/state/useLoadedDocuments';
 import { SPACING } from '@/theme/metrics';
 
 import { DayPractices } from './DayPractices';
 import { MonthSummary } from './MonthSummary';
 import { NoteSheet } from './NoteSheet';
-import { SectionScrollArea } from '../SectionScrollArea';
 
 /** In a narrower window the grid needs the screen's padding, so the card spans the full width. */
 const MIN_INSET_WINDOW_WIDTH = MIN_GRID_WIDTH + 2 * SPACING.lg + SPACING.xs;
@@ -37,7 +38,7 @@ export function CalendarSection(): ReactElement {
   const isDateVisible = getYearMonth(date) === month;
 
   return (
-    <SectionScrollArea>
+    <ScreenScrollArea>
       <Card style={windowWidth < MIN_INSET_WINDOW_WIDTH && styles.fullWidthCard}>
         <MonthCalendar
           month={month}
@@ -65,7 +66,7 @@ export function CalendarSection(): ReactElement {
           <EmptyMessage icon={CalendarDays} message={t('progress.calendar.selectDay')} />
         ))}
       {editedLog && <NoteSheet log={editedLog} onClose={() => setEditedLog(undefined)} />}
-    </SectionScrollArea>
+    </ScreenScrollArea>
   );
 }
 

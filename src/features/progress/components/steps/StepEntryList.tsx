@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useTimeFormatters } from '@/components/preferences/useTimeFormatters';
 import { EmptyMessage } from '@/components/ui/EmptyMessage';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListCard } from '@/components/ui/ListCard';
@@ -23,10 +24,9 @@ type StepEntryListProps = {
 
 export function StepEntryList({ entries, pastDate, onDelete }: StepEntryListProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatTime } = useFormatters();
-  const { clock, device } = useServices();
-  const timeZone = clock.getTimeZone();
-  const { uses24HourClock } = device.getRegionalSettings();
+  const { formatDate } = useFormatters();
+  const { formatTime } = useTimeFormatters();
+  const timeZone = useServices().clock.getTimeZone();
   const title = pastDate
     ? t('progress.steps.dateEntries', { date: formatDate(pastDate, 'short') })
     : t('progress.steps.todayEntries');
@@ -34,7 +34,7 @@ export function StepEntryList({ entries, pastDate, onDelete }: StepEntryListProp
   function describeCreationTime(entry: StepEntry): string {
     const { date, time } = convertToLocalDateTime(Date.parse(entry.createdAt), timeZone);
     return date === entry.date
-      ? t('progress.steps.addedAt', { time: formatTime(time, uses24HourClock) })
+      ? t('progress.steps.addedAt', { time: formatTime(time) })
       : t('progress.steps.addedOn', { date: formatDate(date, 'short') });
   }
 

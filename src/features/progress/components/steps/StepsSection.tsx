@@ -2,18 +2,19 @@ import { type ReactElement, useState } from 'react';
 
 import { DateSwitcher } from '@/components/calendar/DateSwitcher';
 import { useTabDate } from '@/components/calendar/useTabDate';
+import { ScreenScrollArea } from '@/components/navigation/ScreenScrollArea';
 import { Column, Columns } from '@/components/ui/Columns';
 import { sumSteps } from '@/domain/steps/stepTotals';
 import { getYearMonth, type LocalDate } from '@/domain/time/localDate';
-import { useAppSelector, useLoadedMonths } from '@/state/hooks';
+import { useAppSelector } from '@/state/hooks';
 import { selectStepEntriesByDate } from '@/state/stepEntries';
+import { useLoadedMonths } from '@/state/useLoadedDocuments';
 
 import { AddStepsSheet } from './AddStepsSheet';
 import { DailyStepsCard } from './DailyStepsCard';
 import { StepEntryList } from './StepEntryList';
 import { WeeklyStepsCard } from './WeeklyStepsCard';
 import { useStepActions } from '../../hooks/useStepActions';
-import { SectionScrollArea } from '../SectionScrollArea';
 
 export function StepsSection(): ReactElement {
   const { date, today, pastDate, selectDate } = useTabDate();
@@ -28,7 +29,7 @@ export function StepsSection(): ReactElement {
   }
 
   return (
-    <SectionScrollArea>
+    <ScreenScrollArea>
       <DateSwitcher date={date} today={today} onChange={selectDate} />
       <Columns>
         <Column>
@@ -52,6 +53,6 @@ export function StepsSection(): ReactElement {
           onClose={() => setIsAddingSteps(false)}
         />
       )}
-    </SectionScrollArea>
+    </ScreenScrollArea>
   );
 }

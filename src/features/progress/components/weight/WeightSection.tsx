@@ -7,7 +7,8 @@ import { Heading } from '@/components/ui/Heading';
 import { useShowSnackbar } from '@/components/ui/SnackbarProvider';
 import { getWeightTrend } from '@/domain/body/weightTrend';
 import type { WeightEntry } from '@/domain/records/weightEntry';
-import { useAppDispatch, useAppSelector, useLoadedCollection } from '@/state/hooks';
+import { useAppDispatch, useAppSelector } from '@/state/hooks';
+import { useLoadedCollection } from '@/state/useLoadedDocuments';
 import { deleteWeightEntry, saveWeightEntry, selectWeightEntries } from '@/state/weightEntries';
 import { SPACING } from '@/theme/metrics';
 

@@ -1,13 +1,15 @@
 import { describe, expect, test } from 'vitest';
 
 import { COMMON_FOOD_IDS, findBundledFood } from '@/data/foodCatalog';
+import type { CustomFood } from '@/domain/records/customFood';
+import { listSuggestionRows } from '@/features/nutrition/model/foodSuggestions';
 
-import { listSuggestionRows } from './foodSuggestions';
+import { buildCustomFood, buildMealEntry } from '../../stand-ins/records';
 
-const SLOT = { date: '2027-01-08', meal: 'snack' };
+const SLOT = { date: '2027-01-08', meal: 'snack' } as const;
 
-function listRowIds(loggedFoodIds, customFoods = []) {
-  const history = loggedFoodIds.map((foodId) => ({ ...SLOT, foodId, servings: 1 }));
+function listRowIds(loggedFoodIds: string[], customFoods: CustomFood[] = []) {
+  const history = loggedFoodIds.map((foodId) => buildMealEntry({ ...SLOT, foodId }));
   const rows = listSuggestionRows(SLOT, history, customFoods, findBundledFood);
   return rows.map((row) => (typeof row === 'string' ? row : row.food.id));
 }
@@ -18,7 +20,7 @@ describe('listSuggestionRows', () => {
   });
 
   test('lists usual foods, then custom foods, then common foods', () => {
-    const rowIds = listRowIds(['pear'], [{ id: 'seed-bar' }]);
+    const rowIds = listRowIds(['pear'], [buildCustomFood({ id: 'seed-bar' })]);
     expect(rowIds.slice(0, 5)).toEqual(['usual', 'pear', 'custom', 'seed-bar', 'common']);
   });
 
