@@ -5,6 +5,7 @@ import { startApp } from '@/startApp';
 import { asyncStorageAdapter } from '@/storage/asyncStorageAdapter';
 import i18next from 'i18next';
 import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 
 import { noOpUsageSink } from './noOpUsageSink';
 import { createBrowserFiles } from './stand-ins/browserFiles';
@@ -13,6 +14,8 @@ import { createBrowserReminders } from './stand-ins/browserReminders';
 const services = createExpoServices(noOpUsageSink);
 
 if (Platform.OS === 'web') {
+  // Detaches the unselected tabs, which is the default on a phone.
+  enableScreens();
   services.files = createBrowserFiles();
   services.reminders = createBrowserReminders();
   i18next.on('languageChanged', (language) => {
