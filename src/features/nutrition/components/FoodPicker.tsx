@@ -51,9 +51,11 @@ export function FoodPicker({
   const foods = useMemo(() => [...customFoods, ...BUNDLED_FOODS], [customFoods]);
   const matchingFoods = useFoodSearch(foods, query);
   const searchedName = query.trim();
-  const rows = searchedName
-    ? matchingFoods.map((food) => ({ food, servings: 1 }))
-    : listSuggestionRows(slot, history, customFoods, findFood);
+  const suggestionRows = useMemo(
+    () => listSuggestionRows(slot, history, customFoods, findFood),
+    [slot, history, customFoods, findFood],
+  );
+  const rows = searchedName ? matchingFoods.map((food) => ({ food, servings: 1 })) : suggestionRows;
 
   function changeQuery(text: string): void {
     setQuery(text);

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { resolveLanguage } from '@/domain/localization/language';
@@ -8,13 +8,18 @@ import { createSearchIndex } from '@/domain/search/searchIndex';
 import { getFoodName } from '../model/foodText';
 
 /** Returns the foods that match `query` in the current language, best first. */
-export function useFoodSearch<Item extends Food>(foods: readonly Item[], query: string): Item[] {
+export function useFoodSearch<Item extends Food>(
+  foods: readonly Item[],
+  query: string,
+): readonly Item[] {
   const { t, i18n } = useTranslation();
   const language = resolveLanguage([i18n.language]);
+  // A blank query needs no index, so a background render builds it after the first paint.
+  const needsIndex = useDeferredValue(true, false) || query !== '';
   // Explicit, because React Compiler would otherwise rebuild the index whenever `query` changes.
   const index = useMemo(
-    () => createSearchIndex(foods, (food) => getFoodName(food, t), language),
-    [foods, language, t],
+    () => (needsIndex ? createSearchIndex(foods, (food) => getFoodName(food, t), language) : null),
+    [foods, language, needsIndex, t],
   );
-  return index.search(query);
+  return index?.search(query) ?? foods;
 }
