@@ -1,11 +1,9 @@
 import { createContext, type ReactElement, use } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DateData } from 'react-native-calendars/src/types';
 
 import type { LocalDate } from '@/domain/time/localDate';
 import { joinPhrases } from '@/localization/formatters';
-import { useFormatters } from '@/localization/useFormatters';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { RADIUS } from '@/theme/metrics';
 
@@ -24,17 +22,17 @@ export type CalendarDayOptions = {
   onSelectDate: (date: LocalDate) => void;
 };
 
+type CalendarDayContextValue = CalendarDayOptions & { describeDate: (date: LocalDate) => string };
+
 /** react-native-calendars passes no custom props to its `dayComponent`. */
-export const CalendarDayContext = createContext<CalendarDayOptions | null>(null);
+export const CalendarDayContext = createContext<CalendarDayContextValue | null>(null);
 
 export function CalendarDay({ date: dateData }: { date?: DateData }): ReactElement | null {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
   const styles = useStyles();
   const options = use(CalendarDayContext);
   if (!options || !dateData) return null;
 
-  const { today, selectedDate, marks, onSelectDate } = options;
+  const { today, selectedDate, marks, describeDate, onSelectDate } = options;
   const date = dateData.dateString;
   const isToday = date === today;
   const isSelected = date === selectedDate;
@@ -44,11 +42,7 @@ export function CalendarDay({ date: dateData }: { date?: DateData }): ReactEleme
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={joinPhrases(
-        formatDate(date, 'weekdayLong'),
-        isToday ? t('calendar.today') : '',
-        isMarked ? marks.label : '',
-      )}
+      aria-label={joinPhrases(describeDate(date), isMarked ? marks.label : '')}
       disabled={date > today}
       onPress={() => onSelectDate(date)}
       style={[styles.cell, isSelected && styles.selectedCell]}

@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 
-import { getYearMonth, listWeekDates, type YearMonth } from '@/domain/time/localDate';
+import {
+  getYearMonth,
+  listWeekDates,
+  type LocalDate,
+  type YearMonth,
+} from '@/domain/time/localDate';
+import { joinPhrases } from '@/localization/formatters';
 import { useFormatters } from '@/localization/useFormatters';
 import { MIN_TARGET_SIZE, SPACING } from '@/theme/metrics';
 
@@ -41,6 +47,11 @@ export function MonthCalendar({
   // Where its parent is too narrow, the calendar extends into the parent's padding.
   const minWidth = Math.min(MIN_GRID_WIDTH, windowWidth - SPACING.xs);
 
+  function describeDate(date: LocalDate): string {
+    const relativeName = date === dayOptions.today ? t('calendar.today') : '';
+    return joinPhrases(formatDate(date, 'weekdayLong'), relativeName);
+  }
+
   return (
     <View style={[styles.calendar, { minWidth }]}>
       <MonthHeader
@@ -63,7 +74,7 @@ export function MonthCalendar({
             </Text>
           ))}
         </View>
-        <CalendarDayContext value={dayOptions}>
+        <CalendarDayContext value={{ ...dayOptions, describeDate }}>
           {/* Remounting by key avoids the library's own month announcement, which is in English. */}
           <Calendar
             key={month}
