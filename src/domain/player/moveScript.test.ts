@@ -2,7 +2,12 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { findAnnouncement, getCaption, listCurrentCueTexts } from './captions';
-import { type CoachScript, createMoveScript, type MoveScriptInput } from './moveScript';
+import {
+  type CoachScript,
+  createMoveScript,
+  MAX_CUE_SHIFT_SEC,
+  type MoveScriptInput,
+} from './moveScript';
 import { createMoveSchedule } from '../movement/moveSchedule';
 import type { SidePattern } from '../movement/moveTiming';
 
@@ -54,12 +59,16 @@ describe('createMoveScript', () => {
     );
   });
 
-  test('starts a cue only while the teacher performs it', () => {
+  test('starts a cue within the maximum shift of its motion', () => {
     fc.assert(
       fc.property(scriptArbitrary, (script) =>
-        listSpokenCues(script).every(
-          (line) =>
-            script.cues.findLast((cue) => cue.startSec <= line.startSec)?.text === line.text,
+        listSpokenCues(script).every((line) =>
+          script.cues.some(
+            (cue) =>
+              cue.text === line.text &&
+              line.startSec >= cue.startSec - MAX_CUE_SHIFT_SEC &&
+              line.startSec < cue.endSec + MAX_CUE_SHIFT_SEC,
+          ),
         ),
       ),
     );
@@ -75,10 +84,19 @@ describe('createMoveScript', () => {
     ]);
   });
 
-  test('spreads the cues of a quick move over later repetitions', () => {
+  test('spreads the cues of a quick move over later repetitions, in order', () => {
     expect(listSpokenCues(createScript('symmetric', 0.5))).toMatchObject([
       { text: 'Lift your left knee.', startSec: 1 },
       { text: 'Set it down softly.', startSec: expect.closeTo(2.5, 0) },
+    ]);
+  });
+
+  test('starts the last cue early when it would otherwise overlap the count', () => {
+    const getCueText = () => 'a'.repeat(100);
+
+    expect(createScript('sided', 11, { getCueText }).lines.slice(-4, -2)).toMatchObject([
+      { kind: 'cue', endSec: expect.closeTo(45) },
+      { text: 'Three', startSec: 45 },
     ]);
   });
 

@@ -3,6 +3,7 @@ import { estimateSpeechSec } from './speechDuration';
 import type { Language } from '../localization/language';
 import type { MoveSchedule, ScheduledCue } from '../movement/moveSchedule';
 import { getDisplayedSide, type Side, SIDES } from '../movement/moveTiming';
+import { clampToRange, removeFloatingPointError } from '../numbers/arithmetic';
 
 /** The share of a cue's motion that may pass before the cue is left for a later repetition. */
 const MAX_DELAY_RATIO = 0.5;
@@ -10,6 +11,8 @@ const MAX_DELAY_RATIO = 0.5;
 const MAX_OPENING_DELAY_RATIO = 0.8;
 /** The longest silence after the name while the coach waits for a repetition to start. */
 const MAX_OPENING_WAIT_SEC = 4;
+/** How far outside its motion a cue may start when it would otherwise never be spoken. */
+export const MAX_CUE_SHIFT_SEC = 1.5;
 
 export type MoveScriptInput = {
   schedule: MoveSchedule;
@@ -25,7 +28,13 @@ export type MoveScriptInput = {
 };
 
 /** A cue is current from `startSec` until the next cue starts at `endSec`. */
-export type ScriptCue = ScheduledCue & { text: string; endSec: number; speechSec: number };
+export type ScriptCue = ScheduledCue & {
+  /** Differs from `cueIndex` when a repetition uses one cue at several poses. */
+  indexInRepetition: number;
+  text: string;
+  endSec: number;
+  speechSec: number;
+};
 
 export type CoachScript = { lines: readonly CoachLine[]; cues: readonly ScriptCue[] };
 
@@ -37,6 +46,8 @@ function createScriptCues({
 }: MoveScriptInput): ScriptCue[] {
   return schedule.cues.map((cue, index) => ({
     ...cue,
+    indexInRepetition:
+      index - schedule.cues.findIndex((other) => other.repetitionIndex === cue.repetitionIndex),
     text: getCueText(cue.cueIndex, getDisplayedSide(cue.side, mirrored)),
     endSec: schedule.cues[index + 1]?.startSec ?? schedule.durationSec,
     // The longer side counts, so that mirroring changes the words and never the timing.
@@ -47,28 +58,28 @@ function createScriptCues({
 }
 
 function isSameCue(first: ScriptCue, second: ScriptCue): boolean {
-  return first.cueIndex === second.cueIndex && first.side === second.side;
+  return first.indexInRepetition === second.indexInRepetition && first.side === second.side;
 }
 
 /** Cues take turns, which spreads them over later repetitions when one is too short for all. */
 function isLeastSpoken(cue: ScriptCue, cues: ScriptCue[], spokenCues: ScriptCue[]): boolean {
-  const countSpoken = ({ cueIndex }: ScriptCue): number =>
-    spokenCues.filter((spokenCue) => spokenCue.cueIndex === cueIndex).length;
+  const countSpoken = ({ indexInRepetition }: ScriptCue): number =>
+    spokenCues.filter((spokenCue) => spokenCue.indexInRepetition === indexInRepetition).length;
   return countSpoken(cue) === Math.min(...cues.map(countSpoken));
 }
 
-function getLatestStartSec(cue: ScriptCue, cues: ScriptCue[]): number {
-  const isLastOccurrence = cues.findLast((other) => isSameCue(other, cue)) === cue;
-  if (isLastOccurrence) return cue.endSec;
+function isLastOccurrence(cue: ScriptCue, cues: ScriptCue[]): boolean {
+  return cues.findLast((other) => isSameCue(other, cue)) === cue;
+}
+
+function getLatestStartSec(cue: ScriptCue): number {
   const delayRatio = cue.repetitionIndex === 0 ? MAX_OPENING_DELAY_RATIO : MAX_DELAY_RATIO;
   return cue.startSec + delayRatio * (cue.endSec - cue.startSec);
 }
 
 /** When the name outlasts the first cue of a quick move, cueing starts with the next repetition. */
 function getFirstCueSec(cues: ScriptCue[], nameEndSec: number): number {
-  const openingCue = cues.find(
-    (cue) => cue.cueIndex === 0 && getLatestStartSec(cue, cues) > nameEndSec,
-  );
+  const openingCue = cues.find((cue) => cue.cueIndex === 0 && getLatestStartSec(cue) > nameEndSec);
   return openingCue && openingCue.startSec - nameEndSec <= MAX_OPENING_WAIT_SEC
     ? openingCue.startSec
     : 0;
@@ -78,6 +89,7 @@ function getFirstCueSec(cues: ScriptCue[], nameEndSec: number): number {
 export function createMoveScript(input: MoveScriptInput): CoachScript {
   const { durationSec, sideChangeSec } = input.schedule;
   const halfwaySec = durationSec / 2;
+  const countStartSec = durationSec - COUNTDOWN_SEC;
   const cues = createScriptCues(input);
   const spokenCues: ScriptCue[] = [];
   const lines: CoachLine[] = [];
@@ -91,14 +103,35 @@ export function createMoveScript(input: MoveScriptInput): CoachScript {
     lines.push(createTimedLine(kind, text, getStartSec(earliestSec), speechSec));
   }
 
+  function addCue(cue: ScriptCue, startSec: number): void {
+    lines.push(createTimedLine('cue', cue.text, startSec, cue.speechSec));
+    spokenCues.push(cue);
+  }
+
+  /** Starts early to end before the count and, where that is not enough, displaces count words. */
+  function addRequiredCue(cue: ScriptCue): void {
+    const preferredStartSec = clampToRange(countStartSec - cue.speechSec, {
+      min: cue.startSec - MAX_CUE_SHIFT_SEC,
+      max: cue.startSec,
+    });
+    const startSec = getStartSec(preferredStartSec);
+    const isLate = startSec >= cue.endSec + MAX_CUE_SHIFT_SEC;
+    if (!isLate && startSec + cue.speechSec <= durationSec) addCue(cue, startSec);
+  }
+
+  function addOptionalCue(cue: ScriptCue): void {
+    const startSec = getStartSec(cue.startSec);
+    const isLate = startSec >= getLatestStartSec(cue);
+    if (!isLate && startSec + cue.speechSec <= countStartSec) addCue(cue, startSec);
+  }
+
   function addCueIfDue(cue: ScriptCue): void {
     const repeatCount = spokenCues.filter((spokenCue) => isSameCue(spokenCue, cue)).length;
-    if (repeatCount >= input.maxCueRepeatCount || !isLeastSpoken(cue, cues, spokenCues)) return;
-    const line = createTimedLine('cue', cue.text, getStartSec(cue.startSec), cue.speechSec);
-    const isLate = line.startSec >= getLatestStartSec(cue, cues);
-    if (isLate || line.endSec > durationSec - COUNTDOWN_SEC) return;
-    lines.push(line);
-    spokenCues.push(cue);
+    if (repeatCount === 0 && isLastOccurrence(cue, cues)) {
+      addRequiredCue(cue);
+    } else if (repeatCount < input.maxCueRepeatCount && isLeastSpoken(cue, cues, spokenCues)) {
+      addOptionalCue(cue);
+    }
   }
 
   addAnnouncement('name', input.name, 0);
@@ -110,5 +143,7 @@ export function createMoveScript(input: MoveScriptInput): CoachScript {
   else addAnnouncement('sideChange', input.sideChangeText, sideChangeSec);
   cues.filter((cue) => cue.startSec > halfwaySec).forEach(addCueIfDue);
 
-  return { lines: [...lines, ...createCountLines(input.countWords, durationSec)], cues };
+  const speechEndSec = removeFloatingPointError(getStartSec(0));
+  const countLines = createCountLines(input.countWords, durationSec);
+  return { lines: [...lines, ...countLines.filter((line) => line.startSec >= speechEndSec)], cues };
 }

@@ -5,6 +5,7 @@ import { PROGRAMS } from '@/data/sessions/programs';
 import { getSession } from '@/data/sessions/sessions';
 import type { Language } from '@/domain/localization/language';
 import { MOVE_VERSIONS } from '@/domain/movement/moveTiming';
+import type { ScriptCue } from '@/domain/player/moveScript';
 import { createTimeline, startPhase } from '@/domain/player/timeline';
 import type { PlayerRun } from '@/domain/records/playerState';
 import { type Pace, PACES } from '@/domain/records/profile';
@@ -18,6 +19,7 @@ import { loadTranslator } from '../../stand-ins/localeFiles';
 import { buildSnapshot } from '../../stand-ins/records';
 
 const TICK_MS = 100;
+const CUE_TOLERANCE_SEC = 1.5;
 
 /** The simulated voice, independent of the app's estimate. English is about 160 words a minute. */
 const CHARACTERS_PER_SEC: Record<Language, number> = {
@@ -35,17 +37,38 @@ const CHARACTERS_PER_SEC: Record<Language, number> = {
 
 const variants = MOVES.flatMap((move) => MOVE_VERSIONS.map((version) => ({ move, version })));
 
+function describeCue({ side, text }: ScriptCue) {
+  return `${side}: ${text}`;
+}
+
+/** A cue is heard on a side if it is spoken while the teacher performs it on that side. */
+function listUnheardCues(
+  cues: readonly ScriptCue[],
+  utterances: readonly { text: string; startSec: number }[],
+) {
+  const heardCues = cues.filter((cue) =>
+    utterances.some(
+      ({ text, startSec }) =>
+        text === cue.text &&
+        startSec >= cue.startSec - CUE_TOLERANCE_SEC &&
+        startSec <= cue.endSec + CUE_TOLERANCE_SEC,
+    ),
+  );
+  const heardDescriptions = new Set(heardCues.map(describeCue));
+  return [...new Set(cues.map(describeCue))].filter((cue) => !heardDescriptions.has(cue));
+}
+
 describe.each(translatedLanguages)('at a realistic speaking rate in %s', (locale) => {
   const t = loadTranslator(locale);
 
-  /** Plays one phase and returns the texts that were spoken to their end. */
-  async function listHeardTexts(
+  /** Plays one phase and returns its cues and the utterances that were spoken to their end. */
+  async function playPhase(
     fields: Pick<PlayerRun, 'steps' | 'stepIndex' | 'phase'>,
     pace: Pace = 'normal',
   ) {
     const run = buildSnapshot({ ...fields, restSec: Math.min(...REST_SEC_OPTIONS) });
     const timeline = startPhase(createTimeline(run, 0), run.stepIndex, run.phase);
-    const { lines } = createPhaseScript(timeline, { locale, pace }, t);
+    const { lines, cues } = createPhaseScript(timeline, { locale, pace }, t);
     const services = createTestServices();
     const utterances = recordSpeech(services, (text) => text.length / CHARACTERS_PER_SEC[locale]);
     const coach = createCoach(services.voice);
@@ -56,23 +79,24 @@ describe.each(translatedLanguages)('at a realistic speaking rate in %s', (locale
       services.clock.advanceTime(TICK_MS);
     }
     services.voice.stop();
-    return utterances.filter(({ isInterrupted }) => !isInterrupted).map(({ text }) => text);
+    const heardUtterances = utterances.filter(({ isInterrupted }) => !isInterrupted);
+    return { cues, heardUtterances, heardTexts: heardUtterances.map(({ text }) => text) };
   }
 
-  test('every cue of every move is heard, in both versions, at both paces and every length', async () => {
+  test('every cue is heard on each side, in both versions, at both paces and every length', async () => {
     const unheardCues = [];
     for (const { move, version } of variants) {
       for (const sec of new Set([move.defaultSec, ...WORK_SEC_OPTIONS])) {
         for (const pace of PACES) {
           const steps = [{ moveId: move.id, sec, version }];
-          const heardTexts = await listHeardTexts({ steps, stepIndex: 0, phase: 'work' }, pace);
+          const { cues, heardUtterances } = await playPhase(
+            { steps, stepIndex: 0, phase: 'work' },
+            pace,
+          );
           unheardCues.push(
-            ...move.versions[version].cues
-              .filter(
-                ({ left, right }) =>
-                  !heardTexts.includes(t(left)) && !heardTexts.includes(t(right)),
-              )
-              .map(({ left }) => `${left} (${version}, ${sec} s, ${pace})`),
+            ...listUnheardCues(cues, heardUtterances).map(
+              (cue) => `${move.id} (${version}, ${sec} s, ${pace}) ${cue}`,
+            ),
           );
         }
       }
@@ -81,11 +105,24 @@ describe.each(translatedLanguages)('at a realistic speaking rate in %s', (locale
     expect(unheardCues).toEqual([]);
   });
 
+  test('the whole count is heard at the end of every move of a session', async () => {
+    const countWords = [t('player.coach.three'), t('player.coach.two'), t('player.coach.one')];
+    for (const { move, version } of variants) {
+      for (const pace of PACES) {
+        const steps = [{ moveId: move.id, sec: move.defaultSec, version }];
+
+        const { heardTexts } = await playPhase({ steps, stepIndex: 0, phase: 'work' }, pace);
+
+        expect(heardTexts.slice(-3), move.id).toEqual(countWords);
+      }
+    }
+  });
+
   test('the position of every move is heard in the shortest rest', async () => {
     const unheardKeys = new Set();
     for (const { move, version } of variants) {
       const step = { moveId: move.id, sec: move.defaultSec, version };
-      const heardTexts = await listHeardTexts({ steps: [step, step], stepIndex: 1, phase: 'rest' });
+      const { heardTexts } = await playPhase({ steps: [step, step], stepIndex: 1, phase: 'rest' });
       const { setupKey } = move.versions[version];
       if (!heardTexts.includes(t(setupKey))) unheardKeys.add(setupKey);
     }
@@ -98,7 +135,7 @@ describe.each(translatedLanguages)('at a realistic speaking rate in %s', (locale
       for (const version of MOVE_VERSIONS) {
         const steps = getSession(sessionId).steps.map((step) => ({ ...step, version }));
 
-        const heardTexts = await listHeardTexts({ steps, stepIndex: 0, phase: 'rest' });
+        const { heardTexts } = await playPhase({ steps, stepIndex: 0, phase: 'rest' });
 
         expect(heardTexts, sessionId).toEqual(
           expect.arrayContaining(listSafetyInstructions(steps, t)),
