@@ -14,8 +14,8 @@ import type { Vector } from '../vector';
 /** Covers the thickness of a limb around its landmarks, and leaves some air. */
 const STAGE_MARGIN = 0.042 * PICTURE_SCALE;
 const EDGE_PADDING = 0.012 * PICTURE_SCALE;
-const FLOOR_MARGIN_X = 0.075 * PICTURE_SCALE;
-const FLOOR_MARGIN_Y = 0.036 * PICTURE_SCALE;
+const FLOOR_MARGIN_X = 0.085 * PICTURE_SCALE;
+const FLOOR_MARGIN_Y = 0.04 * PICTURE_SCALE;
 /** Keeps the floor wider than the weight glow when the feet are close together. */
 const MIN_FLOOR_POINTS: Vector[] = [-0.14, 0.14].map((x) => ({ x, y: 0, z: 0 }));
 

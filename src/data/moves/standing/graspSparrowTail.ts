@@ -74,7 +74,7 @@ export const GRASP_SPARROW_TAIL = defineMove({
         elbow: ['outward', 'down', 'down'],
       }),
       rightHand: placeHand('chest', 'midCenter', 'front', {
-        offset: { x: 0, y: 0.03, z: 0.01 },
+        offset: { x: -0.01, y: 0.055, z: 0.035 },
       }),
     },
     {
