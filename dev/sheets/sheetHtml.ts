@@ -22,20 +22,20 @@ const SHEET_COLORS = {
 };
 
 /** One repetition of a move, as a run of cells. */
-export interface Strip {
+export type Strip = {
   move: Move;
   version: MoveVersion;
   view: TeacherView;
   side: Side;
-}
+};
 
-export interface SheetOptions {
+export type SheetOptions = {
   theme: keyof typeof SHEET_COLORS;
   columnCount: number;
   /** Cells for each transition: 1 shows only the key poses. */
   cellsPerPose: number;
   isLabeled: boolean;
-}
+};
 
 function renderShape({ path, paint }: Shape, { theme }: SheetOptions): string {
   const { fill, stroke, strokeWidth } = getPaintAttributes(paint, TEACHER_PALETTES[theme]);

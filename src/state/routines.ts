@@ -7,7 +7,7 @@ import { deleteRecord, saveRecord } from './persistence/changeDocument';
 import { selectDocument } from './persistence/selectors';
 import type { AppThunk, RootState } from './types';
 
-export type RoutineInput = Omit<Routine, 'id' | 'createdAt' | 'updatedAt'> & { id?: string };
+export type RoutineInput = Omit<Routine, 'createdAt' | 'updatedAt'>;
 
 export function selectRoutines(state: RootState): readonly Routine[] {
   return selectDocument(state, DOCUMENTS.routines);
@@ -20,12 +20,9 @@ export function selectRoutineById(state: RootState, id: string): Routine | undef
 /** Updates the routine with `input.id`, or creates one. Returns the saved routine. */
 export function saveRoutine(input: RoutineInput): AppThunk<Routine> {
   return (dispatch, getState, { services }) => {
-    const id = input.id ?? services.device.createId();
     const updatedAt = getCurrentTimestamp(services.clock);
-    const createdAt = selectRoutineById(getState(), id)?.createdAt ?? updatedAt;
-    const routine = dispatch(
-      saveRecord(DOCUMENTS.routines, { ...input, id, createdAt, updatedAt }),
-    );
+    const createdAt = selectRoutineById(getState(), input.id)?.createdAt ?? updatedAt;
+    const routine = dispatch(saveRecord(DOCUMENTS.routines, { ...input, createdAt, updatedAt }));
     services.usage.track('routineSaved');
     return routine;
   };

@@ -69,13 +69,13 @@ const dark: TeacherPalette = {
 
 export const TEACHER_PALETTES = { light, dark };
 
-export interface PaintAttributes {
+export type PaintAttributes = {
   fill: string;
   stroke: string;
   strokeWidth: number;
   strokeLinecap: 'round';
   strokeLinejoin: 'round';
-}
+};
 
 export function getPaintAttributes(paint: Paint, palette: TeacherPalette): PaintAttributes {
   return {

@@ -44,7 +44,7 @@ test('Back returns to the previous step with its answer', async ({ page }) => {
   await expect(page.getByRole('radio', { name: 'Gentle mobility' })).toBeChecked();
 });
 
-test('the answers of all three steps survive a restart', async ({ page }) => {
+test('the answers of all three steps persist across a restart', async ({ page }) => {
   await openFindYourFit(page);
   await page.getByRole('radio', { name: /^Standing/ }).click();
   await getButton(page, 'Continue').click();

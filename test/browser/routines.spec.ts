@@ -100,7 +100,7 @@ test('the total follows a repeated move and both timers', async ({ page }) => {
   await expect(getVisibleText(page, '4 moves · Total time 4:30')).toBeVisible();
 });
 
-test('an order set with the buttons survives a restart', async ({ page }) => {
+test('an order set with the buttons persists across a restart', async ({ page }) => {
   await launchApp(page, { path: EDITOR_PATH, data: { routines: [buildRoutine()] } });
 
   await getButton(page, 'Move Opening down').click();

@@ -21,7 +21,7 @@ export function launchStore(data: PartialStoredData = {}, services = createTestS
   return launchStoreOn(createMemoryStorage(createStoredValues(data)), services);
 }
 
-/** Lets `store` attempt its pending writes, then starts a new store on a healthy copy of storage. */
+/** Lets `store` attempt its pending writes, then starts a new store on a copy of storage without faults. */
 export async function relaunchStore(store: TestStore) {
   await store.waitForWrites();
   return launchStoreOn(createMemoryStorage(store.storage.getValues()), store.services);

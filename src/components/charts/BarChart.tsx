@@ -44,7 +44,7 @@ function GoalLine({ height }: { height: number }): ReactElement {
 /** The bars are horizontal because five-digit values do not fit above seven columns on a phone. */
 export function BarChart({ bars, goal, goalLabel, description }: BarChartProps): ReactElement {
   const styles = useStyles();
-  // The headroom keeps the goal line off the rounded ends of the tracks.
+  // The 15% margin keeps the goal line off the rounded ends of the tracks.
   const maxValue = Math.max(goal * 1.15, ...bars.map(({ value }) => value));
 
   function convertToPercentage(value: number): DimensionValue {

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MOVES } from '@/data/moves/catalog';
 import { type Move, MOVE_POSITIONS, type MovePosition } from '@/data/moves/move';
-import { resolveLanguage } from '@/domain/localization/language';
+import { useLanguage } from '@/localization/useLanguage';
 import { SPACING } from '@/theme/metrics';
 
 import { MoveGrid } from './MoveGrid';
@@ -38,13 +38,14 @@ function splitIntoRows(moves: readonly Move[], columnCount: number): Move[][] {
 
 /** A virtualized grid of all moves, with a search field and a position filter. */
 export function MoveLibrary({ header, maxWidth, renderMove }: MoveLibraryProps): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const language = useLanguage();
   const columnCount = useMoveColumnCount(maxWidth);
   const [query, setQuery] = useState('');
   const [position, setPosition] = useState<MovePosition | 'all'>('all');
 
   const filteredMoves = MOVES.filter((move) => position === 'all' || move.position === position);
-  const moves = searchMoves(filteredMoves, query, t, resolveLanguage([i18n.language]));
+  const moves = searchMoves(filteredMoves, query, t, language);
 
   function clearFilters(): void {
     setQuery('');

@@ -12,7 +12,7 @@ export function NotFoundScreen(): ReactElement {
   return (
     <StackScreen title={t('common.notFound.title')}>
       <EmptyMessage icon={Compass} message={t('common.notFound.message')}>
-        <Button label={t('common.notFound.action')} onPress={navigateToToday} />
+        <Button label={t('common.backToToday')} onPress={navigateToToday} />
       </EmptyMessage>
     </StackScreen>
   );

@@ -35,6 +35,6 @@ export function TabButton({
 }
 
 const styles = StyleSheet.create({
-  // The width follows the label, so that a long label borrows room from a short one.
+  // The width follows the label, so that a long label gets more of the bar than a short one.
   tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
 });

@@ -32,7 +32,7 @@ function StepTile({ step, index }: { step: PlayerStep; index: number }): ReactEl
       </Text>
       {version === 'easier' && (
         <Text variant="captionStrong" color="accent">
-          {t('programs.overview.easierVersion')}
+          {t('catalog.easierVersion')}
         </Text>
       )}
     </MoveTile>

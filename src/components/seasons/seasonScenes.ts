@@ -1,7 +1,7 @@
 import type { SeasonId } from '@/data/seasons';
 import type { ArtworkTone } from '@/theme/seasonColors';
 
-/** Each motif lies in the central square, x 100 to 220, so that it survives a square crop. */
+/** Each motif lies in the central square, x 100 to 220, so that a square crop contains it. */
 export const SCENE_VIEW_BOX = '0 0 320 120';
 
 /** Path data by tone, from back to front. */

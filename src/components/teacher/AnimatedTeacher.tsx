@@ -18,7 +18,7 @@ import { ShapeLayer } from './ShapeLayer';
 import { SlotPath } from './SlotPath';
 import { TeacherContainer } from './TeacherContainer';
 
-interface AnimatedTeacherProps {
+type AnimatedTeacherProps = {
   move: Move;
   version: MoveVersion;
   view: TeacherView;
@@ -27,7 +27,7 @@ interface AnimatedTeacherProps {
   schedule: MoveSchedule;
   /** Seconds since the start of `schedule`. */
   elapsedSec: SharedValue<number> | DerivedValue<number>;
-}
+};
 
 /** Draws on the UI thread, with no React render per frame. Fills its parent, which must have a size. */
 export function AnimatedTeacher({

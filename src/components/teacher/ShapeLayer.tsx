@@ -7,10 +7,10 @@ import { getViewBox, type Stage } from '@/figure/stage/stage';
 import { getPaintAttributes, TEACHER_PALETTES } from '@/theme/teacherColors';
 import { useTheme } from '@/theme/useTheme';
 
-interface ShapeLayerProps {
+type ShapeLayerProps = {
   stage: Stage;
   shapes: readonly Shape[];
-}
+};
 
 /** Shapes that do not move. They have their own Svg because Android redraws a whole Svg at once. */
 export function ShapeLayer({ stage, shapes }: ShapeLayerProps): ReactElement | null {

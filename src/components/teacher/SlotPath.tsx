@@ -10,11 +10,11 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 /** A valid path that draws nothing, for a slot that is not in use. */
 const EMPTY_PATH = 'M0 0';
 
-interface SlotPathProps {
+type SlotPathProps = {
   frame: DerivedValue<Frame>;
   name: SlotName;
   attributes: PaintAttributes;
-}
+};
 
 export function SlotPath({ frame, name, attributes }: SlotPathProps): ReactElement {
   const animatedProps = useAnimatedProps(() => ({ d: frame.get()[name] || EMPTY_PATH }));

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS } from '@/theme/metrics';
 
-interface TeacherContainerProps {
+type TeacherContainerProps = {
   mirrored: boolean;
   /** Outlines a picture that crops the teacher, so that the crop reads as a close-up. */
   backdropColor?: string;
   testID: string;
   children: ReactNode;
-}
+};
 
 /** Fills its parent. Screen readers skip it: the move's name and cues say what it shows. */
 export function TeacherContainer({

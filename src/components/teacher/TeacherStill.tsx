@@ -8,13 +8,13 @@ import { createStillScene } from '@/figure/scene';
 import { ShapeLayer } from './ShapeLayer';
 import { TeacherContainer } from './TeacherContainer';
 
-interface TeacherStillProps {
+type TeacherStillProps = {
   move: Move;
   version?: MoveVersion;
   view?: TeacherView;
   side?: Side;
   mirrored?: boolean;
-}
+};
 
 /** One key pose of a move. Fills its parent, which must have a size. */
 export function TeacherStill({

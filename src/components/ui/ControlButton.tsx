@@ -17,7 +17,7 @@ export type ControlButtonProps = {
   isPrimary?: boolean;
   /** The disc diameters of the whole row, so that the discs share a center line. */
   sizes: { primary: number; secondary: number };
-  /** The width that the control takes before the row shares out the remainder equally. */
+  /** The width that the control takes before the row distributes the remainder equally. */
   baseWidth?: number;
   /** Makes the control a switch. */
   checked?: boolean;

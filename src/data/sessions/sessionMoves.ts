@@ -1,6 +1,6 @@
 import type { MoveId } from '../moves/moveIds';
 
-function repeatTwice(...moveIds: MoveId[]): MoveId[] {
+function repeatMovesTwice(...moveIds: MoveId[]): MoveId[] {
   return [...moveIds, ...moveIds];
 }
 
@@ -78,7 +78,7 @@ export const MOVE_IDS_BY_SESSION = {
     'chair-mountain',
     'chair-march',
     'seated-open-close',
-    ...repeatTwice(
+    ...repeatMovesTwice(
       'seated-heaven-earth',
       'seated-look-back',
       'seated-slow-punch',
@@ -93,7 +93,7 @@ export const MOVE_IDS_BY_SESSION = {
     'seated-open-close',
     'seated-look-back',
     'seated-row-boat',
-    ...repeatTwice(
+    ...repeatMovesTwice(
       'seated-brush-knee',
       'seated-rainbow',
       'seated-push-palm',
@@ -122,7 +122,7 @@ export const MOVE_IDS_BY_SESSION = {
     'walk-side-shift',
     'walk-bow-rock',
     'walk-empty-step',
-    ...repeatTwice('walk-backward', 'walk-forward', 'walk-side-step', 'walk-corner-turn'),
+    ...repeatMovesTwice('walk-backward', 'walk-forward', 'walk-side-step', 'walk-corner-turn'),
     'open-chest',
     'closing',
   ],
@@ -132,7 +132,7 @@ export const MOVE_IDS_BY_SESSION = {
     'walk-side-shift',
     'walk-bow-rock',
     'walk-empty-step',
-    ...repeatTwice(
+    ...repeatMovesTwice(
       'walk-backward',
       'walk-forward',
       'walk-side-step',
@@ -167,7 +167,7 @@ export const MOVE_IDS_BY_SESSION = {
     'chair-mountain',
     'chair-ankle-pump',
     'chair-cat-cow',
-    ...repeatTwice(
+    ...repeatMovesTwice(
       'chair-march',
       'chair-warrior',
       'chair-sit-to-stand',
@@ -181,7 +181,7 @@ export const MOVE_IDS_BY_SESSION = {
     'chair-mountain',
     'chair-ankle-pump',
     'chair-cat-cow',
-    ...repeatTwice(
+    ...repeatMovesTwice(
       'chair-march',
       'chair-cactus',
       'chair-side-bend',
@@ -221,7 +221,7 @@ export const MOVE_IDS_BY_SESSION = {
     'morning-shoulder-roll',
     'morning-neck-turn',
     'morning-wrist-circle',
-    ...repeatTwice(
+    ...repeatMovesTwice(
       'morning-march',
       'morning-reach',
       'morning-waist-swing',
@@ -236,7 +236,7 @@ export const MOVE_IDS_BY_SESSION = {
     'morning-shoulder-roll',
     'morning-neck-turn',
     'morning-wrist-circle',
-    ...repeatTwice(
+    ...repeatMovesTwice(
       'morning-march',
       'morning-reach',
       'morning-waist-swing',
@@ -266,7 +266,7 @@ export const MOVE_IDS_BY_SESSION = {
     'morning-shoulder-roll',
     'wall-posture',
     'wall-angel',
-    ...repeatTwice('wall-slide', 'wall-push-up', 'wall-side-leg', 'wall-heel-toe'),
+    ...repeatMovesTwice('wall-slide', 'wall-push-up', 'wall-side-leg', 'wall-heel-toe'),
     'wall-calf-stretch',
     'wall-posture',
   ],
@@ -275,7 +275,7 @@ export const MOVE_IDS_BY_SESSION = {
     'morning-shoulder-roll',
     'wall-posture',
     'wall-angel',
-    ...repeatTwice(
+    ...repeatMovesTwice(
       'wall-slide',
       'wall-push-up',
       'wall-tandem',

@@ -3,17 +3,17 @@ import { type BreathDirection, getHoldSec, getMovingSec, type MoveTiming } from 
 /** Length of one inhale or exhale while a pose is held. */
 const FREE_BREATH_SEC = 4;
 
-export interface BreathSpan {
+export type BreathSpan = {
   direction: BreathDirection;
   startSec: number;
   endSec: number;
-}
+};
 
 /** An interval without `breath` is filled with free breathing. */
-interface BreathInterval {
+type BreathInterval = {
   seconds: number;
   breath?: BreathDirection;
-}
+};
 
 /** Converts consecutive intervals to spans that strictly alternate between inhale and exhale. */
 export function createBreathSpans(intervals: readonly BreathInterval[]): BreathSpan[] {

@@ -10,17 +10,17 @@ const MIN_SLOWER_DURATION_SCALE = 1.1;
 const MIN_HOLD_SCALE = 0.25;
 const ROUNDING_TOLERANCE = 1e-9;
 
-export interface Tempo {
+export type Tempo = {
   /** Multiplies the duration of every transition. */
   durationScale: number;
   /** Multiplies the duration of every hold; never above 1. */
   holdScale: number;
-}
+};
 
-export interface RepetitionFit extends Tempo {
+export type RepetitionFit = Tempo & {
   /** Repetitions on each side; for a symmetric move, in total. */
   cycleCount: number;
-}
+};
 
 function getSideCount({ pattern }: MoveTiming): number {
   return pattern === 'symmetric' ? 1 : 2;

@@ -1,7 +1,7 @@
 import type { Keyframe, MoveSchedule, ScheduledCue } from './moveSchedule';
 import type { BreathDirection, Side } from './moveTiming';
 
-export interface MovePhase {
+export type MovePhase = {
   /** The teacher is between this keyframe and the next. */
   keyframeIndex: number;
   /** 0 at `keyframeIndex`, 1 at the next keyframe. */
@@ -11,7 +11,7 @@ export interface MovePhase {
   breath: BreathDirection;
   /** 0 after an exhale, 1 after an inhale. */
   breathLevel: number;
-}
+};
 
 function getScheduleTime({ isLoop, durationSec }: MoveSchedule, elapsedSec: number): number {
   'worklet';

@@ -6,23 +6,23 @@ import type { Pace } from '../records/profile';
 
 const MIN_IDLE_SEC = 1e-6;
 
-export interface Keyframe extends PoseReference {
+export type Keyframe = PoseReference & {
   timeSec: number;
   /** The working side on the way to this keyframe; null in a move without sides. */
   side: Side | null;
-}
+};
 
-export interface ScheduledCue {
+export type ScheduledCue = {
   cueIndex: number;
   /** `left` in a move without sides, whose cues are the same for both. */
   side: Side;
   /** When the teacher starts toward the cue's pose. */
   startSec: number;
   repetitionIndex: number;
-}
+};
 
 /** The single source of pose, side, breath and cues. Plain data, so a worklet can capture it. */
-export interface MoveSchedule {
+export type MoveSchedule = {
   durationSec: number;
   isLoop: boolean;
   /** When a sided move changes sides; otherwise null. */
@@ -30,7 +30,7 @@ export interface MoveSchedule {
   keyframes: readonly [Keyframe, ...Keyframe[]];
   breaths: readonly BreathSpan[];
   cues: readonly ScheduledCue[];
-}
+};
 
 function createScheduleFromSegments(
   initialPose: PoseReference,

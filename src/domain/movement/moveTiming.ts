@@ -9,7 +9,7 @@ export type BreathDirection = 'inhale' | 'exhale';
 export type SidePattern = 'symmetric' | 'alternating' | 'sided';
 
 /** The transition into a key pose. The first pose's transition ends a repetition. */
-export interface PoseTiming {
+export type PoseTiming = {
   seconds: number;
   /** Omitted when the move sets `repetitionsPerBreath`. */
   breath?: BreathDirection;
@@ -21,15 +21,15 @@ export interface PoseTiming {
   holdCueIndex?: number;
   /** The working side, for a symmetric move whose repetition contains both sides. */
   side?: Side;
-}
+};
 
 /** Shared by both versions of a move, so changing version never changes the schedule. */
-export interface MoveTiming {
+export type MoveTiming = {
   pattern: SidePattern;
   poses: readonly PoseTiming[];
   /** For quick moves: the number of repetitions that one inhale, or one exhale, lasts. */
   repetitionsPerBreath?: number;
-}
+};
 
 export function getOppositeSide(side: Side): Side {
   return side === 'left' ? 'right' : 'left';

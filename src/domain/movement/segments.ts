@@ -4,31 +4,31 @@ import { type BreathDirection, getOppositeSide, type MoveTiming, type Side } fro
 /** The `poseIndex` of the neutral stance, in which a step ends and a sided move changes sides. */
 export const NEUTRAL_POSE_INDEX = -1;
 
-export interface PoseReference {
+export type PoseReference = {
   poseIndex: number;
   /** Poses are written for the left side; `right` is the reflection. */
   poseSide: Side;
-}
+};
 
 /** A transition to `target`, or a hold when the previous segment has the same target. */
-export interface Segment {
+export type Segment = {
   target: PoseReference;
   seconds: number;
   side: Side | null;
   repetitionIndex: number;
   breath?: BreathDirection;
   cueIndex?: number;
-}
+};
 
 export const NEUTRAL_POSE: PoseReference = { poseIndex: NEUTRAL_POSE_INDEX, poseSide: 'left' };
 
-interface RepetitionRun {
+type RepetitionRun = {
   firstSide: Side;
   firstRepetitionIndex: number;
   repetitionCount: number;
   /** The pose that the last repetition returns to. */
   finalPose: PoseReference;
-}
+};
 
 function getRepetitionBreath(timing: MoveTiming, index: number): BreathDirection | undefined {
   if (!timing.repetitionsPerBreath) return undefined;

@@ -74,7 +74,7 @@ describe('createMoveScript', () => {
     );
   });
 
-  test('announces the change of sides at halfway and talks through the second side', () => {
+  test('announces the change of sides at halfway and cues the second side', () => {
     const { lines } = createScript('sided', 4);
 
     expect(lines.slice(3, 6)).toMatchObject([

@@ -61,7 +61,7 @@ function isSameCue(first: ScriptCue, second: ScriptCue): boolean {
   return first.indexInRepetition === second.indexInRepetition && first.side === second.side;
 }
 
-/** Cues take turns, which spreads them over later repetitions when one is too short for all. */
+/** Round-robin order spreads the cues over later repetitions when one is too short for all. */
 function isLeastSpoken(cue: ScriptCue, cues: ScriptCue[], spokenCues: ScriptCue[]): boolean {
   const countSpoken = ({ indexInRepetition }: ScriptCue): number =>
     spokenCues.filter((spokenCue) => spokenCue.indexInRepetition === indexInRepetition).length;

@@ -26,6 +26,6 @@ export function createRestScript(input: RestScriptInput): CoachLine[] {
     startSec = endSec;
   }
   const countLines = createCountLines(input.countWords, input.durationSec);
-  const isCountWhole = countLines.every((line) => line.startSec >= startSec);
-  return isCountWhole ? [...lines, ...countLines] : lines;
+  const doesCountFit = countLines.every((line) => line.startSec >= startSec);
+  return doesCountFit ? [...lines, ...countLines] : lines;
 }

@@ -8,7 +8,7 @@ import { DOCUMENTS, findDocuments, getCollection } from '@/storage/documents';
 import { readDocument, type ReadResult } from '@/storage/readDocument';
 
 import { changeDocument } from '../persistence/changeDocument';
-import { applyHeldChanges } from '../persistence/persistence';
+import { applyDeferredChanges } from '../persistence/persistence';
 import { selectDocument } from '../persistence/selectors';
 import type { AppThunk, RootState } from '../types';
 
@@ -45,7 +45,7 @@ function readAllDocuments(): AppThunk<Promise<ReadResult[]>> {
             };
           }
           const result = await readDocument(storage, document, regionalSettings);
-          return { ...result, value: applyHeldChanges(persistence, name, result.value) };
+          return { ...result, value: applyDeferredChanges(persistence, name, result.value) };
         }),
       );
     });

@@ -23,7 +23,7 @@ function replaceData(jsonByName: ReadonlyMap<string, string>): AppThunk<Promise<
       const readResults = await Promise.all(
         documents.map((document) => readDocument(storage, document, regionalSettings)),
       );
-      persistence.heldChanges.clear();
+      persistence.deferredChanges.clear();
       dispatch(dataReplaced(readResults));
       return { status: 'replaced' };
     });

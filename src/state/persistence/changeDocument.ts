@@ -15,18 +15,18 @@ import type { AppThunk } from '../types';
 
 /**
  * Applies `change` to the state at once; a listener then saves it. If `document` is not loaded,
- * nothing is written: `change` is held and applied again to the stored value once that is read.
+ * nothing is written: `change` is deferred and applied again to the stored value once that is read.
  */
 export function changeDocument<T>(
   document: DocumentDefinition<T>,
   change: DocumentChange<T>,
 ): AppThunk {
-  return (dispatch, getState, { persistence: { heldChanges } }) => {
+  return (dispatch, getState, { persistence: { deferredChanges } }) => {
     const { name } = document;
     const previousValue = selectDocument(getState(), document);
     const value = change(previousValue);
     if (!selectIsLoaded(getState(), name)) {
-      heldChanges.set(name, [...(heldChanges.get(name) ?? []), change as DocumentChange]);
+      deferredChanges.set(name, [...(deferredChanges.get(name) ?? []), change as DocumentChange]);
       void dispatch(loadDocuments([document]));
     }
     if (value !== previousValue) dispatch(documentChanged({ name, value }));

@@ -2,7 +2,7 @@ import type { DocumentDefinition } from '@/storage/documentDefinition';
 import { readDocument } from '@/storage/readDocument';
 
 import { documentRead } from './documentsSlice';
-import { applyHeldChanges } from './persistence';
+import { applyDeferredChanges } from './persistence';
 import { selectIsLoaded } from './selectors';
 import type { AppThunk } from '../types';
 
@@ -20,10 +20,10 @@ export function loadDocuments(documents: readonly DocumentDefinition[]): AppThun
           .map((document) => readDocument(storage, document, regionalSettings)),
       );
       for (const result of results) {
-        // `documents` may repeat a name, and a second result would discard the held changes.
+        // `documents` may repeat a name, and a second result would discard the deferred changes.
         if (!isPending(result)) continue;
-        const value = applyHeldChanges(persistence, result.name, result.value);
-        if (result.condition !== 'unreadable') persistence.heldChanges.delete(result.name);
+        const value = applyDeferredChanges(persistence, result.name, result.value);
+        if (result.condition !== 'unreadable') persistence.deferredChanges.delete(result.name);
         dispatch(documentRead({ ...result, value, hasChanges: value !== result.value }));
       }
     });

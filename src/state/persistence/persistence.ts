@@ -8,7 +8,7 @@ export type Persistence = {
   /** The only access to storage. Tasks run one at a time, in order, and must not be nested. */
   runExclusive<T>(task: (storage: DocumentStorage) => Promise<T>): Promise<T>;
   /** The changes to each document that is not loaded yet, by document name. */
-  heldChanges: Map<string, DocumentChange[]>;
+  deferredChanges: Map<string, DocumentChange[]>;
 };
 
 export function createPersistence(keyValueStorage: KeyValueStorage): Persistence {
@@ -16,7 +16,7 @@ export function createPersistence(keyValueStorage: KeyValueStorage): Persistence
   let queueTail: Promise<unknown> = Promise.resolve();
 
   return {
-    heldChanges: new Map(),
+    deferredChanges: new Map(),
     runExclusive(task) {
       const result = queueTail.then(() => task(storage));
       queueTail = result.catch(() => undefined);
@@ -25,7 +25,11 @@ export function createPersistence(keyValueStorage: KeyValueStorage): Persistence
   };
 }
 
-export function applyHeldChanges(persistence: Persistence, name: string, value: unknown): unknown {
-  const changes = persistence.heldChanges.get(name) ?? [];
+export function applyDeferredChanges(
+  persistence: Persistence,
+  name: string,
+  value: unknown,
+): unknown {
+  const changes = persistence.deferredChanges.get(name) ?? [];
   return changes.reduce((currentValue, change) => change(currentValue), value);
 }

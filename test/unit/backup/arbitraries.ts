@@ -46,6 +46,7 @@ const profileFields = fc.record({
 });
 
 const routine = fc.record({
+  id: fc.uuid(),
   name,
   moveIds: fc.array(name, { minLength: 1 }),
   workSec: fc.constantFrom(...WORK_SEC_OPTIONS),
@@ -87,7 +88,7 @@ export const userActionArbitrary: fc.Arbitrary<AppThunk<unknown>> = fc.oneof(
   fc.tuple(fc.uuid(), date, text).map(logPracticeWithNote),
   fc.constantFrom(joinSeason('balance'), joinSeason('bloom'), leaveSeason()),
   fc
-    .record({ ...nutrients, name, servingLabel: text, vegetarian: fc.boolean() })
+    .record({ ...nutrients, id: fc.uuid(), name, servingLabel: text, vegetarian: fc.boolean() })
     .map(saveCustomFood),
   fc.array(mealEntry).map(addMealEntries),
   fc.tuple(fc.integer(STEP_ENTRY_RANGE), date).map((values) => addStepEntry(...values)),

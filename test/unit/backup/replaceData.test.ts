@@ -151,7 +151,7 @@ describe('resetAllData', () => {
     expect(Object.keys(storage.getValues())).toEqual(['quiet-crane/v1/2/complete']);
   });
 
-  test('discards unsaved and held changes', async () => {
+  test('discards unsaved and deferred changes', async () => {
     const store = await launchStore();
     store.storage.failWhen(({ key }) => key.startsWith(getStorageKey('mealEntries')));
     store.dispatch(addMealEntries([buildMealEntry(), buildMealEntry({ date: '2026-03-05' })]));

@@ -16,11 +16,11 @@ import {
 import { type Sample, SAMPLE_INTERVAL_SEC } from './sampleMove';
 
 /** Lengths are in body heights and angles in degrees. No measured value may exceed `max`. */
-interface MotionLimit {
+type MotionLimit = {
   name: string;
   max: number;
   measure(sample: Sample): number[];
-}
+};
 
 function getLimbs({ skeleton, previous }: Sample) {
   const { feet, trunk } = skeleton.rig;

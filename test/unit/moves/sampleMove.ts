@@ -10,13 +10,13 @@ import type { Skeleton } from '@/figure/skeleton/skeleton';
 
 export const SAMPLE_INTERVAL_SEC = 1 / 15;
 
-export interface Sample {
+export type Sample = {
   /** Locates the sample in a failure message. */
   description: string;
   skeleton: Skeleton;
   previous: Skeleton;
   prop: Prop | undefined;
-}
+};
 
 function describePose({ poseIndex, poseSide }: PoseReference) {
   return poseIndex === NEUTRAL_POSE_INDEX ? 'neutral pose' : `${poseSide} pose ${poseIndex + 1}`;

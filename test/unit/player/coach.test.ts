@@ -40,7 +40,7 @@ describe('speech', () => {
     expect(utterances).toMatchObject([{ text: 'Stop if anything hurts.', startSec: 3 }]);
   });
 
-  test('names a move, talks through two repetitions, marks halfway and counts down', async () => {
+  test('names a move, cues two repetitions, marks halfway and counts down', async () => {
     const { player, voice } = await startRoutine();
 
     player.advanceTime(45);

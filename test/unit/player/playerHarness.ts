@@ -1,4 +1,3 @@
-import { LANGUAGES } from '@/domain/localization/language';
 import { isActive } from '@/domain/player/timeline';
 import type { PracticeSource } from '@/domain/records/practiceLog';
 import { createPlayerController } from '@/features/player/model/playerController';
@@ -8,13 +7,9 @@ import { selectPracticeLogsByMonth } from '@/state/practiceLogs';
 import { type RoutineInput, saveRoutine } from '@/state/routines';
 
 import { launchStore, type TestStore } from '../../stand-ins/launchStore';
-import { loadTranslator, localeFiles } from '../../stand-ins/localeFiles';
+import { loadTranslator } from '../../stand-ins/localeFiles';
 
 export const t = loadTranslator('en');
-
-export const translatedLanguages = LANGUAGES.filter((language) =>
-  localeFiles.keys().includes(`./${language}/player.json`),
-);
 
 /** Opens the player as its screen does. The store's test clock drives it. */
 export async function openPlayer(store: TestStore, params: Record<string, unknown>) {
@@ -47,7 +42,14 @@ export function resumePlayer(store: TestStore) {
 export function storeRoutine(store: TestStore, fields: Partial<RoutineInput> = {}): PracticeSource {
   const moveIds = ['seated-open-close', 'seated-cloud-hands', 'seated-settle'];
   const routine = store.dispatch(
-    saveRoutine({ name: 'Evening', moveIds, workSec: 45, restSec: 15, ...fields }),
+    saveRoutine({
+      id: store.services.device.createId(),
+      name: 'Evening',
+      moveIds,
+      workSec: 45,
+      restSec: 15,
+      ...fields,
+    }),
   );
   return { sourceType: 'routine', sourceId: routine.id };
 }

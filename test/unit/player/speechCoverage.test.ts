@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { MOVES } from '@/data/moves/catalog';
 import { PROGRAMS } from '@/data/sessions/programs';
 import { getSession } from '@/data/sessions/sessions';
-import type { Language } from '@/domain/localization/language';
+import { type Language, LANGUAGES } from '@/domain/localization/language';
 import { MOVE_VERSIONS } from '@/domain/movement/moveTiming';
 import type { ScriptCue } from '@/domain/player/moveScript';
 import { createTimeline, startPhase } from '@/domain/player/timeline';
@@ -13,7 +13,7 @@ import { REST_SEC_OPTIONS, WORK_SEC_OPTIONS } from '@/domain/records/routine';
 import { createCoach } from '@/features/player/model/coach';
 import { createPhaseScript, listSafetyInstructions } from '@/features/player/model/phaseScript';
 
-import { recordSpeech, translatedLanguages } from './playerHarness';
+import { recordSpeech } from './playerHarness';
 import { createTestServices } from '../../stand-ins/createTestServices';
 import { loadTranslator } from '../../stand-ins/localeFiles';
 import { buildSnapshot } from '../../stand-ins/records';
@@ -58,7 +58,7 @@ function listUnheardCues(
   return [...new Set(cues.map(describeCue))].filter((cue) => !heardDescriptions.has(cue));
 }
 
-describe.each(translatedLanguages)('at a realistic speaking rate in %s', (locale) => {
+describe.each(LANGUAGES)('at a realistic speaking rate in %s', (locale) => {
   const t = loadTranslator(locale);
 
   /** Plays one phase and returns its cues and the utterances that were spoken to their end. */

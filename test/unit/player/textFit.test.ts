@@ -1,18 +1,18 @@
 import { describe, expect, test } from 'vitest';
 
 import { MOVES } from '@/data/moves/catalog';
+import { LANGUAGES } from '@/domain/localization/language';
 import type { TranslationKey } from '@/domain/localization/translationKey';
 import { estimateHeight, MIN_FONT_SIZE } from '@/features/player/model/fitFontSize';
 import { getPlayerLayout } from '@/features/player/model/playerLayout';
 
-import { translatedLanguages } from './playerHarness';
 import { loadTranslator } from '../../stand-ins/localeFiles';
 
 const UP_NEXT_LABEL_HEIGHT = 24;
 
 const { panelWidth, captionHeight, restRingSize, gap } = getPlayerLayout(320, 568);
 
-describe.each(translatedLanguages)('on a 320x568 screen in %s', (language) => {
+describe.each(LANGUAGES)('on a 320x568 screen in %s', (language) => {
   const t = loadTranslator(language);
 
   function listOverflowingKeys(keys: TranslationKey[], width: number, height: number) {

@@ -18,6 +18,7 @@ import { launchStore } from '../../stand-ins/launchStore';
 import { buildMealEntry, buildPracticeLog, TODAY } from '../../stand-ins/records';
 
 const routineInput: RoutineInput = {
+  id: 'routine',
   name: 'Evening',
   moveIds: ['opening'],
   workSec: 45,

@@ -46,7 +46,7 @@ function getErrorMessage(
   if (field === 'name' || field === 'servingLabel') {
     if (errors[field] === undefined) return undefined;
     return errors[field] === 'tooLong'
-      ? t('nutrition.customFood.errors.tooLong', { max: MAX_LENGTH_BY_FIELD[field] })
+      ? t('common.textTooLong', { max: MAX_LENGTH_BY_FIELD[field] })
       : t('nutrition.customFood.errors.nameRequired');
   }
   const error = errors[field];

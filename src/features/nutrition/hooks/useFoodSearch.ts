@@ -1,9 +1,9 @@
 import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { resolveLanguage } from '@/domain/localization/language';
 import type { Food } from '@/domain/nutrition/food';
 import { createSearchIndex } from '@/domain/search/searchIndex';
+import { useLanguage } from '@/localization/useLanguage';
 
 import { getFoodName } from '../model/foodText';
 
@@ -12,8 +12,8 @@ export function useFoodSearch<Item extends Food>(
   foods: readonly Item[],
   query: string,
 ): readonly Item[] {
-  const { t, i18n } = useTranslation();
-  const language = resolveLanguage([i18n.language]);
+  const { t } = useTranslation();
+  const language = useLanguage();
   // A blank query needs no index, so a background render builds it after the first paint.
   const needsIndex = useDeferredValue(true, false) || query !== '';
   // Explicit, because React Compiler would otherwise rebuild the index whenever `query` changes.

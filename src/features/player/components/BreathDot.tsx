@@ -11,7 +11,7 @@ const EXHALED_SCALE = 0.35;
 
 export type BreathDotProps = { schedule: MoveSchedule; elapsedSec: SharedValue<number> };
 
-/** Swells with each inhale and shrinks with each exhale. */
+/** Grows with each inhale and shrinks with each exhale. */
 export function BreathDot({ schedule, elapsedSec }: BreathDotProps): ReactElement {
   const styles = useStyles();
   const animatedStyle = useAnimatedStyle(() => {

@@ -33,7 +33,7 @@ export function EndView(): ReactElement {
     <ScreenFrame>
       <ScreenBody
         bottomInset={insets.bottom}
-        footer={<Button label={t('player.end.backToToday')} onPress={navigateToToday} />}
+        footer={<Button label={t('common.backToToday')} onPress={navigateToToday} />}
       >
         <View style={[styles.greeting, !isCompact && styles.expandedGreeting]}>
           <CraneMark size={isCompact ? 64 : 104} />

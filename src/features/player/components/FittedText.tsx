@@ -16,7 +16,7 @@ const NUMBER_WIDTH_EM = 1.25;
 
 export type FittedTextProps = Omit<TextProps, 'children'> & {
   text: string;
-  /** Texts that take turns in the box. They share one size, so it does not change between them. */
+  /** Other texts that the box shows. They share one size, so it does not change between them. */
   alternateTexts?: readonly string[];
   /** Shows each line of `text` as a numbered item with a hanging indent. */
   isNumbered?: boolean;

@@ -40,7 +40,7 @@ export function OptionsSheet({ onContinue, onClose }: OptionsSheetProps): ReactE
         onChange={player.setPace}
       />
       <SwitchItem
-        title={t('player.options.easier')}
+        title={t('catalog.easierVersion')}
         detail={t(move.easierKey)}
         value={version === 'easier'}
         onChange={() => player.sendCommand('toggleVersion')}

@@ -18,7 +18,7 @@ import { RestStage } from './RestStage';
 import { usePlayerSelector } from '../hooks/usePlayer';
 import { usePlayerLayout } from '../hooks/usePlayerLayout';
 
-/** The stage takes the room that the other parts, whose heights are fixed, leave over. */
+/** The stage fills the remaining height; every other part has a fixed height. */
 export function PlaybackView(headerProps: PlayerHeaderProps): ReactElement {
   const styles = useStyles();
   const theme = useTheme();

@@ -6,8 +6,9 @@ import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Icon } from '@/components/ui/Icon';
-import type { Drag } from '@/domain/routines/dragGeometry';
 import { MIN_TARGET_SIZE } from '@/theme/metrics';
+
+import type { Drag } from '../model/dragGeometry';
 
 /** Below the distance at which a scroll view starts to scroll. */
 const ACTIVATION_DISTANCE = 1;

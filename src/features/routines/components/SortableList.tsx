@@ -2,8 +2,7 @@ import { type ReactElement, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { type Drag, getDropIndex } from '@/domain/routines/dragGeometry';
-
+import { type Drag, getDropIndex } from '../model/dragGeometry';
 import { DragHandle } from './DragHandle';
 import { ROW_PADDING, SortableRow } from './SortableRow';
 

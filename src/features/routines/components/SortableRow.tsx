@@ -2,9 +2,10 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { type Drag, getRowShift } from '@/domain/routines/dragGeometry';
 import { SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
+
+import { type Drag, getRowShift } from '../model/dragGeometry';
 
 /** Half the gap between rows. As padding, it is part of each measured height. */
 export const ROW_PADDING = SPACING.xs;

@@ -35,11 +35,11 @@ export function DailySummaries({ today }: { today: LocalDate }): ReactElement {
         onPress={() => router.navigate({ pathname: '/progress', params: { section: 'steps' } })}
       />
       <SummaryTile
-        title={t(remainingKcal < 0 ? 'today.calories' : 'today.caloriesLeft')}
+        title={t(remainingKcal < 0 ? 'nutrition.nutrients.kcal' : 'today.caloriesLeft')}
         value={formatNumber(remainingKcal < 0 ? consumed.kcal : remainingKcal)}
         detail={
           remainingKcal < 0
-            ? t('today.overGoal', { amount: -remainingKcal })
+            ? t('nutrition.kcal.over', { amount: -remainingKcal })
             : t('today.ofGoal', { goal: goals.kcal })
         }
         ratio={Math.min(consumed.kcal / goals.kcal, 1)}

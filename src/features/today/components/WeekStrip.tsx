@@ -28,8 +28,8 @@ function WeekStripDay({ date, isToday }: { date: LocalDate; isToday: boolean }):
   const shortName = formatDate(date, isCompact ? 'weekdayInitial' : 'weekdayAbbreviation');
   const label = joinPhrases(
     formatDate(date, 'weekdayLong'),
-    isToday ? t('common.tabs.today') : '',
-    isPracticed ? t('today.practiced') : '',
+    isToday ? t('calendar.today') : '',
+    isPracticed ? t('calendar.practiced') : '',
     isPlanned ? t('today.planned') : '',
   );
 

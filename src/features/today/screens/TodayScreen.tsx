@@ -3,15 +3,17 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { GuideItem } from '@/components/guides/GuideItem';
 import { TabScreen } from '@/components/navigation/TabScreen';
 import { Column, Columns } from '@/components/ui/Columns';
 import { IconButton } from '@/components/ui/IconButton';
+import { ListCard } from '@/components/ui/ListCard';
+import { getGuideOfDay } from '@/data/guides';
 import { useFormatters } from '@/localization/useFormatters';
 import { useAppSelector } from '@/state/hooks';
 import { selectToday } from '@/state/today';
 
 import { DailySummaries } from '../components/DailySummaries';
-import { GuideCard } from '../components/GuideCard';
 import { PlanCard } from '../components/PlanCard';
 import { SeasonSummaryCard } from '../components/SeasonSummaryCard';
 import { WeekCard } from '../components/WeekCard';
@@ -41,7 +43,9 @@ export function TodayScreen(): ReactElement {
         </Column>
         <Column>
           <DailySummaries today={today} />
-          <GuideCard today={today} />
+          <ListCard>
+            <GuideItem guide={getGuideOfDay(today)} />
+          </ListCard>
         </Column>
       </Columns>
     </TabScreen>

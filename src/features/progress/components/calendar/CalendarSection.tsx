@@ -44,7 +44,7 @@ export function CalendarSection(): ReactElement {
           month={month}
           today={today}
           selectedDate={date}
-          marks={{ dates: practicedDates, label: t('progress.calendar.practiced') }}
+          marks={{ dates: practicedDates, label: t('calendar.practiced') }}
           onChangeMonth={setSelectedMonth}
           onSelectDate={selectDate}
         />

@@ -37,7 +37,7 @@ export function NoteSheet({ log, onClose }: NoteSheetProps): ReactElement {
         multiline
         label={t('progress.calendar.noteLabel')}
         value={text}
-        error={isValid ? undefined : t('progress.calendar.noteTooLong', { max: MAX_NOTE_LENGTH })}
+        error={isValid ? undefined : t('common.textTooLong', { max: MAX_NOTE_LENGTH })}
         onChangeText={setText}
       />
     </Sheet>

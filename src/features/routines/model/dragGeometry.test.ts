@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { getDropIndex, getRowShift } from './dragGeometry';
+import { getDropIndex, getRowShift } from '@/features/routines/model/dragGeometry';
 
 const ROW_HEIGHTS = [100, 140, 100, 120];
 
