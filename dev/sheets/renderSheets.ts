@@ -3,7 +3,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { getMove, MOVES } from '@/data/moves/catalog';
+import { getMove, listMoves } from '@/data/moves/catalog';
 import type { Move } from '@/data/moves/move';
 import { MOVE_IDS } from '@/data/moves/moveIds';
 import { MOVE_VERSIONS, SIDES } from '@/domain/movement/moveTiming';
@@ -63,7 +63,7 @@ async function renderSheets(): Promise<void> {
     isLabeled: !values.unlabeled,
   };
   const sheets = groupIntoSheets(
-    positionals.length > 0 ? parseChoices(MOVE_IDS, positionals).map(getMove) : MOVES,
+    positionals.length > 0 ? parseChoices(MOVE_IDS, positionals).map(getMove) : listMoves(),
   );
   await mkdir(values.output, { recursive: true });
 

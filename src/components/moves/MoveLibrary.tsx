@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MOVES } from '@/data/moves/catalog';
+import { listMoves } from '@/data/moves/catalog';
 import { type Move, MOVE_POSITIONS, type MovePosition } from '@/data/moves/move';
 import { useLanguage } from '@/localization/useLanguage';
 import { SPACING } from '@/theme/metrics';
@@ -44,7 +44,9 @@ export function MoveLibrary({ header, maxWidth, renderMove }: MoveLibraryProps):
   const [query, setQuery] = useState('');
   const [position, setPosition] = useState<MovePosition | 'all'>('all');
 
-  const filteredMoves = MOVES.filter((move) => position === 'all' || move.position === position);
+  const filteredMoves = listMoves().filter(
+    (move) => position === 'all' || move.position === position,
+  );
   const moves = searchMoves(filteredMoves, query, t, language);
 
   function clearFilters(): void {

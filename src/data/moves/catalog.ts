@@ -1,29 +1,32 @@
-import { MORNING_MOVES } from './morning/morningMoves';
+import { MORNING_MOVE_GETTERS } from './morning/morningMoves';
 import type { Move } from './move';
 import { MOVE_IDS, type MoveId } from './moveIds';
-import { SEATED_MOVES } from './seated/seatedMoves';
-import { STANDING_MOVES } from './standing/standingMoves';
-import { WALKING_MOVES } from './walking/walkingMoves';
-import { WALL_MOVES } from './wall/wallMoves';
-import { YOGA_MOVES } from './yoga/yogaMoves';
+import { SEATED_MOVE_GETTERS } from './seated/seatedMoves';
+import { STANDING_MOVE_GETTERS } from './standing/standingMoves';
+import { WALKING_MOVE_GETTERS } from './walking/walkingMoves';
+import { WALL_MOVE_GETTERS } from './wall/wallMoves';
+import { YOGA_MOVE_GETTERS } from './yoga/yogaMoves';
 
-/** In the order of `MOVE_IDS`. */
-export const MOVES: readonly Move[] = [
-  ...STANDING_MOVES,
-  ...SEATED_MOVES,
-  ...WALKING_MOVES,
-  ...YOGA_MOVES,
-  ...MORNING_MOVES,
-  ...WALL_MOVES,
-].sort((a, b) => MOVE_IDS.indexOf(a.id) - MOVE_IDS.indexOf(b.id));
+// With inline requires, a move's module is evaluated by the first call of its getter.
+const MOVE_GETTERS: Record<MoveId, () => Move> = {
+  ...STANDING_MOVE_GETTERS,
+  ...SEATED_MOVE_GETTERS,
+  ...WALKING_MOVE_GETTERS,
+  ...YOGA_MOVE_GETTERS,
+  ...MORNING_MOVE_GETTERS,
+  ...WALL_MOVE_GETTERS,
+};
+
+export function getMove(id: MoveId): Move {
+  return MOVE_GETTERS[id]();
+}
 
 /** Looks up an id from a route or a stored record, which may be unknown. */
 export function findMove(id: string): Move | undefined {
-  return MOVES.find((move) => move.id === id);
+  const knownId = MOVE_IDS.find((moveId) => moveId === id);
+  return knownId && getMove(knownId);
 }
 
-export function getMove(id: MoveId): Move {
-  const move = findMove(id);
-  if (!move) throw new Error(`Move "${id}" is not in any program's move list.`);
-  return move;
+export function listMoves(): Move[] {
+  return MOVE_IDS.map(getMove);
 }

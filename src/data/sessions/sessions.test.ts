@@ -5,7 +5,7 @@ import { getTotalSec } from '@/domain/practice/duration';
 import { PROGRAMS } from './programs';
 import { MOVE_IDS_BY_SESSION, type SessionId } from './sessionMoves';
 import { findSession, getSession } from './sessions';
-import { getMove, MOVES } from '../moves/catalog';
+import { getMove, listMoves } from '../moves/catalog';
 
 const EXPECTED_LENGTH_BY_SESSION = {
   'flow-1': { minutes: 5, seconds: 4 },
@@ -49,7 +49,9 @@ test('every session belongs to exactly one program', () => {
 });
 
 test('the sessions use every move in the catalog and no other', () => {
-  expect(new Set(sessionIds.flatMap(listMoveIds))).toEqual(new Set(MOVES.map((move) => move.id)));
+  expect(new Set(sessionIds.flatMap(listMoveIds))).toEqual(
+    new Set(listMoves().map((move) => move.id)),
+  );
 });
 
 test.each(['flow-5', '', 'constructor'])('the unknown id "%s" has no session', (id) => {

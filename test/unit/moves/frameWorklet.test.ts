@@ -4,7 +4,7 @@ import vm from 'node:vm';
 
 import { expect, test } from 'vitest';
 
-import { MOVES } from '@/data/moves/catalog';
+import { listMoves } from '@/data/moves/catalog';
 import { createLoopSchedule, createMoveSchedule } from '@/domain/movement/moveSchedule';
 import { TEACHER_VIEWS } from '@/domain/records/profile';
 import { drawFrame } from '@/figure/drawFrame';
@@ -54,7 +54,7 @@ test('draws the same frames when compiled as a native worklet with only its clos
   const compiled = loadNativeModule(path.resolve('src/figure/drawFrame.ts')).drawFrame;
   const drawFrameOnUiRuntime = copyToUiRuntime(compiled, context, 'drawFrame');
 
-  for (const { id, timing, versions, defaultSec } of MOVES) {
+  for (const { id, timing, versions, defaultSec } of listMoves()) {
     for (const view of TEACHER_VIEWS) {
       const { motion, stage } = createAnimatedScene(versions.standard.choreography, timing, view);
       for (const schedule of [

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { MOVES } from '@/data/moves/catalog';
+import { listMoves } from '@/data/moves/catalog';
 import type { Move } from '@/data/moves/move';
 import { createLoopSchedule } from '@/domain/movement/moveSchedule';
 import { MOVE_VERSIONS, type MoveVersion } from '@/domain/movement/moveTiming';
@@ -48,12 +48,12 @@ function isSameMotion(a: Vector[], b: Vector[]) {
   return a.every((joint, index) => getDistance(joint, b[index] ?? joint) < MIN_VISIBLE_DIFFERENCE);
 }
 
-const standardTraces = MOVES.map((move) => ({
+const standardTraces = listMoves().map((move) => ({
   id: move.id,
   joints: traceJoints(move, 'standard'),
 }));
 
-describe.each(MOVES.map((move) => [move.id, move] as const))('%s', (id, move) => {
+describe.each(listMoves().map((move) => [move.id, move] as const))('%s', (id, move) => {
   describe.each(MOVE_VERSIONS)('%s version', (version) => {
     test('stays within the limits of a human body and its surroundings', () => {
       const samples = sampleMove(move, version);

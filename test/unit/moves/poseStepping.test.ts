@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { getMove, MOVES } from '@/data/moves/catalog';
+import { getMove, listMoves } from '@/data/moves/catalog';
 import { findCurrentCue, getMovePhase } from '@/domain/movement/movePhase';
 import { createLoopSchedule, type MoveSchedule } from '@/domain/movement/moveSchedule';
 import {
@@ -18,17 +18,20 @@ function listStopTimes(loop: MoveSchedule, direction: StepDirection, stepCount: 
   });
 }
 
-test.each(MOVES)('stepping through $id visits each pose in order, repeatedly', ({ timing }) => {
-  const loop = createLoopSchedule(timing, 'left');
-  const poseNumbers = timing.poses.map((_, index) => index + 1);
-  const expected = [...poseNumbers, ...poseNumbers, ...poseNumbers];
+test.each(listMoves())(
+  'stepping through $id visits each pose in order, repeatedly',
+  ({ timing }) => {
+    const loop = createLoopSchedule(timing, 'left');
+    const poseNumbers = timing.poses.map((_, index) => index + 1);
+    const expected = [...poseNumbers, ...poseNumbers, ...poseNumbers];
 
-  const stopTimes = listStopTimes(loop, 'next', expected.length);
+    const stopTimes = listStopTimes(loop, 'next', expected.length);
 
-  expect(stopTimes.map((timeSec) => getPoseNumber(timing, loop, timeSec))).toEqual(expected);
-});
+    expect(stopTimes.map((timeSec) => getPoseNumber(timing, loop, timeSec))).toEqual(expected);
+  },
+);
 
-test.each(MOVES)('each pose of $id stops on its own cue', ({ timing }) => {
+test.each(listMoves())('each pose of $id stops on its own cue', ({ timing }) => {
   const loop = createLoopSchedule(timing, 'left');
   const cuedPoses = [...timing.poses.entries()].filter(([, pose]) => pose.cueIndex !== undefined);
 

@@ -1,18 +1,18 @@
 import { expect, test } from 'vitest';
 
 import { searchMoves } from '@/components/moves/searchMoves';
-import { MOVES } from '@/data/moves/catalog';
+import { listMoves } from '@/data/moves/catalog';
 
 import { loadTranslator } from '../../stand-ins/localeFiles';
 
 const t = loadTranslator('en');
 
 function searchMoveIds(query: string) {
-  return searchMoves(MOVES, query, t, 'en').map((move) => move.id);
+  return searchMoves(listMoves(), query, t, 'en').map((move) => move.id);
 }
 
 test.each(['', '  '])('the blank query "%s" lists every move in order', (query) => {
-  expect(searchMoveIds(query)).toEqual(MOVES.map((move) => move.id));
+  expect(searchMoveIds(query)).toEqual(listMoves().map((move) => move.id));
 });
 
 test.each(["horse's mane", 'HORSE’S', 'horses mane', ' mane wild '])(

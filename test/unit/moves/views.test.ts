@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { getMove, MOVES } from '@/data/moves/catalog';
+import { getMove, listMoves } from '@/data/moves/catalog';
 import { createLoopSchedule } from '@/domain/movement/moveSchedule';
 import { MOVE_VERSIONS } from '@/domain/movement/moveTiming';
 import { TEACHER_VIEWS, type TeacherView } from '@/domain/records/profile';
@@ -58,7 +58,7 @@ test('draws the hand trails under the trunk from behind', () => {
 test.each(TEACHER_VIEWS)(
   'puts no counter between the viewer and the teacher in the %s view',
   (view) => {
-    const obstructedMoves = MOVES.filter((move) =>
+    const obstructedMoves = listMoves().filter((move) =>
       MOVE_VERSIONS.some((version) => {
         const { choreography } = move.versions[version];
         const { prop } = choreography;

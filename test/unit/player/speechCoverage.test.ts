@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { MOVES } from '@/data/moves/catalog';
+import { listMoves } from '@/data/moves/catalog';
 import { PROGRAMS } from '@/data/sessions/programs';
 import { getSession } from '@/data/sessions/sessions';
 import { type Language, LANGUAGES } from '@/domain/localization/language';
@@ -35,7 +35,7 @@ const CHARACTERS_PER_SEC: Record<Language, number> = {
   zh: 4.6,
 };
 
-const variants = MOVES.flatMap((move) => MOVE_VERSIONS.map((version) => ({ move, version })));
+const variants = listMoves().flatMap((move) => MOVE_VERSIONS.map((version) => ({ move, version })));
 
 function describeCue({ side, text }: ScriptCue) {
   return `${side}: ${text}`;

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { MOVES } from '@/data/moves/catalog';
+import { listMoves } from '@/data/moves/catalog';
 import { LANGUAGES } from '@/domain/localization/language';
 import type { TranslationKey } from '@/domain/localization/translationKey';
 import { estimateHeight, MIN_FONT_SIZE } from '@/features/player/model/fitFontSize';
@@ -20,16 +20,18 @@ describe.each(LANGUAGES)('on a 320x568 screen in %s', (language) => {
   }
 
   test('every cue and position fits the caption', () => {
-    const keys = MOVES.flatMap((move) => Object.values(move.versions)).flatMap((variant) => [
-      variant.setupKey,
-      ...variant.cues.flatMap(({ left, right }) => [left, right]),
-    ]);
+    const keys = listMoves()
+      .flatMap((move) => Object.values(move.versions))
+      .flatMap((variant) => [
+        variant.setupKey,
+        ...variant.cues.flatMap(({ left, right }) => [left, right]),
+      ]);
 
     expect(listOverflowingKeys([...new Set(keys)], panelWidth, captionHeight)).toEqual([]);
   });
 
   test('every name fits beside the ring of a rest', () => {
-    const keys = MOVES.map((move) => move.nameKey);
+    const keys = listMoves().map((move) => move.nameKey);
     const width = panelWidth - restRingSize - gap;
 
     expect(listOverflowingKeys(keys, width, restRingSize - UP_NEXT_LABEL_HEIGHT)).toEqual([]);

@@ -7,16 +7,15 @@ import { MORNING_REACH } from './morningReach';
 import { MORNING_SHOULDER_ROLL } from './morningShoulderRoll';
 import { MORNING_WAIST_SWING } from './morningWaistSwing';
 import { MORNING_WRIST_CIRCLE } from './morningWristCircle';
-import type { Move } from '../move';
 
-export const MORNING_MOVES: readonly Move[] = [
-  MORNING_REACH,
-  MORNING_SHOULDER_ROLL,
-  MORNING_NECK_TURN,
-  MORNING_WRIST_CIRCLE,
-  MORNING_WAIST_SWING,
-  MORNING_HIP_CIRCLE,
-  MORNING_ANKLE_CIRCLE,
-  MORNING_MARCH,
-  MORNING_HIP_HINGE,
-];
+export const MORNING_MOVE_GETTERS = {
+  'morning-reach': () => MORNING_REACH,
+  'morning-shoulder-roll': () => MORNING_SHOULDER_ROLL,
+  'morning-neck-turn': () => MORNING_NECK_TURN,
+  'morning-wrist-circle': () => MORNING_WRIST_CIRCLE,
+  'morning-waist-swing': () => MORNING_WAIST_SWING,
+  'morning-hip-circle': () => MORNING_HIP_CIRCLE,
+  'morning-ankle-circle': () => MORNING_ANKLE_CIRCLE,
+  'morning-march': () => MORNING_MARCH,
+  'morning-hip-hinge': () => MORNING_HIP_HINGE,
+};

@@ -9,18 +9,17 @@ import { SEATED_RAINBOW } from './seatedRainbow';
 import { SEATED_ROW_BOAT } from './seatedRowBoat';
 import { SEATED_SETTLE } from './seatedSettle';
 import { SEATED_SLOW_PUNCH } from './seatedSlowPunch';
-import type { Move } from '../move';
 
-export const SEATED_MOVES: readonly Move[] = [
-  SEATED_OPEN_CLOSE,
-  SEATED_CLOUD_HANDS,
-  SEATED_BRUSH_KNEE,
-  SEATED_HEEL_KICK,
-  SEATED_PUSH_PALM,
-  SEATED_RAINBOW,
-  SEATED_ROW_BOAT,
-  SEATED_HEAVEN_EARTH,
-  SEATED_LOOK_BACK,
-  SEATED_SLOW_PUNCH,
-  SEATED_SETTLE,
-];
+export const SEATED_MOVE_GETTERS = {
+  'seated-open-close': () => SEATED_OPEN_CLOSE,
+  'seated-cloud-hands': () => SEATED_CLOUD_HANDS,
+  'seated-brush-knee': () => SEATED_BRUSH_KNEE,
+  'seated-heel-kick': () => SEATED_HEEL_KICK,
+  'seated-push-palm': () => SEATED_PUSH_PALM,
+  'seated-rainbow': () => SEATED_RAINBOW,
+  'seated-row-boat': () => SEATED_ROW_BOAT,
+  'seated-heaven-earth': () => SEATED_HEAVEN_EARTH,
+  'seated-look-back': () => SEATED_LOOK_BACK,
+  'seated-slow-punch': () => SEATED_SLOW_PUNCH,
+  'seated-settle': () => SEATED_SETTLE,
+};

@@ -14,23 +14,22 @@ import { REPULSE_MONKEY } from './repulseMonkey';
 import { SINGLE_WHIP } from './singleWhip';
 import { WHITE_CRANE } from './whiteCrane';
 import { WILD_GOOSE } from './wildGoose';
-import type { Move } from '../move';
 
-export const STANDING_MOVES: readonly Move[] = [
-  OPENING,
-  PART_HORSE_MANE,
-  WHITE_CRANE,
-  BRUSH_KNEE,
-  PLAY_LUTE,
-  REPULSE_MONKEY,
-  GRASP_SPARROW_TAIL,
-  SINGLE_WHIP,
-  CLOUD_HANDS,
-  FAIR_LADY,
-  GOLDEN_ROOSTER,
-  CLOSING,
-  HOLD_UP_SKY,
-  DRAW_BOW,
-  OPEN_CHEST,
-  WILD_GOOSE,
-];
+export const STANDING_MOVE_GETTERS = {
+  opening: () => OPENING,
+  'part-horse-mane': () => PART_HORSE_MANE,
+  'white-crane': () => WHITE_CRANE,
+  'brush-knee': () => BRUSH_KNEE,
+  'play-lute': () => PLAY_LUTE,
+  'repulse-monkey': () => REPULSE_MONKEY,
+  'grasp-sparrow-tail': () => GRASP_SPARROW_TAIL,
+  'single-whip': () => SINGLE_WHIP,
+  'cloud-hands': () => CLOUD_HANDS,
+  'fair-lady': () => FAIR_LADY,
+  'golden-rooster': () => GOLDEN_ROOSTER,
+  closing: () => CLOSING,
+  'hold-up-sky': () => HOLD_UP_SKY,
+  'draw-bow': () => DRAW_BOW,
+  'open-chest': () => OPEN_CHEST,
+  'wild-goose': () => WILD_GOOSE,
+};

@@ -6,15 +6,14 @@ import { WALK_EMPTY_STEP } from './walkEmptyStep';
 import { WALK_FORWARD } from './walkForward';
 import { WALK_SIDE_SHIFT } from './walkSideShift';
 import { WALK_SIDE_STEP } from './walkSideStep';
-import type { Move } from '../move';
 
-export const WALKING_MOVES: readonly Move[] = [
-  WALK_SIDE_SHIFT,
-  WALK_BOW_ROCK,
-  WALK_EMPTY_STEP,
-  WALK_FORWARD,
-  WALK_BACKWARD,
-  WALK_SIDE_STEP,
-  WALK_CRANE_STEP,
-  WALK_CORNER_TURN,
-];
+export const WALKING_MOVE_GETTERS = {
+  'walk-side-shift': () => WALK_SIDE_SHIFT,
+  'walk-bow-rock': () => WALK_BOW_ROCK,
+  'walk-empty-step': () => WALK_EMPTY_STEP,
+  'walk-forward': () => WALK_FORWARD,
+  'walk-backward': () => WALK_BACKWARD,
+  'walk-side-step': () => WALK_SIDE_STEP,
+  'walk-crane-step': () => WALK_CRANE_STEP,
+  'walk-corner-turn': () => WALK_CORNER_TURN,
+};

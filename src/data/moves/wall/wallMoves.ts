@@ -7,16 +7,15 @@ import { WALL_PUSH_UP } from './wallPushUp';
 import { WALL_SIDE_LEG } from './wallSideLeg';
 import { WALL_SLIDE } from './wallSlide';
 import { WALL_TANDEM } from './wallTandem';
-import type { Move } from '../move';
 
-export const WALL_MOVES: readonly Move[] = [
-  WALL_POSTURE,
-  WALL_ANGEL,
-  WALL_PUSH_UP,
-  WALL_SLIDE,
-  WALL_HEEL_TOE,
-  WALL_SIDE_LEG,
-  WALL_TANDEM,
-  WALL_ONE_LEG,
-  WALL_CALF_STRETCH,
-];
+export const WALL_MOVE_GETTERS = {
+  'wall-posture': () => WALL_POSTURE,
+  'wall-angel': () => WALL_ANGEL,
+  'wall-push-up': () => WALL_PUSH_UP,
+  'wall-slide': () => WALL_SLIDE,
+  'wall-heel-toe': () => WALL_HEEL_TOE,
+  'wall-side-leg': () => WALL_SIDE_LEG,
+  'wall-tandem': () => WALL_TANDEM,
+  'wall-one-leg': () => WALL_ONE_LEG,
+  'wall-calf-stretch': () => WALL_CALF_STRETCH,
+};

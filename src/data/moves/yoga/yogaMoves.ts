@@ -9,18 +9,17 @@ import { CHAIR_SIDE_BEND } from './chairSideBend';
 import { CHAIR_SIT_TO_STAND } from './chairSitToStand';
 import { CHAIR_TWIST } from './chairTwist';
 import { CHAIR_WARRIOR } from './chairWarrior';
-import type { Move } from '../move';
 
-export const YOGA_MOVES: readonly Move[] = [
-  CHAIR_MOUNTAIN,
-  CHAIR_CAT_COW,
-  CHAIR_SIDE_BEND,
-  CHAIR_TWIST,
-  CHAIR_NECK_RELEASE,
-  CHAIR_CACTUS,
-  CHAIR_MARCH,
-  CHAIR_ANKLE_PUMP,
-  CHAIR_HAMSTRING,
-  CHAIR_WARRIOR,
-  CHAIR_SIT_TO_STAND,
-];
+export const YOGA_MOVE_GETTERS = {
+  'chair-mountain': () => CHAIR_MOUNTAIN,
+  'chair-cat-cow': () => CHAIR_CAT_COW,
+  'chair-side-bend': () => CHAIR_SIDE_BEND,
+  'chair-twist': () => CHAIR_TWIST,
+  'chair-neck-release': () => CHAIR_NECK_RELEASE,
+  'chair-cactus': () => CHAIR_CACTUS,
+  'chair-march': () => CHAIR_MARCH,
+  'chair-ankle-pump': () => CHAIR_ANKLE_PUMP,
+  'chair-hamstring': () => CHAIR_HAMSTRING,
+  'chair-warrior': () => CHAIR_WARRIOR,
+  'chair-sit-to-stand': () => CHAIR_SIT_TO_STAND,
+};
