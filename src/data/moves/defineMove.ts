@@ -66,7 +66,7 @@ function createVariant(
   return {
     setupKey: easier?.setupKey ?? `${text}.setup`,
     cues: cues.map((cue) => cue[version]),
-    equipment: prop?.kind ?? null,
+    equipment: prop?.kind ?? definition.nearbyEquipment ?? null,
     leavesSeat: position === 'chair' && poses.some((pose) => !pose.stance.isSeated),
     choreography: { poses, neutralPose, prop, bestAngle, framing, trail },
   };

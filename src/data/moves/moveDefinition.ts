@@ -2,7 +2,7 @@ import type { TranslationKey } from '@/domain/localization/translationKey';
 import type { PoseTiming, SidePattern } from '@/domain/movement/moveTiming';
 import type { Framing, Pose, Prop, TrailSource, ViewAngle } from '@/figure/pose';
 
-import type { CueKeys, Move } from './move';
+import type { CueKeys, Equipment, Move } from './move';
 
 type KeyPrefix<Key, Suffix extends string> = Key extends `moves${infer Rest}.${Suffix}`
   ? `moves${Rest}`
@@ -47,6 +47,8 @@ export interface MoveDefinition extends Pick<Move, 'id' | 'position' | 'defaultS
   trail?: TrailSource;
   /** Defaults to the chair for a chair move. */
   prop?: Prop;
+  /** Support to keep within reach in a version that draws no `prop`. */
+  nearbyEquipment?: Equipment;
   isOneLegged?: boolean;
   /** Written for the left side. */
   poses: readonly [PoseRow, ...PoseRow[]];

@@ -13,6 +13,7 @@ export const MORNING_MARCH = defineMove({
   bestAngle: 'profile',
   defaultSec: 48,
   loads: ['hips', 'knees', 'balance'],
+  nearbyEquipment: 'counter',
   repetitionsPerBreath: 2,
   poses: [
     { seconds: 1, cue: `${TEXT}.cues.land`, stance: EASY, sink: 0.006, leftHand: HANG },

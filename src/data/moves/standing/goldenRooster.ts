@@ -15,6 +15,7 @@ export const GOLDEN_ROOSTER = defineMove({
   bestAngle: 'front',
   defaultSec: 48,
   loads: ['knees', 'hips', 'balance'],
+  nearbyEquipment: 'counter',
   isOneLegged: true,
   poses: [
     { seconds: 1.5, breath: 'exhale', stance: READY, leftHand: BESIDE_HIP },

@@ -18,6 +18,7 @@ export const WALK_CRANE_STEP = defineMove({
   bestAngle: 'corner',
   defaultSec: 48,
   loads: ['hips', 'knees', 'balance'],
+  nearbyEquipment: 'counter',
   isOneLegged: true,
   poses: [
     { seconds: 1.2, breath: 'exhale', stance: READY_T_STEP, weight: [0, 100], leftHand: FLOAT },
