@@ -13,6 +13,10 @@ function getStepNames(page: Page) {
   return getVisibleText(page, /^\d+\. /);
 }
 
+function selectTimer(page: Page, name: string, label: string) {
+  return page.getByRole('combobox', { name }).selectOption({ label });
+}
+
 async function addMoves(page: Page, moveNames: string[]) {
   await getButton(page, 'Add moves').click();
   for (const name of moveNames) await page.getByRole('checkbox', { name }).check();
@@ -51,7 +55,7 @@ test(
     await getButton(page, 'Build a routine').click();
     await page.getByRole('textbox', { name: 'Name' }).fill('After lunch');
     await addMoves(page, ['Opening', 'Wild Horse', 'Brush Knee and Push']);
-    await page.getByRole('radio', { name: '45 sec' }).click();
+    await selectTimer(page, 'Time for each move', '45 sec');
     await getButton(page, 'Save').click();
     await getButton(page, 'Start After lunch').click();
 
@@ -69,7 +73,7 @@ test('a routine that was played at 60 s plays at 30 s after an edit', async ({ p
   await page.getByRole('tab', { name: 'Programs' }).click();
   await page.getByRole('radio', { name: 'My routines' }).click();
   await openEditorFromList(page);
-  await page.getByRole('radio', { name: '30 sec' }).click();
+  await selectTimer(page, 'Time for each move', '30 sec');
   await getButton(page, 'Save').click();
   await getButton(page, 'Start').click();
 
@@ -94,8 +98,8 @@ test('the total follows a repeated move and both timers', async ({ page }) => {
   await expect(getVisibleText(page, '3 moves · Total time 2:45')).toBeVisible();
 
   await addMoves(page, ['Opening']);
-  await page.getByRole('radio', { name: '60 sec' }).click();
-  await page.getByRole('radio', { name: '10 sec' }).click();
+  await selectTimer(page, 'Time for each move', '60 sec');
+  await selectTimer(page, 'Rest between moves', '10 sec');
 
   await expect(getVisibleText(page, '4 moves · Total time 4:30')).toBeVisible();
 });
