@@ -22,6 +22,24 @@ test('a fresh install reaches a seated session in four taps', async ({ page }) =
   await expect(page).toHaveURL(/sourceId=seated-1/);
 });
 
+test(
+  'skipping Find Your Fit suggests a chair session and leaves no records',
+  { tag: '@acceptance' },
+  async ({ page }) => {
+    await openFindYourFit(page);
+
+    await getButton(page, 'Skip').click();
+
+    await expect(getVisibleText(page, 'Seated Tai Chi')).toBeVisible();
+    await page.getByRole('tab', { name: 'Progress' }).click();
+    await page.getByRole('radio', { name: 'Calendar' }).click();
+    await expect(getVisibleText(page, 'Your practice days will show here.')).toBeVisible();
+    await page.getByRole('tab', { name: 'Programs' }).click();
+    await page.getByRole('radio', { name: 'My routines' }).click();
+    await expect(getVisibleText(page, 'No routines yet — build one')).toBeVisible();
+  },
+);
+
 test('Skip keeps the answers already given', async ({ page }) => {
   await openFindYourFit(page);
   await page.getByRole('radio', { name: /^Standing/ }).click();

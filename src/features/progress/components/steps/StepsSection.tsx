@@ -41,11 +41,11 @@ export function StepsSection(): ReactElement {
         </Column>
         <Column>
           <WeeklyStepsCard today={today} selectedDate={date} />
-          {(loadStatus === 'loaded' || entries.length > 0) && (
-            <StepEntryList entries={entries} pastDate={pastDate} onDelete={deleteEntry} />
-          )}
         </Column>
       </Columns>
+      {(loadStatus === 'loaded' || entries.length > 0) && (
+        <StepEntryList entries={entries} pastDate={pastDate} onDelete={deleteEntry} />
+      )}
       {isAddingSteps && (
         <AddStepsSheet
           initialDate={pastDate}
