@@ -27,5 +27,7 @@ export function searchMoves(
     (move) => `${t(move.nameKey)}, ${getKeywords(move, t)}`,
     language,
   );
-  return [...new Set([...nameIndex.search(query), ...keywordIndex.search(query)])];
+  const matches = keywordIndex.search(query);
+  const nameMatches = nameIndex.search(query).filter((move) => matches.includes(move));
+  return [...new Set([...nameMatches, ...matches])];
 }

@@ -1,4 +1,6 @@
+import { listSynonymStems } from './synonyms';
 import type { Token } from './tokenize';
+import type { Language } from '../localization/language';
 
 export type SearchableName = {
   words: readonly Token[];
@@ -22,7 +24,8 @@ const CJK_CHARACTER = /[\u1100-\u11FF\u3040-\u30FF\u3400-\u9FFF]/;
 const TERM_SEGMENT = /[\u3400-\u9FFF]|[^\u3400-\u9FFF]+/g;
 
 /** Returns a function that finds the closest match of one query term in a name. */
-export function createTermMatcher(term: Token): TermMatcher {
+export function createTermMatcher(term: Token, language: Language): TermMatcher {
+  const stems = [term.stem, ...listSynonymStems(term, language)];
   const isCjkTerm = CJK_CHARACTER.test(term.text);
   const fragment = term.stem.length >= MIN_COMPOUND_STEM_LENGTH ? term.stem : term.text;
   const segments = fragment.match(TERM_SEGMENT) ?? [];
@@ -35,11 +38,12 @@ export function createTermMatcher(term: Token): TermMatcher {
     (word) => isCjkTerm && word.text.endsWith(term.text),
     (word) => word.text.startsWith(term.text),
     (word) => word.text.includes(term.text),
+    (word) => stems.includes(word.stem),
   ];
 
   return ({ words, joinedText }) => {
     const containsTerm = segments.every((segment) => joinedText.includes(segment));
-    if (!containsTerm && !words.some((word) => word.stem === term.stem)) return undefined;
+    if (!containsTerm && !words.some((word) => stems.includes(word.stem))) return undefined;
 
     for (const [cost, predicate] of wordPredicates.entries()) {
       const word = words.find(predicate);

@@ -83,8 +83,32 @@ describe('matching', () => {
     expect(searchNames(['ごはん', 'パン'], 'ぱん', 'ja')).toEqual(['パン']);
   });
 
-  test('requires every word of the query', () => {
-    expect(searchNames(['Rice, white', 'Brown sugar'], 'brown rice')).toEqual([]);
+  test('requires every word of the query when a name has them all', () => {
+    const names = ['Rice, white', 'Brown sugar', 'Rice, brown'];
+    expect(searchNames(names, 'brown rice')).toEqual(['Rice, brown']);
+  });
+
+  test('falls back to the items that the query names, closest first', () => {
+    const names = ['Egg, fried', 'Egg roll', 'Potato, boiled', 'Egg, boiled'];
+    expect(searchNames(names, 'hard boiled egg')).toEqual(['Egg, boiled', 'Egg, fried']);
+  });
+
+  test.each([
+    ['en', 'brocoli', 'Broccoli'],
+    ['en', 'bannana', 'Banana'],
+    ['en', 'avacados', 'Avocado'],
+    ['en', 'blueberrys', 'Blueberries'],
+    ['de', 'Jogurt', 'Joghurt'],
+  ] as const)('tolerates one wrong letter in %s: %s finds %s', (language, query, name) => {
+    expect(searchNames(['Kiwi', name], query, language)).toEqual([name]);
+  });
+
+  test('does not correct a word that matches as typed', () => {
+    expect(searchNames(['Toast', 'Roast beef'], 'toast')).toEqual(['Toast']);
+  });
+
+  test('matches a synonym only as a whole word', () => {
+    expect(searchNames(['Chocolate', 'Cola'], 'soda')).toEqual(['Cola']);
   });
 
   test('treats regular expression syntax as text', () => {

@@ -1,3 +1,4 @@
+import { findCorrection } from './findCorrection';
 import { createTermMatcher, type SearchableName, type TermMatcher } from './matchTerm';
 import { type Token, tokenizeText } from './tokenize';
 import type { Language } from '../localization/language';
@@ -44,6 +45,14 @@ function createIndexEntry<Item>(item: Item, name: string, language: Language): I
   return { item, headWords, words, joinedText: words.map((word) => word.text).join('') };
 }
 
+function countMatchedWords(words: readonly Token[], terms: readonly Token[]): number {
+  return words.filter((word) => terms.some((term) => term.stem === word.stem)).length;
+}
+
+function matchesHead({ headWords }: IndexEntry<unknown>, terms: readonly Token[]): boolean {
+  return headWords.length > 0 && countMatchedWords(headWords, terms) === headWords.length;
+}
+
 function rankEntry<Item>(
   entry: IndexEntry<Item>,
   terms: readonly Token[],
@@ -58,7 +67,7 @@ function rankEntry<Item>(
     extraLength += match.extraLength;
   }
   const { item, headWords } = entry;
-  const isHeadMatch = headWords.every((word) => terms.some((term) => term.stem === word.stem));
+  const isHeadMatch = matchesHead(entry, terms);
   return { item, isHeadMatch, cost, extraLength, headWordCount: headWords.length };
 }
 
@@ -78,17 +87,41 @@ export function createSearchIndex<Item>(
   language: Language,
 ): SearchIndex<Item> {
   const entries = items.map((item) => createIndexEntry(item, getName(item), language));
+  const vocabulary = entries.flatMap(({ words }) => words);
+
+  function listFullMatches(terms: readonly Token[]): Item[] {
+    const matchers = listRequiredTerms(terms, language).map((term) =>
+      createTermMatcher(term, language),
+    );
+    return entries
+      .map((entry) => rankEntry(entry, terms, matchers))
+      .filter((rankedItem) => rankedItem !== undefined)
+      .sort(compareRanks)
+      .map(({ item }) => item);
+  }
+
+  /** Ignores extra terms, so that "cup of tea" finds "Tea, black". */
+  function listHeadMatches(terms: readonly Token[]): Item[] {
+    return entries
+      .filter((entry) => matchesHead(entry, terms))
+      .sort(
+        (first, second) =>
+          countMatchedWords(second.words, terms) - countMatchedWords(first.words, terms),
+      )
+      .map(({ item }) => item);
+  }
+
+  function correctTerm(term: Token): Token {
+    const hasMatch = entries.some(createTermMatcher(term, language));
+    return hasMatch ? term : (findCorrection(term, vocabulary) ?? term);
+  }
 
   return {
     search(query) {
-      const terms = tokenizeText(query, language);
+      const terms = tokenizeText(query, language).map(correctTerm);
       if (terms.length === 0) return [...items];
-      const matchers = listRequiredTerms(terms, language).map(createTermMatcher);
-      return entries
-        .map((entry) => rankEntry(entry, terms, matchers))
-        .filter((rankedItem) => rankedItem !== undefined)
-        .sort(compareRanks)
-        .map(({ item }) => item);
+      const fullMatches = listFullMatches(terms);
+      return fullMatches.length > 0 ? fullMatches : listHeadMatches(terms);
     },
   };
 }

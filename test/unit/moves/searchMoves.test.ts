@@ -36,6 +36,6 @@ test('a match by name precedes matches by body area', () => {
   expect(moveIds).toContain('wall-push-up');
 });
 
-test('a query can combine a position with a name', () => {
-  expect(searchMoveIds('chair cloud')).toEqual(['seated-cloud-hands']);
+test.each(['chair cloud', 'chair cloud hands'])('"%s" combines a position with a name', (query) => {
+  expect(searchMoveIds(query)).toEqual(['seated-cloud-hands']);
 });

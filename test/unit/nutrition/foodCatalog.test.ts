@@ -76,6 +76,15 @@ describe('bundled foods', () => {
     ['apples', 'Apple'],
     ['chicken', 'Chicken breast, roasted'],
     ['coffee', 'Coffee, black'],
+    ['2 eggs', 'Egg, boiled'],
+    ['cup of green tea', 'Tea, green'],
+    ['yoghurt', 'Yogurt, plain'],
+    ['omelette', 'Omelet, plain'],
+    ['oats', 'Oatmeal, with water'],
+    ['spaghetti', 'Pasta, cooked'],
+    ['soda', 'Cola'],
+    ['skimmed milk', 'Milk, skim'],
+    ['grilled chicken', 'Chicken breast, roasted'],
   ])('lists the plain food first for the query %s', (query, expectedName) => {
     const index = createSearchIndex(BUNDLED_FOODS, (food) => getFoodName(food, t), 'en');
     const [firstName] = index.search(query).map((food) => getFoodName(food, t));
