@@ -1,8 +1,9 @@
 import { CM_PER_METER } from './heightUnits';
-import { roundToDigits } from '../numbers/arithmetic';
+import { removeFloatingPointError, roundToDigits } from '../numbers/arithmetic';
 
 export const BMI_FRACTION_DIGITS = 1;
 
 export function calculateBmi(weightKg: number, heightCm: number): number {
-  return roundToDigits(weightKg / (heightCm / CM_PER_METER) ** 2, BMI_FRACTION_DIGITS);
+  const bmi = removeFloatingPointError(weightKg / (heightCm / CM_PER_METER) ** 2);
+  return roundToDigits(bmi, BMI_FRACTION_DIGITS);
 }

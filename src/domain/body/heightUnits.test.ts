@@ -31,6 +31,8 @@ describe('parseMetricHeight', () => {
     ['167,64', 167.64],
     ['1,70', 170],
     ['1.13', 113],
+    ['170 cm', 170],
+    ['1,70m', 170],
   ])('parses %j as %s cm', (text, expectedCm) => {
     expect(parseMetricHeight(text)).toBe(expectedCm);
   });
@@ -43,6 +45,8 @@ describe('parseMetricHeight', () => {
 describe('parseImperialHeight', () => {
   test.each([
     ['5', '6', 167.64],
+    ["5'", '6"', 167.64],
+    ['5 ft', '6 in', 167.64],
     ['', '66', 167.64],
     ['6', '', 182.88],
     ['5', '6,5', 168.91],

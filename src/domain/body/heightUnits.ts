@@ -9,6 +9,12 @@ export const CM_PER_METER = 100;
 const CM_PER_INCH = 2.54;
 const INCHES_PER_FOOT = 12;
 
+const UNIT_SUFFIXES = {
+  metric: /(c?m|с?м)\s*$/i,
+  feet: /(ft|['’])\s*$/i,
+  inches: /(in|["”])\s*$/i,
+};
+
 const NON_NEGATIVE_RANGE: NumberRange = { min: 0, max: Infinity };
 const HEIGHT_METER_RANGE: NumberRange = {
   min: HEIGHT_CM_RANGE.min / CM_PER_METER,
@@ -28,9 +34,10 @@ export function convertToFeetAndInches(heightCm: number): FeetAndInches {
 
 /** Returns centimeters, or null when `text` is invalid. `1,70` is read as meters. */
 export function parseMetricHeight(text: string): number | null {
-  const centimeters = parseDecimal(text, HEIGHT_CM_RANGE);
+  const numberText = text.replace(UNIT_SUFFIXES.metric, '');
+  const centimeters = parseDecimal(numberText, HEIGHT_CM_RANGE);
   if (centimeters.success) return centimeters.value;
-  const meters = parseDecimal(text, HEIGHT_METER_RANGE);
+  const meters = parseDecimal(numberText, HEIGHT_METER_RANGE);
   return meters.success ? roundToDigits(meters.value * CM_PER_METER, HEIGHT_FRACTION_DIGITS) : null;
 }
 
@@ -39,8 +46,14 @@ export function parseMetricHeight(text: string): number | null {
  * `inchesText` may hold the whole height.
  */
 export function parseImperialHeight(feetText: string, inchesText: string): number | null {
-  const feet = parseInteger(feetText.trim() || '0', NON_NEGATIVE_RANGE);
-  const inches = parseDecimal(inchesText.trim() || '0', NON_NEGATIVE_RANGE);
+  const feet = parseInteger(
+    feetText.replace(UNIT_SUFFIXES.feet, '').trim() || '0',
+    NON_NEGATIVE_RANGE,
+  );
+  const inches = parseDecimal(
+    inchesText.replace(UNIT_SUFFIXES.inches, '').trim() || '0',
+    NON_NEGATIVE_RANGE,
+  );
   if (!feet.success || !inches.success) return null;
   if (feet.value > 0 && inches.value >= INCHES_PER_FOOT) return null;
 

@@ -19,6 +19,17 @@ describe('getWeightRange', () => {
 });
 
 describe('parseWeight', () => {
+  test.each(['70 kg', '70KG ', '70,0 кг'])('ignores the unit in %j', (text) => {
+    expect(parseWeight(text, 'metric')).toEqual({ success: true, value: 70 });
+  });
+
+  test.each([
+    ['154 lb', 'metric'],
+    ['70 kg', 'imperial'],
+  ] as const)('rejects %j when the units are %s', (text, units) => {
+    expect(parseWeight(text, units).success).toBe(false);
+  });
+
   test('keeps kilograms unrounded', () => {
     expect(parseWeight('70.05', 'metric')).toEqual({ success: true, value: 70.05 });
   });

@@ -7,6 +7,7 @@ import { WEIGHT_KG_RANGE } from '../records/weightEntry';
 export const WEIGHT_FRACTION_DIGITS = 1;
 
 const UNITS_PER_KG: Record<UnitSystem, number> = { metric: 1, imperial: 2.20462 };
+const UNIT_SUFFIXES: Record<UnitSystem, RegExp> = { metric: /(kg|кг)\s*$/i, imperial: /lbs?\s*$/i };
 
 /** Returns kilograms or pounds, unrounded. */
 export function convertFromKg(weightKg: number, units: UnitSystem): number {
@@ -23,7 +24,7 @@ export function getWeightRange(units: UnitSystem): NumberRange {
 
 /** Parses a weight typed in `units`. The result is in kilograms. */
 export function parseWeight(text: string, units: UnitSystem): NumberParseResult {
-  const result = parseDecimal(text, getWeightRange(units));
+  const result = parseDecimal(text.replace(UNIT_SUFFIXES[units], ''), getWeightRange(units));
   if (!result.success) return result;
   // A displayed limit, such as 66.1 lb, converts to a value just outside the stored range.
   return {
