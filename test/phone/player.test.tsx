@@ -79,6 +79,17 @@ test('ends a run that stayed in the background for over two hours', async () => 
   expect(screen.queryByRole('timer')).toBeNull();
 });
 
+test('withdraws a resume prompt that stayed unanswered for over two hours', async () => {
+  const { services, store } = await renderApp('/', { playerState: buildSnapshot() });
+  await emitAppState('change', 'background');
+
+  services.clock.advanceTime(121 * 60 * 1000);
+  await emitAppState('change', 'active');
+
+  expect(screen.queryByText('Resume your session?')).toBeNull();
+  expect(selectPracticeLogsByDate(store.getState(), TODAY)).toMatchObject([{ status: 'partial' }]);
+});
+
 test('pauses for a call', async () => {
   await resumeSession();
 
