@@ -1,10 +1,15 @@
 import type { BackupData } from '@/domain/backup/backup';
 import type { PlayerState } from '@/domain/records/playerState';
+import type { ReminderSchedule } from '@/domain/records/reminderSchedule';
 import { getYearMonth } from '@/domain/time/localDate';
 
 import { DOCUMENTS, getPageName, PAGED_COLLECTIONS } from './documents';
 
-export type StoredData = BackupData & { playerState?: PlayerState; lastExportedAt?: string };
+export type StoredData = BackupData & {
+  playerState?: PlayerState;
+  lastExportedAt?: string;
+  reminderSchedule?: ReminderSchedule;
+};
 
 function splitIntoPages(data: BackupData): Map<string, unknown[]> {
   const pages = new Map<string, unknown[]>();

@@ -1,8 +1,10 @@
 import type { Backup } from '@/domain/backup/backup';
+import { DOCUMENTS } from '@/storage/documents';
 import { readDocument } from '@/storage/readDocument';
 import { serializeDocuments } from '@/storage/serializeDocuments';
 
 import { dataReplaced } from '../persistence/documentsSlice';
+import { selectDocument } from '../persistence/selectors';
 import { listTodayDocuments, refreshToday, selectToday } from '../today';
 import type { AppThunk } from '../types';
 
@@ -34,8 +36,13 @@ function replaceData(jsonByName: ReadonlyMap<string, string>): AppThunk<Promise<
 
 /** Replaces all data with that of `backup`, which comes from `pickBackup`. */
 export function restoreBackup(backup: Backup): AppThunk<Promise<ReplaceResult>> {
-  return async (dispatch, _getState, { services }) => {
-    const jsonByName = serializeDocuments({ ...backup, lastExportedAt: backup.exportedAt });
+  return async (dispatch, getState, { services }) => {
+    const jsonByName = serializeDocuments({
+      ...backup,
+      lastExportedAt: backup.exportedAt,
+      // Kept, so that a reminder delivered today is not repeated at the backup's time.
+      reminderSchedule: selectDocument(getState(), DOCUMENTS.reminderSchedule),
+    });
     const result = await dispatch(replaceData(jsonByName));
     if (result.status === 'replaced') services.usage.track('backupRestored');
     return result;

@@ -2,6 +2,7 @@ import { Buffer } from 'node:buffer';
 
 import { describe, expect, test, vi } from 'vitest';
 
+import { DEFAULT_REMINDER_SETTINGS } from '@/domain/records/reminderSettings';
 import { pickBackup } from '@/state/backup/pickBackup';
 
 import { createFullBackup, pickContent } from './backupHarness';
@@ -48,6 +49,46 @@ describe('a valid file', () => {
     ['an unknown field', JSON.stringify({ ...backup, comment: 'From the old phone' })],
   ])('gives the same data with %s', async (_description, content) => {
     expect(await validateContent(content)).toHaveProperty('backup', backup);
+  });
+
+  test.each([
+    ['no energy', { energy: undefined }, { energy: null }],
+    ['no height', { heightCm: undefined }, { heightCm: null }],
+    ['a region in its locale', { locale: 'pt-BR' }, { locale: 'pt' }],
+  ])('may have a profile with %s', async (_description, fields, expectedFields) => {
+    const result = await validateWithFields({ profile: { ...backup.profile, ...fields } });
+
+    expect(result).toMatchObject({ backup: { profile: expectedFields } });
+  });
+
+  test('may have a custom food without a serving label or flags', async () => {
+    const food = { id: 'soup', name: 'Soup', kcal: 120, proteinG: 4, fiberG: 2 };
+
+    expect(await validateWithFields({ customFoods: [food] })).toHaveProperty('backup.customFoods', [
+      { ...food, servingLabel: '', vegetarian: false, custom: true },
+    ]);
+  });
+
+  test('may have a reminder whose time was never chosen', async () => {
+    const result = await validateWithFields({ reminder: { enabled: false, time: null } });
+
+    expect(result).toHaveProperty('backup.reminder', DEFAULT_REMINDER_SETTINGS);
+  });
+
+  test('may have a favorite whose other id is null', async () => {
+    const favorite = { routineId: 'routine', createdAt: '2027-01-08T10:00:00+01:00' };
+
+    const result = await validateWithFields({ favorites: [{ ...favorite, sessionId: null }] });
+
+    expect(result).toHaveProperty('backup.favorites', [favorite]);
+  });
+
+  test('may have a season that was restarted twice on one date', async () => {
+    const enrollment = buildEnrollment({ status: 'left' });
+
+    const result = await validateWithFields({ seasonEnrollments: [enrollment, enrollment] });
+
+    expect(result).toHaveProperty('backup.seasonEnrollments', [enrollment]);
   });
 
   test('keeps a record that names an unknown food', async () => {

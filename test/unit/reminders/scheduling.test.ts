@@ -193,6 +193,17 @@ describe('replacing the data', () => {
     expect(app.listNextReminders(1)).toEqual(['2027-01-08T17:30Z']);
   });
 
+  test("by a restore does not repeat today's delivered reminder at a later time", async () => {
+    const app = await launchWithReminders();
+    const reminder = { ...DEFAULT_REMINDER_SETTINGS, enabled: true, time: '17:30' };
+
+    app.clock.setTime('2027-01-08T10:00Z');
+    await app.dispatch(restoreBackup({ ...createFullBackup(1), practiceLogs: [], reminder }));
+    await flushEffects();
+
+    expect(app.listNextReminders(1)).toEqual(['2027-01-09T17:30Z']);
+  });
+
   test('by a reset cancels every reminder', async () => {
     const app = await launchWithReminders();
 
