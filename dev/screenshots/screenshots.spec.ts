@@ -1,7 +1,6 @@
-import { type Browser, test, type ViewportSize } from '@playwright/test';
-
 import { resolveLanguage } from '@/domain/localization/language';
 import type { Profile } from '@/domain/records/profile';
+import { type Browser, test, type ViewportSize } from '@playwright/test';
 
 import { openScenario } from '../../test/browser/support/app';
 import { listScenarios, type Scenario } from '../../test/scenarios/scenario';

@@ -1,6 +1,5 @@
-import { getDocumentAsync } from 'expo-document-picker';
-
 import type { Files } from '@/services/files/files';
+import { getDocumentAsync } from 'expo-document-picker';
 
 /** Replaces the share sheet with a download, and the file system with the browser's `File`. */
 export function createBrowserFiles(): Files {

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
-import type { MealEntry } from '../records/mealEntry';
 import { rankUsualFoods } from './usualFoods';
+import type { MealEntry } from '../records/mealEntry';
 
 const SLOT = { date: '2027-01-08', meal: 'breakfast' } as const;
 const NUTRIENTS = { kcal: 0, proteinG: 0, fiberG: 0 };

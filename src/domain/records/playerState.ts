@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 
-import { MOVE_VERSIONS } from '../movement/moveTiming';
 import { IdSchema, LocalDateSchema, TimestampSchema } from './fields';
 import { MAX_DURATION_SEC, type PracticeLog, PracticeSourceSchema } from './practiceLog';
 import { RoutineSchema } from './routine';
+import { MOVE_VERSIONS } from '../movement/moveTiming';
 
 const RESUME_WINDOW_MS = 2 * 60 * 60 * 1000;
 

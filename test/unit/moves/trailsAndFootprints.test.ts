@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { getMove } from '@/data/moves/catalog';
 import type { MoveId } from '@/data/moves/moveIds';
@@ -22,7 +22,7 @@ function getFirstDotCenter(path: string) {
 }
 
 describe('a circle trail', () => {
-  it.each(SIDES)('starts at the %s toes throughout an ankle circle', (side) => {
+  test.each(SIDES)('starts at the %s toes throughout an ankle circle', (side) => {
     const { motion, stage, timing } = createFacingScene('morning-ankle-circle');
     const schedule = createLoopSchedule(timing, side);
 
@@ -38,7 +38,7 @@ describe('a circle trail', () => {
     expect(Math.max(...distances)).toBeLessThan(0.025);
   });
 
-  it('passes both behind and in front of the hips', () => {
+  test('passes both behind and in front of the hips', () => {
     const { motion, stage, timing } = createFacingScene('morning-hip-circle');
 
     const frame = drawFrame(motion, stage.camera, createLoopSchedule(timing, 'left'), 1);
@@ -49,7 +49,7 @@ describe('a circle trail', () => {
     });
   });
 
-  it('is empty when the step ends', () => {
+  test('is empty when the step ends', () => {
     const { motion, stage, timing, defaultSec } = createFacingScene('morning-shoulder-roll');
     const schedule = createMoveSchedule(timing, defaultSec, 'normal');
 
@@ -58,14 +58,14 @@ describe('a circle trail', () => {
     expect(frame).toMatchObject({ backTrails: '', frontTrails: '' });
   });
 
-  it('is rejected for a move that does not have four poses', () => {
+  test('is rejected for a move that does not have four poses', () => {
     const { choreography } = getMove('opening').versions.standard;
 
     expect(() => createMotion({ ...choreography, trail: 'hips' })).toThrow('needs 4 poses, got 3');
   });
 });
 
-it.each([
+test.each([
   ['opening', 2],
   ['brush-knee', 4],
 ] as const)('marks the floor of %s with %i footprints', (moveId, expectedCount) => {

@@ -2,9 +2,9 @@ import { type ReactElement, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { type Drag, getDropIndex } from '../model/dragGeometry';
 import { DragHandle } from './DragHandle';
 import { ROW_PADDING, SortableRow } from './SortableRow';
+import { type Drag, getDropIndex } from '../model/dragGeometry';
 
 type SortableListProps<Item> = {
   items: readonly Item[];
