@@ -10,7 +10,7 @@ import { requestReminderPermission } from '@/state/reminders/enableReminder';
 import { SPACING } from '@/theme/metrics';
 
 import { ReplaceDataDialog } from './ReplaceDataDialog';
-import { useFormatTimestamp } from './useFormatTimestamp';
+import { useFormatTimestamp } from '../formatters/useFormatTimestamp';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 

@@ -15,7 +15,7 @@ import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { selectProfile, updateProfile } from '@/state/profile';
 import { SPACING } from '@/theme/metrics';
 
-import { useMeasureFormatters } from './useMeasureFormatters';
+import { useMeasureFormatters } from '../formatters/useMeasureFormatters';
 import { Button } from '../ui/Button';
 import { ErrorMessage } from '../ui/ErrorMessage';
 import { Sheet } from '../ui/Sheet';

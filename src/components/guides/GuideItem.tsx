@@ -8,10 +8,9 @@ import Wind from 'lucide-react-native/icons/wind';
 import type { ReactElement } from 'react';
 
 import type { Guide, GuideTopic } from '@/data/guides';
-import { useTheme } from '@/theme/useTheme';
 
 import { useArticle } from './useArticle';
-import { IconBadge } from '../ui/IconBadge';
+import { LeadingIcon } from '../ui/LeadingIcon';
 import { ListItem } from '../ui/ListItem';
 
 const ICON_BY_TOPIC: Record<GuideTopic, LucideIcon> = {
@@ -23,11 +22,10 @@ const ICON_BY_TOPIC: Record<GuideTopic, LucideIcon> = {
 };
 
 export function GuideItem({ guide }: { guide: Guide }): ReactElement {
-  const { isCompact } = useTheme();
   const { title, readingTime } = useArticle(guide);
   return (
     <ListItem
-      leading={!isCompact && <IconBadge icon={ICON_BY_TOPIC[guide.topic]} />}
+      leading={<LeadingIcon icon={ICON_BY_TOPIC[guide.topic]} />}
       title={title}
       detail={readingTime}
       onPress={() => router.navigate({ pathname: '/guides/[id]', params: { id: guide.id } })}

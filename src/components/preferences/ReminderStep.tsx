@@ -11,7 +11,7 @@ import { SPACING } from '@/theme/metrics';
 import { FitStepLayout } from './FitStepLayout';
 import { ReminderProblemNotice } from './ReminderProblemNotice';
 import { ReminderTimeSheet } from './ReminderTimeSheet';
-import { useTimeFormatters } from './useTimeFormatters';
+import { useTimeFormatters } from '../formatters/useTimeFormatters';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Dialog } from '../ui/Dialog';

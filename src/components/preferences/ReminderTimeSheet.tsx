@@ -7,7 +7,7 @@ import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { selectReminderSettings, updateReminderSettings } from '@/state/reminderSettings';
 
 import { TimePicker } from './TimePicker';
-import { useTimeFormatters } from './useTimeFormatters';
+import { useTimeFormatters } from '../formatters/useTimeFormatters';
 import { Button } from '../ui/Button';
 import { ErrorMessage } from '../ui/ErrorMessage';
 import { Sheet } from '../ui/Sheet';

@@ -6,7 +6,7 @@ import type { LocalTime } from '@/domain/time/timeZone';
 import { SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
-import { useTimeFormatters } from './useTimeFormatters';
+import { useTimeFormatters } from '../formatters/useTimeFormatters';
 import { PickerField } from '../ui/PickerField';
 
 function listTwoDigitNumbers(count: number): string[] {

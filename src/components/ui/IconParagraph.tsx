@@ -3,21 +3,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/theme/metrics';
-import { useTheme } from '@/theme/useTheme';
 
 import { Heading } from './Heading';
-import { IconBadge } from './IconBadge';
+import { LeadingIcon } from './LeadingIcon';
 import { Text } from './Text';
 
 type IconParagraphProps = { icon: LucideIcon; title: string; body: string };
 
 /** A row of a `ListCard` that holds reading text. */
 export function IconParagraph({ icon, title, body }: IconParagraphProps): ReactElement {
-  const { isCompact } = useTheme();
-
   return (
     <View style={styles.row}>
-      {!isCompact && <IconBadge icon={icon} />}
+      <LeadingIcon icon={icon} />
       <View style={styles.text}>
         <Heading>{title}</Heading>
         <Text color="secondaryText">{body}</Text>

@@ -7,11 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Heading } from '@/components/ui/Heading';
-import { IconBadge } from '@/components/ui/IconBadge';
+import { LeadingIcon } from '@/components/ui/LeadingIcon';
 import { Text } from '@/components/ui/Text';
 import type { Meal } from '@/domain/records/mealEntry';
 import { SPACING } from '@/theme/metrics';
-import { useTheme } from '@/theme/useTheme';
 
 const ICON_BY_MEAL = { breakfast: Sunrise, lunch: Sun, dinner: Moon, snack: Apple };
 
@@ -19,11 +18,10 @@ type MealHeaderProps = { meal: Meal; detail: string; action?: ReactNode };
 
 export function MealHeader({ meal, detail, action }: MealHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const { isCompact } = useTheme();
 
   return (
     <View style={styles.header}>
-      {!isCompact && <IconBadge icon={ICON_BY_MEAL[meal]} />}
+      <LeadingIcon icon={ICON_BY_MEAL[meal]} />
       <View style={styles.titles}>
         <Heading>{t(`nutrition.meals.${meal}`)}</Heading>
         <Text variant="caption" color="secondaryText">

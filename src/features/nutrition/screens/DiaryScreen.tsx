@@ -8,8 +8,8 @@ import { DateSwitcher } from '@/components/calendar/DateSwitcher';
 import { useTabDate } from '@/components/calendar/useTabDate';
 import { TabScreen } from '@/components/navigation/TabScreen';
 import { CardGrid } from '@/components/ui/CardGrid';
-import { IconBadge } from '@/components/ui/IconBadge';
 import { IconButton } from '@/components/ui/IconButton';
+import { LeadingIcon } from '@/components/ui/LeadingIcon';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListItem } from '@/components/ui/ListItem';
 import { Text } from '@/components/ui/Text';
@@ -64,13 +64,13 @@ export function DiaryScreen(): ReactElement {
         <ListItem
           title={t('mealPlan.title')}
           detail={t('nutrition.diary.mealPlanDetail')}
-          leading={!isCompact && <IconBadge icon={ChefHat} />}
+          leading={<LeadingIcon icon={ChefHat} />}
           onPress={openMealPlan}
         />
         <ListItem
           title={t('nutrition.customFoods.title')}
           detail={t('nutrition.diary.customFoodsDetail')}
-          leading={!isCompact && <IconBadge icon={NotebookPen} />}
+          leading={<LeadingIcon icon={NotebookPen} />}
           onPress={() => router.navigate('/nutrition/my-foods')}
         />
       </ListCard>

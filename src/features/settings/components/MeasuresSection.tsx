@@ -4,8 +4,8 @@ import Target from 'lucide-react-native/icons/target';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useMeasureFormatters } from '@/components/formatters/useMeasureFormatters';
 import { HeightSheet } from '@/components/forms/HeightSheet';
-import { useMeasureFormatters } from '@/components/forms/useMeasureFormatters';
 import { ListCard } from '@/components/ui/ListCard';
 import { Section } from '@/components/ui/Section';
 import { UNIT_SYSTEMS } from '@/domain/records/profile';

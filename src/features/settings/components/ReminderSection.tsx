@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTimeFormatters } from '@/components/formatters/useTimeFormatters';
 import { ReminderProblemNotice } from '@/components/preferences/ReminderProblemNotice';
 import { ReminderTimeSheet } from '@/components/preferences/ReminderTimeSheet';
-import { useTimeFormatters } from '@/components/preferences/useTimeFormatters';
 import { ListCard } from '@/components/ui/ListCard';
 import { Section } from '@/components/ui/Section';
 import { SwitchItem } from '@/components/ui/SwitchItem';

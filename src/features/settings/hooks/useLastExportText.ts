@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFormatTimestamp } from '@/components/backup/useFormatTimestamp';
+import { useFormatTimestamp } from '@/components/formatters/useFormatTimestamp';
 import { selectLastExportedAt } from '@/state/backup/exportBackup';
 import { useAppSelector } from '@/state/hooks';
 

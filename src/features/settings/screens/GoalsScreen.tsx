@@ -5,8 +5,8 @@ import Wheat from 'lucide-react-native/icons/wheat';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useMeasureFormatters } from '@/components/formatters/useMeasureFormatters';
 import { GoalSheet } from '@/components/forms/GoalSheet';
-import { useMeasureFormatters } from '@/components/forms/useMeasureFormatters';
 import { StackScreen } from '@/components/navigation/StackScreen';
 import { ListCard } from '@/components/ui/ListCard';
 import { Text } from '@/components/ui/Text';

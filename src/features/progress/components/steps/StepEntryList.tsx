@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useTimeFormatters } from '@/components/preferences/useTimeFormatters';
+import { useTimeFormatters } from '@/components/formatters/useTimeFormatters';
 import { EmptyMessage } from '@/components/ui/EmptyMessage';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListCard } from '@/components/ui/ListCard';

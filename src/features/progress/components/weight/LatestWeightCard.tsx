@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useMeasureFormatters } from '@/components/forms/useMeasureFormatters';
+import { useMeasureFormatters } from '@/components/formatters/useMeasureFormatters';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyMessage } from '@/components/ui/EmptyMessage';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LineChart } from '@/components/charts/LineChart';
-import { useMeasureFormatters } from '@/components/forms/useMeasureFormatters';
+import { useMeasureFormatters } from '@/components/formatters/useMeasureFormatters';
 import { EmptyMessage } from '@/components/ui/EmptyMessage';
 import { downsampleEntries, MIN_CHART_ENTRY_COUNT } from '@/domain/body/weightSeries';
 import { convertFromKg } from '@/domain/body/weightUnits';

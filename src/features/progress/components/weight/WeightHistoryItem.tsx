@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useMeasureFormatters } from '@/components/forms/useMeasureFormatters';
+import { useMeasureFormatters } from '@/components/formatters/useMeasureFormatters';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListItem } from '@/components/ui/ListItem';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DateField } from '@/components/calendar/DateField';
 import { useSelectedDate } from '@/components/calendar/useSelectedDate';
-import { useMeasureFormatters } from '@/components/forms/useMeasureFormatters';
+import { useMeasureFormatters } from '@/components/formatters/useMeasureFormatters';
 import { useNumberField } from '@/components/forms/useNumberField';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';

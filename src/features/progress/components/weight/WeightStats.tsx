@@ -6,9 +6,9 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useMeasureFormatters } from '@/components/formatters/useMeasureFormatters';
 import { HeightSheet } from '@/components/forms/HeightSheet';
-import { useMeasureFormatters } from '@/components/forms/useMeasureFormatters';
-import { IconBadge } from '@/components/ui/IconBadge';
+import { LeadingIcon } from '@/components/ui/LeadingIcon';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListItem, type ListItemProps } from '@/components/ui/ListItem';
 import { BMI_FRACTION_DIGITS, calculateBmi } from '@/domain/body/bmi';
@@ -16,7 +16,6 @@ import type { WeightTrend } from '@/domain/body/weightTrend';
 import { useFormatters } from '@/localization/useFormatters';
 import { useAppSelector } from '@/state/hooks';
 import { selectProfile } from '@/state/profile';
-import { useTheme } from '@/theme/useTheme';
 
 const ICON_BY_TREND: Record<WeightTrend, LucideIcon> = {
   steady: MoveRight,
@@ -30,7 +29,6 @@ export function WeightStats({ weightKg, trend }: WeightStatsProps): ReactElement
   const { t } = useTranslation();
   const { formatFixedNumber } = useFormatters();
   const { formatHeight } = useMeasureFormatters();
-  const { isCompact } = useTheme();
   const { heightCm } = useAppSelector(selectProfile);
   const [isEditingHeight, setIsEditingHeight] = useState(false);
 
@@ -48,14 +46,14 @@ export function WeightStats({ weightKg, trend }: WeightStatsProps): ReactElement
       <ListCard>
         <ListItem
           {...describeBmi()}
-          leading={!isCompact && <IconBadge icon={Ruler} />}
+          leading={<LeadingIcon icon={Ruler} />}
           onPress={() => setIsEditingHeight(true)}
         />
         {trend && (
           <ListItem
             title={t(`progress.weight.trend.${trend}`)}
             detail={t('progress.weight.trend.detail')}
-            leading={!isCompact && <IconBadge icon={ICON_BY_TREND[trend]} />}
+            leading={<LeadingIcon icon={ICON_BY_TREND[trend]} />}
           />
         )}
       </ListCard>

@@ -3,7 +3,7 @@ import { useFormatters } from '@/localization/useFormatters';
 import { useAppSelector } from '@/state/hooks';
 import { selectTimeZone } from '@/state/today';
 
-import { useTimeFormatters } from '../preferences/useTimeFormatters';
+import { useTimeFormatters } from './useTimeFormatters';
 
 /** Returns a function that formats the date and time of an ISO timestamp in the device's zone. */
 export function useFormatTimestamp(): (timestamp: string) => { date: string; time: string } {
