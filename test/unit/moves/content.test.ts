@@ -96,7 +96,8 @@ describe.each(listMoves().map((move) => [move.id, move] as const))('%s', (id, mo
 });
 
 test('a version whose position names a counter lists it as equipment', () => {
-  const unlistedKeys = MOVES.flatMap((move) => Object.values(move.versions))
+  const unlistedKeys = listMoves()
+    .flatMap((move) => Object.values(move.versions))
     .filter(({ setupKey, equipment }) => t(setupKey).includes('counter') && equipment !== 'counter')
     .map(({ setupKey }) => setupKey);
 
