@@ -5,8 +5,8 @@ import { createInstance } from 'i18next';
 import { describe, expect, test } from 'vitest';
 
 import { findMove, listMoves } from '@/data/moves/catalog';
-import { MOVE_IDS } from '@/data/moves/moveIds';
 import { getCueKey } from '@/data/moves/move';
+import { MOVE_IDS } from '@/data/moves/moveIds';
 import { fitRepetitions, MIN_DURATION_SCALE } from '@/domain/movement/fitRepetitions';
 import { createLoopSchedule } from '@/domain/movement/moveSchedule';
 import { MOVE_VERSIONS } from '@/domain/movement/moveTiming';
