@@ -85,6 +85,12 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.ts', '**/*.tsx'],
+    // Module augmentation requires an interface.
+    ignores: ['src/localization/resourceTypes.ts'],
+    rules: { '@typescript-eslint/consistent-type-definitions': ['error', 'type'] },
+  },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
     ignores: ['test/**', '**/*.test.*'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',

@@ -3,7 +3,7 @@ import type { Vector } from './vector';
 // A key pose states intent for the left side. Lengths are in body heights and angles in degrees.
 // For a hand or foot, x is measured outward from the midline, so one value suits either limb.
 
-export interface FootPlacement {
+export type FootPlacement = {
   /** The ankle's position when the sole is flat. */
   x: number;
   z: number;
@@ -12,19 +12,19 @@ export interface FootPlacement {
   pitch: number;
   /** Clearance above the floor. */
   lift: number;
-}
+};
 
-export interface Stance {
+export type Stance = {
   left: FootPlacement;
   right: FootPlacement;
   /** How far the pelvis is below its straight-legged or seated height. */
   sink: number;
   isSeated?: boolean;
-}
+};
 
 export type HandShape = 'open' | 'flat' | 'spread' | 'cupped' | 'fist' | 'hook' | 'point';
 
-export interface HandTarget {
+export type HandTarget = {
   /**
    * What carries the hand. For `chest` and `pelvis`, `position` is measured as if standing tall.
    * For `thigh`, `position.z` is the fraction from hip to knee and x and y are offsets from its top.
@@ -38,9 +38,9 @@ export interface HandTarget {
   /** Where the elbow points. Defaults to down and a little outward. */
   elbow?: Vector;
   shape?: HandShape;
-}
+};
 
-export interface Gaze {
+export type Gaze = {
   /** From room front; positive is left. */
   turn?: number;
   /** Positive is down. */
@@ -49,9 +49,9 @@ export interface Gaze {
   tilt?: number;
   /** How far the chin is drawn back. */
   retraction?: number;
-}
+};
 
-export interface Pose {
+export type Pose = {
   stance: Stance;
   leftFoot?: Partial<FootPlacement>;
   rightFoot?: Partial<FootPlacement>;
@@ -78,7 +78,7 @@ export interface Pose {
   rightHand?: HandTarget;
   /** Defaults to room front. */
   gaze?: Gaze | 'leftHand' | 'rightHand';
-}
+};
 
 export type Prop =
   | { kind: 'chair' }
@@ -99,7 +99,7 @@ export type CirclingJoint = 'toes' | 'heel' | 'hips' | 'shoulders';
 /** The body part whose path is drawn ahead of it. */
 export type TrailSource = 'hands' | CirclingJoint;
 
-export interface Choreography {
+export type Choreography = {
   poses: readonly Pose[];
   neutralPose: Pose;
   prop?: Prop;
@@ -107,4 +107,4 @@ export interface Choreography {
   bestAngle: ViewAngle;
   framing: Framing;
   trail: TrailSource;
-}
+};

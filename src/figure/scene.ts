@@ -9,24 +9,24 @@ import { getFrameShapes, NO_TRAILS, type Shape } from './drawing/slots';
 import { createMotion, type Motion, sampleSkeleton } from './motion/motion';
 import { resolvePose } from './motion/resolvePose';
 import type { Choreography } from './pose';
+import { NEUTRAL_BREATH_LEVEL } from './skeleton/body';
 import { type Skeleton, solveSkeleton } from './skeleton/skeleton';
 import { createCamera } from './stage/camera';
 import { fitStage, type Stage } from './stage/stage';
 import { lerp } from './vector';
 
-const STILL_BREATH_LEVEL = 0.5;
 const STAGE_SAMPLE_FRACTIONS = [0, 0.2, 0.4, 0.6, 0.8];
 
-export interface AnimatedScene {
+export type AnimatedScene = {
   motion: Motion;
   stage: Stage;
-}
+};
 
-export interface StillScene {
+export type StillScene = {
   stage: Stage;
   /** The whole picture, back to front. */
   shapes: Shape[];
-}
+};
 
 /** Samples each distinct transition once. A step of two cycles contains all of them. */
 function sampleTransitions(motion: Motion, timing: MoveTiming): Skeleton[] {
@@ -65,7 +65,7 @@ export function createStillScene(
 ): StillScene {
   const { poses, neutralPose, prop } = choreography;
   const rig = resolvePose(poses[poseIndex] ?? neutralPose, side, prop);
-  const skeleton = solveSkeleton(rig, STILL_BREATH_LEVEL);
+  const skeleton = solveSkeleton(rig, NEUTRAL_BREATH_LEVEL);
   const stage = fitStage([skeleton], createCamera(view, choreography), prop, 'wholeBody');
   const figure = getFrameShapes(drawSkeleton(skeleton, stage.camera, NO_TRAILS));
   return { stage, shapes: [...stage.background, ...figure, ...stage.foreground] };

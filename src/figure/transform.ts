@@ -1,12 +1,12 @@
 import { dot, RADIANS_PER_DEGREE, subtract, type Vector } from './vector';
 
 /** The position and orthonormal axes of a body part. Local x, y, z are `left`, `up`, `forward`. */
-export interface Transform {
+export type Transform = {
   origin: Vector;
   left: Vector;
   up: Vector;
   forward: Vector;
-}
+};
 
 /** In degrees: positive `yaw` turns left, `pitch` tips forward and `roll` tilts left. */
 export function createTransform(
@@ -57,12 +57,15 @@ export function transformDirection({ left, up, forward }: Transform, { x, y, z }
   };
 }
 
-export function toLocalDirection({ left, up, forward }: Transform, direction: Vector): Vector {
+export function convertToLocalDirection(
+  { left, up, forward }: Transform,
+  direction: Vector,
+): Vector {
   'worklet';
   return { x: dot(direction, left), y: dot(direction, up), z: dot(direction, forward) };
 }
 
-export function toLocalPoint(transform: Transform, point: Vector): Vector {
+export function convertToLocalPoint(transform: Transform, point: Vector): Vector {
   'worklet';
-  return toLocalDirection(transform, subtract(point, transform.origin));
+  return convertToLocalDirection(transform, subtract(point, transform.origin));
 }

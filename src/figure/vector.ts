@@ -1,10 +1,11 @@
 /** In the room, x is the teacher's left, y is up and z is room front. The unit is body height. */
-export interface Vector {
+export type Vector = {
   x: number;
   y: number;
   z: number;
-}
+};
 
+export const UP: Vector = { x: 0, y: 1, z: 0 };
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export function clamp(value: number, min: number, max: number): number {

@@ -7,13 +7,13 @@ import type { Cue, MoveDefinition } from './moveDefinition';
 
 type VersionedCue = Record<MoveVersion, CueKeys>;
 
-function toCueKeys(cue: Cue): CueKeys {
+function convertToCueKeys(cue: Cue): CueKeys {
   return typeof cue === 'string' ? { left: cue, right: cue } : cue;
 }
 
 function findCueIndex(cues: readonly VersionedCue[], cue: Cue | undefined): number | undefined {
   if (!cue) return undefined;
-  return cues.findIndex(({ standard }) => standard.left === toCueKeys(cue).left);
+  return cues.findIndex(({ standard }) => standard.left === convertToCueKeys(cue).left);
 }
 
 /** The distinct cues in spoken order. A repetition reaches its first pose last. */
@@ -23,7 +23,10 @@ function collectCues([firstRow, ...otherRows]: MoveDefinition['poses']): Version
     for (const field of ['cue', 'holdCue'] as const) {
       const cue = row[field];
       if (cue && findCueIndex(cues, cue) === -1) {
-        cues.push({ standard: toCueKeys(cue), easier: toCueKeys(row.easier?.[field] ?? cue) });
+        cues.push({
+          standard: convertToCueKeys(cue),
+          easier: convertToCueKeys(row.easier?.[field] ?? cue),
+        });
       }
     }
   }
@@ -57,12 +60,12 @@ function createVariant(
   const bestAngle = easier?.bestAngle ?? definition.bestAngle;
   const trail = easier?.trail ?? definition.trail ?? 'hands';
 
-  function toVersionPose(row: Pose & { easier?: Partial<Pose> }): Pose {
+  function createVersionPose(row: Pose & { easier?: Partial<Pose> }): Pose {
     return easier ? { ...row, ...easier.adjustPose?.(row), ...row.easier } : row;
   }
 
-  const poses = definition.poses.map(toVersionPose);
-  const neutralPose = toVersionPose(definition.neutralPose ?? definition.poses[0]);
+  const poses = definition.poses.map(createVersionPose);
+  const neutralPose = createVersionPose(definition.neutralPose ?? definition.poses[0]);
   return {
     setupKey: easier?.setupKey ?? `${text}.setup`,
     cues: cues.map((cue) => cue[version]),

@@ -13,7 +13,7 @@ export type Equipment = Prop['kind'];
 /** A cue's key for each side. A cue that names no side has the same key for both. */
 export type CueKeys = Record<Side, TranslationKey>;
 
-export interface MoveVariant {
+export type MoveVariant = {
   /** How to get into position. */
   setupKey: TranslationKey;
   /** Indexed by a schedule's `cueIndex`, in the order in which a repetition reaches them. */
@@ -22,9 +22,9 @@ export interface MoveVariant {
   /** True when a chair move asks the person to stand. */
   leavesSeat: boolean;
   choreography: Choreography;
-}
+};
 
-export interface Move {
+export type Move = {
   id: MoveId;
   nameKey: TranslationKey;
   position: MovePosition;
@@ -45,7 +45,7 @@ export interface Move {
   stillPoseIndex: number;
   timing: MoveTiming;
   versions: Record<MoveVersion, MoveVariant>;
-}
+};
 
 /** `side` is the side to name, which `getDisplayedSide` gives when the picture is mirrored. */
 export function getCueKey(

@@ -14,18 +14,19 @@ type MoveTextKey = KeyPrefix<TranslationKey, 'mistake'>;
 export type Cue = TranslationKey | CueKeys;
 
 /** One row of a move's table: a key pose, and how the teacher arrives at it. */
-export interface PoseRow extends Pose, Omit<PoseTiming, 'cueIndex' | 'holdCueIndex'> {
-  /** Spoken as she starts toward this pose. */
-  cue?: Cue;
-  /** Spoken as the hold starts. */
-  holdCue?: Cue;
-  /** Marks the pose that represents the move in a still picture. */
-  isStill?: boolean;
-  /** What differs in the easier version. */
-  easier?: Partial<Pose> & { cue?: Cue; holdCue?: Cue };
-}
+export type PoseRow = Pose &
+  Omit<PoseTiming, 'cueIndex' | 'holdCueIndex'> & {
+    /** Spoken as she starts toward this pose. */
+    cue?: Cue;
+    /** Spoken as the hold starts. */
+    holdCue?: Cue;
+    /** Marks the pose that represents the move in a still picture. */
+    isStill?: boolean;
+    /** What differs in the easier version. */
+    easier?: Partial<Pose> & { cue?: Cue; holdCue?: Cue };
+  };
 
-export interface EasierDefinition {
+type EasierDefinition = {
   /** Overrides for every pose, applied before each row's own `easier`. */
   adjustPose?: (pose: Pose) => Partial<Pose>;
   /** These replace the standard version's values. */
@@ -33,9 +34,9 @@ export interface EasierDefinition {
   bestAngle?: ViewAngle;
   trail?: TrailSource;
   setupKey?: TranslationKey;
-}
+};
 
-export interface MoveDefinition extends Pick<Move, 'id' | 'position' | 'defaultSec' | 'loads'> {
+export type MoveDefinition = Pick<Move, 'id' | 'position' | 'defaultSec' | 'loads'> & {
   text: MoveTextKey;
   traditionalName?: NonNullable<Move['traditionalName']>;
   pattern: SidePattern;
@@ -55,7 +56,7 @@ export interface MoveDefinition extends Pick<Move, 'id' | 'position' | 'defaultS
   /** Where a step ends and a sided move changes sides. Defaults to the first pose. */
   neutralPose?: Pose & { easier?: Partial<Pose> };
   easier?: EasierDefinition;
-}
+};
 
 /** A cue whose locale entry holds a whole sentence for `left` and another for `right`. */
 export function createSidedCue(key: KeyPrefix<TranslationKey, 'left'>): CueKeys {

@@ -4,8 +4,8 @@ import { drawOpenCapsule } from './path';
 import { BODY } from '../dimensions';
 import type { SideSign } from '../skeleton/rig';
 import type { Skeleton } from '../skeleton/skeleton';
-import { type Camera, project, projectTransform } from '../stage/camera';
-import { toLocalPoint, type Transform } from '../transform';
+import { type Camera, projectVector, projectTransform } from '../stage/camera';
+import { convertToLocalPoint, type Transform } from '../transform';
 import { clamp, dot, lerpVector, scale, subtract, type Vector } from '../vector';
 
 const ELBOW_RADIUS = 0.025;
@@ -16,7 +16,7 @@ const FRONT_THRESHOLD = -0.2;
 const UPPER_ARM_BIAS = 0.45;
 const FOREARM_BIAS = 0.8;
 
-export interface ArmDrawing {
+export type ArmDrawing = {
   upperArm: string;
   forearm: string;
   cuff: string;
@@ -25,16 +25,21 @@ export interface ArmDrawing {
   isUpperArmInFront: boolean;
   isForearmInFront: boolean;
   nearness: number;
-}
+};
 
 /**
  * From -1 behind the trunk to 1 in front of it: how far the plane that separates the segment from
  * the trunk faces the viewer. At 0 that plane is edge-on, and the two do not overlap in the picture.
  */
-function getFrontness(chest: Transform, camera: Camera, start: Vector, end: Vector): number {
+function getSeparatingPlaneFacing(
+  chest: Transform,
+  camera: Camera,
+  start: Vector,
+  end: Vector,
+): number {
   'worklet';
-  const from = toLocalPoint(chest, start);
-  const to = toLocalPoint(chest, end);
+  const from = convertToLocalPoint(chest, start);
+  const to = convertToLocalPoint(chest, end);
   const fromX = from.x / BODY.trunkHalfWidth;
   const fromZ = from.z / BODY.trunkHalfDepth;
   const deltaX = to.x / BODY.trunkHalfWidth - fromX;
@@ -55,8 +60,8 @@ export function drawArm(skeleton: Skeleton, camera: Camera, sideSign: SideSign):
   const arm = sideSign === 1 ? skeleton.leftArm : skeleton.rightArm;
   const { chest } = skeleton.body;
   const { shoulderLift, shoulderForward } = skeleton.rig.trunk;
-  const shoulder = project(camera, arm.shoulder);
-  const elbow = project(camera, arm.elbow);
+  const shoulder = projectVector(camera, arm.shoulder);
+  const elbow = projectVector(camera, arm.elbow);
   const hand = projectTransform(camera, arm.hand);
   const forearmAxis = scale(subtract(hand.origin, elbow), 1 / BODY.forearm);
   const cuffStart = lerpVector(elbow, hand.origin, 0.74);
@@ -88,10 +93,10 @@ export function drawArm(skeleton: Skeleton, camera: Camera, sideSign: SideSign):
     hand: drawHand(hand, arm.fingers, lerpVector(elbow, hand.origin, 0.98)),
     palm: drawPalm(hand, arm.fingers),
     isUpperArmInFront:
-      getFrontness(chest, camera, arm.shoulder, arm.elbow) >
+      getSeparatingPlaneFacing(chest, camera, arm.shoulder, arm.elbow) >
       FRONT_THRESHOLD + UPPER_ARM_BIAS * upperArmRecession,
     isForearmInFront:
-      getFrontness(chest, camera, arm.elbow, arm.hand.origin) >
+      getSeparatingPlaneFacing(chest, camera, arm.elbow, arm.hand.origin) >
       FRONT_THRESHOLD + FOREARM_BIAS * forearmRecession,
     nearness: hand.origin.z,
   };

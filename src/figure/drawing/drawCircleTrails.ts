@@ -1,7 +1,7 @@
 import { drawEllipse } from './path';
 import type { Trails } from './slots';
 import type { JointCircle } from '../motion/jointCircles';
-import { type Camera, project } from '../stage/camera';
+import { type Camera, projectVector } from '../stage/camera';
 import { addScaled } from '../vector';
 
 const DOT_COUNT = 15;
@@ -36,7 +36,7 @@ export function drawCircleTrails(
       const radius = firstDotRadius * (1 - 0.7 * progress);
       const isInFront = point.x * camera.near.x + point.z * camera.near.z > 0;
       trails[isInFront ? 'frontTrails' : 'backTrails'] += drawEllipse(
-        project(camera, point),
+        projectVector(camera, point),
         radius,
         radius,
       );

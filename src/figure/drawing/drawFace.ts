@@ -10,7 +10,7 @@ const NOSE_BRIDGE: Ellipsoid = [0, -0.006, 0.046, 0.003, 0.004, 0.003];
 const NOSE_TIP: Ellipsoid = [0, -0.025, 0.051, 0.005, 0.0045, 0.009];
 
 /** A crescent on the face: its ends, and the heights of its two control points. */
-interface Feature {
+type Feature = {
   innerX: number;
   outerX: number;
   innerY: number;
@@ -19,7 +19,7 @@ interface Feature {
   outerZ: number;
   upperY: number;
   lowerY: number;
-}
+};
 
 const EYELID: Feature = {
   innerX: 0.0108,
@@ -43,12 +43,12 @@ const BROW: Feature = {
   lowerY: 0.0118,
 };
 
-export interface FaceDrawing {
+export type FaceDrawing = {
   face: string;
   eyes: string;
   lips: string;
   blush: string;
-}
+};
 
 /** `visibility` shortens the feature toward its inner end as it turns out of sight. */
 function drawFeature(

@@ -52,13 +52,13 @@ const STRANDS: readonly (readonly [Vector, Vector, Vector])[] = [
   [getScalpPoint(-146, -36), getScalpPoint(-158, -16), getScalpPoint(-168, 4)],
 ];
 
-export interface HairDrawing {
+export type HairDrawing = {
   hair: string;
   /** The hair seen past the nape and the forehead, and the bun while it is behind the head. */
   backHair: string;
   frontBun: string;
   hairpin: string;
-}
+};
 
 /** Where the hairline between a visible and a hidden point meets the sphere's silhouette. */
 function getHorizonPoint(center: Vector, from: Vector, to: Vector): Vector {

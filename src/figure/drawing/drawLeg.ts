@@ -3,7 +3,7 @@ import { drawEllipse, drawOpenCapsule, type Point } from './path';
 import type { Frame } from './slots';
 import type { Foot, Leg } from '../skeleton/leg';
 import type { Skeleton } from '../skeleton/skeleton';
-import { type Camera, isViewedFromBehind, project } from '../stage/camera';
+import { type Camera, isViewedFromBehind, projectVector } from '../stage/camera';
 import { transformPoint } from '../transform';
 import { addScaled, lerpVector } from '../vector';
 
@@ -16,26 +16,26 @@ const END_ON_THRESHOLD = 0.9;
 
 type LegPaths = Pick<Frame, `${'far' | 'near'}${'Sole' | 'Shoe' | 'Leg'}`>;
 
-interface FootDrawing {
+type FootDrawing = {
   shoe: string;
   /** The sole and the sock, which are drawn behind the shoe. */
   sole: string;
-}
+};
 
-interface LegDrawing extends FootDrawing {
+type LegDrawing = FootDrawing & {
   trouser: string;
-}
+};
 
 /** A cloth shoe. Its contrasting sole and sock show the angle of the foot. */
 function drawFoot(foot: Foot, sockTop: Point, camera: Camera): FootDrawing {
   'worklet';
-  const up = project(camera, foot.up);
-  const heel = project(camera, lerpVector(foot.heel, foot.ball, 0.14));
-  const ball = project(camera, lerpVector(foot.heel, foot.ball, 0.85));
-  const toe = project(camera, lerpVector(foot.ball, foot.toe, 0.62));
-  const ankle = project(camera, foot.ankle);
+  const up = projectVector(camera, foot.up);
+  const heel = projectVector(camera, lerpVector(foot.heel, foot.ball, 0.14));
+  const ball = projectVector(camera, lerpVector(foot.heel, foot.ball, 0.85));
+  const toe = projectVector(camera, lerpVector(foot.ball, foot.toe, 0.62));
+  const ankle = projectVector(camera, foot.ankle);
   // From behind, the sock hides the instep. The instep is lowered, because the shoe is drawn last.
-  const recession = Math.max(0, -project(camera, foot.heading).z) ** 4;
+  const recession = Math.max(0, -projectVector(camera, foot.heading).z) ** 4;
   const instep = addScaled(lerpVector(heel, ball, 0.75), up, 0.023 - 0.012 * recession);
   return {
     shoe:
@@ -51,9 +51,9 @@ function drawFoot(foot: Foot, sockTop: Point, camera: Camera): FootDrawing {
 
 function drawLeg(leg: Leg, camera: Camera): LegDrawing {
   'worklet';
-  const hip = project(camera, leg.hip);
-  const knee = project(camera, leg.knee);
-  const ankle = project(camera, leg.ankle);
+  const hip = projectVector(camera, leg.hip);
+  const knee = projectVector(camera, leg.knee);
+  const ankle = projectVector(camera, leg.ankle);
   const hem = lerpVector(knee, ankle, 0.95);
   const { shoe, sole } = drawFoot(leg.foot, hem, camera);
   return { shoe, sole, trouser: drawTrouser(hip, knee, hem) };
@@ -69,7 +69,7 @@ export function drawLegs({ body, rig }: Skeleton, camera: Camera): LegPaths {
   if (rig.trunk.seated === 1 && Math.abs(camera.near.z) > END_ON_THRESHOLD) {
     // The legs share one slot, and the pelvis in the other closes the gap between them.
     const pelvis = drawEllipse(
-      project(camera, transformPoint(body.pelvis, 0, -0.016, 0)),
+      projectVector(camera, transformPoint(body.pelvis, 0, -0.016, 0)),
       0.098,
       0.05,
     );
@@ -87,10 +87,10 @@ export function drawLegs({ body, rig }: Skeleton, camera: Camera): LegPaths {
   };
 }
 
-/** A pool of light on the floor, sized by the foot's `weightShare` from 0 to 1. */
+/** An ellipse on the floor, sized by the foot's `weightShare` from 0 to 1. */
 export function drawWeightGlow(foot: Foot, weightShare: number, camera: Camera): string {
   'worklet';
   const { x, z } = lerpVector(foot.heel, foot.toe, 0.5);
   const radius = FULL_GLOW_RADIUS * weightShare ** 0.75;
-  return drawEllipse(project(camera, { x, y: 0, z }), radius, radius * FLOOR_ASPECT);
+  return drawEllipse(projectVector(camera, { x, y: 0, z }), radius, radius * FLOOR_ASPECT);
 }

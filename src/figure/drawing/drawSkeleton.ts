@@ -6,7 +6,7 @@ import { drawTrunk } from './drawTrunk';
 import { drawOpenCapsule } from './path';
 import type { Frame, Trails } from './slots';
 import type { Skeleton } from '../skeleton/skeleton';
-import { type Camera, isViewedFromBehind, project, projectTransform } from '../stage/camera';
+import { type Camera, isViewedFromBehind, projectVector, projectTransform } from '../stage/camera';
 import { transformPoint } from '../transform';
 
 type ForearmPaths = Pick<ArmDrawing, 'forearm' | 'cuff' | 'hand' | 'palm'>;
@@ -19,9 +19,9 @@ export function drawSkeleton(skeleton: Skeleton, camera: Camera, trails: Trails)
   const { feet, trunk } = skeleton.rig;
   const head = {
     ...projectTransform(camera.eyeLevel, skeleton.head),
-    origin: project(camera, skeleton.head.origin),
+    origin: projectVector(camera, skeleton.head.origin),
   };
-  const neckBase = project(camera, transformPoint(chest, 0, 0.03, 0));
+  const neckBase = projectVector(camera, transformPoint(chest, 0, 0.03, 0));
   const { hair, backHair, frontBun, hairpin } = drawHair(head);
   const { face, eyes, lips, blush } = drawFace(head);
   const { jacket, trim } = drawTrunk(skeleton, camera);

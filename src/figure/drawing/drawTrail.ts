@@ -1,5 +1,5 @@
 import { drawEllipse } from './path';
-import { type Camera, PICTURE_SCALE, project } from '../stage/camera';
+import { type Camera, PICTURE_SCALE, projectVector } from '../stage/camera';
 import type { Transform } from '../transform';
 import { addScaled, clamp, type Vector } from '../vector';
 
@@ -18,10 +18,10 @@ export function drawTrail(
   camera: Camera,
 ): string {
   'worklet';
-  const center = project(camera, addScaled(hand.origin, hand.up, WRIST_TO_HAND_CENTER));
-  const start = project(camera, hand.origin);
-  const middle = project(camera, halfwayWrist);
-  const end = project(camera, finalWrist);
+  const center = projectVector(camera, addScaled(hand.origin, hand.up, WRIST_TO_HAND_CENTER));
+  const start = projectVector(camera, hand.origin);
+  const middle = projectVector(camera, halfwayWrist);
+  const end = projectVector(camera, finalWrist);
   let path = '';
   for (let index = 1; index <= DOT_COUNT; index++) {
     const progress = index / DOT_COUNT;

@@ -16,10 +16,10 @@ const END_ON_THRESHOLD = 0.8;
 const MIN_THIGH_LENGTH = 0.08 * PICTURE_SCALE;
 
 /** A bone in the picture. `direction` is a unit vector that points down the leg. */
-interface Segment {
+type Segment = {
   direction: Point;
   length: number;
-}
+};
 
 function createSegment(start: Point, end: Point): Segment {
   'worklet';

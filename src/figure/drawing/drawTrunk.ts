@@ -2,7 +2,7 @@ import { getExtremePoint, projectEllipsoid } from './hull';
 import { drawCurve, drawEllipse, drawOpenCapsule, type Point } from './path';
 import type { Body } from '../skeleton/body';
 import type { Skeleton } from '../skeleton/skeleton';
-import { type Camera, PICTURE_SCALE, project, projectTransform } from '../stage/camera';
+import { type Camera, PICTURE_SCALE, projectVector, projectTransform } from '../stage/camera';
 import { type Transform, transformPoint } from '../transform';
 import {
   addScaled,
@@ -23,18 +23,18 @@ const CLASP_HALF_ANGLE = 0.29;
 const VISIBLE_HALF_ANGLE = 1.3;
 
 /** A horizontal cross-section of the jacket, in the projected transform of a spine joint. */
-interface Section {
+type Section = {
   joint: Transform;
   y: number;
   z: number;
   halfWidth: number;
   halfDepth: number;
-}
+};
 
-export interface TrunkDrawing {
+export type TrunkDrawing = {
   jacket: string;
   trim: string;
-}
+};
 
 /** Control points of the near half of a projected ring, from screen right to screen left. */
 function getNearArc(center: Vector, across: Vector, ahead: Vector): Point[] {
@@ -62,9 +62,9 @@ function getHemArc({ pelvis, leftLeg, rightLeg }: Body, camera: Camera): Point[]
   const stride = scale(subtract(leftThigh, rightThigh), HEM_LENGTH / 2);
   const depth = 0.064 + 0.018 * flexion + 0.55 * Math.abs(dot(stride, pelvis.forward));
   return getNearArc(
-    project(camera, center),
-    project(camera, addScaled(stride, pelvis.left, 0.104 - 0.008 * flexion)),
-    project(camera, sumScaled(pelvis.forward, depth, pelvis.up, 0.02 * flexion)),
+    projectVector(camera, center),
+    projectVector(camera, addScaled(stride, pelvis.left, 0.104 - 0.008 * flexion)),
+    projectVector(camera, sumScaled(pelvis.forward, depth, pelvis.up, 0.02 * flexion)),
   );
 }
 

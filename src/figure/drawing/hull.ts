@@ -3,11 +3,11 @@ import { PICTURE_SCALE } from '../stage/camera';
 import { type Transform, transformPoint } from '../transform';
 
 /** An ellipse in the picture: its center and its symmetric 2x2 shape matrix. */
-export interface Ellipse extends Point {
+export type Ellipse = Point & {
   xx: number;
   xy: number;
   yy: number;
-}
+};
 
 /** A center and three radii, in a body part's local axes. */
 export type Ellipsoid = readonly [

@@ -4,10 +4,10 @@ import { clamp } from '../vector';
 // Points are in picture units and radii in body heights. Closed shapes wind clockwise, so that
 // overlapping shapes in one path fill as their union.
 
-export interface Point {
+export type Point = {
   x: number;
   y: number;
-}
+};
 
 /** Truncates to integers, which format fastest and are never NaN. */
 export function formatPoint(point: Point): string {

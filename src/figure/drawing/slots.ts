@@ -33,12 +33,12 @@ export type TeacherColor =
   | 'translucentWall'
   | 'mortar';
 
-export interface Paint {
+export type Paint = {
   fill?: TeacherColor;
   stroke?: TeacherColor;
   /** In picture units. */
   strokeWidth?: number;
-}
+};
 
 const LINE_WIDTH = 22;
 const TROUSER_LINE_WIDTH = 30;
@@ -110,10 +110,10 @@ export type Trails = Pick<Frame, 'backTrails' | 'frontTrails'>;
 
 export const NO_TRAILS: Trails = { backTrails: '', frontTrails: '' };
 
-export interface Shape {
+export type Shape = {
   path: string;
   paint: Paint;
-}
+};
 
 export function getFrameShapes(frame: Frame): Shape[] {
   return SLOTS.map(({ name, paint }) => ({ path: frame[name], paint })).filter(({ path }) => path);

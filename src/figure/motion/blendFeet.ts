@@ -54,15 +54,21 @@ function moveFoot(from: FootPlacement, to: FootPlacement, progress: number): Foo
 export function blendFeet(
   [a, b, c, d]: readonly [FeetRig, FeetRig, FeetRig, FeetRig],
   progress: number,
-  at: SplinePosition,
+  splinePosition: SplinePosition,
   isSeated: boolean,
 ): FeetRig {
   'worklet';
   const feet = {
-    left: blendFields(a.left, b.left, c.left, d.left, at),
-    right: blendFields(a.right, b.right, c.right, d.right, at),
-    leftWeight: blendMonotone(a.leftWeight, b.leftWeight, c.leftWeight, d.leftWeight, at),
-    oneLegged: lerp(b.oneLegged, c.oneLegged, at.change),
+    left: blendFields(a.left, b.left, c.left, d.left, splinePosition),
+    right: blendFields(a.right, b.right, c.right, d.right, splinePosition),
+    leftWeight: blendMonotone(
+      a.leftWeight,
+      b.leftWeight,
+      c.leftWeight,
+      d.leftWeight,
+      splinePosition,
+    ),
+    oneLegged: lerp(b.oneLegged, c.oneLegged, splinePosition.change),
   };
   const side = isFootMoving(b.left, c.left) ? 'left' : 'right';
   const staysInAir = b[side].lift > 0 && c[side].lift > 0;
@@ -81,11 +87,11 @@ export function blendFeet(
   feet.leftWeight = unloaded;
 
   if (travelTime < 0) {
-    const ratio = (at.previousRatio * unloadDuration) / totalDuration;
+    const ratio = (splinePosition.previousRatio * unloadDuration) / totalDuration;
     const unloadAt = createSplinePosition(1 + travelTime / unloadDuration, ratio, 0);
     feet.leftWeight = blendMonotone(a.leftWeight, b.leftWeight, unloaded, unloaded, unloadAt);
   } else if (travelTime > TRAVEL_DURATION && loadDuration > 0) {
-    const ratio = (at.nextRatio * loadDuration) / totalDuration;
+    const ratio = (splinePosition.nextRatio * loadDuration) / totalDuration;
     const loadAt = createSplinePosition((travelTime - TRAVEL_DURATION) / loadDuration, 0, ratio);
     feet.leftWeight = blendMonotone(unloaded, unloaded, c.leftWeight, d.leftWeight, loadAt);
   }

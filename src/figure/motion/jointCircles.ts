@@ -1,13 +1,12 @@
 import type { Side } from '@/domain/movement/moveTiming';
 
 import type { CirclingJoint } from '../pose';
-import { type Body, solveBody } from '../skeleton/body';
+import { type Body, NEUTRAL_BREATH_LEVEL, solveBody } from '../skeleton/body';
 import type { Rig } from '../skeleton/rig';
 import { getDirection, lerpVector, scale, type Vector } from '../vector';
 
 export const POSES_PER_CIRCLE = 4;
 
-const BREATH_LEVEL = 0.5;
 /** Wide enough for the trail to clear the body part that it surrounds. */
 const CIRCLE_RADII: Record<CirclingJoint, number> = {
   toes: 0.06,
@@ -17,11 +16,11 @@ const CIRCLE_RADII: Record<CirclingJoint, number> = {
 };
 
 /** The axes lead from `center` to the circle's points at the first and second key poses. */
-export interface JointCircle {
+export type JointCircle = {
   center: Vector;
   firstAxis: Vector;
   secondAxis: Vector;
-}
+};
 
 type JointLocator = (body: Body) => Vector;
 
@@ -45,7 +44,7 @@ export function createJointCircles(
   side: Side,
 ): JointCircle[] {
   const [first, second, third, fourth] = rigs.map(({ trunk, feet }) =>
-    solveBody(trunk, feet, BREATH_LEVEL),
+    solveBody(trunk, feet, NEUTRAL_BREATH_LEVEL),
   );
   if (!first || !second || !third || !fourth || rigs.length > POSES_PER_CIRCLE) {
     throw new RangeError(`trail "${joint}" needs ${POSES_PER_CIRCLE} poses, got ${rigs.length}.`);

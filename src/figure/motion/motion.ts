@@ -19,11 +19,11 @@ import { type Skeleton, solveSkeleton } from '../skeleton/skeleton';
 import { lerp } from '../vector';
 
 /** A choreography's resolved key poses. Plain data, so a worklet can capture it. */
-export interface Motion extends Record<Side, readonly Rig[]> {
+export type Motion = Record<Side, readonly Rig[]> & {
   neutral: Rig;
   /** Null when the trails follow the hands. */
   circles: Record<Side, readonly JointCircle[]> | null;
-}
+};
 
 export function createMotion({ poses, neutralPose, prop, trail }: Choreography): Motion {
   const left = poses.map((pose) => resolvePose(pose, 'left', prop));
@@ -43,20 +43,44 @@ function getRig(motion: Motion, { poseSide, poseIndex }: PoseReference): Rig {
   return motion[poseSide][poseIndex] ?? motion.neutral;
 }
 
-function blendArm(a: ArmRig, b: ArmRig, c: ArmRig, d: ArmRig, at: SplinePosition): ArmRig {
+function blendArm(
+  a: ArmRig,
+  b: ArmRig,
+  c: ArmRig,
+  d: ArmRig,
+  splinePosition: SplinePosition,
+): ArmRig {
   'worklet';
-  const supported = lerp(b.supported, c.supported, at.change);
+  const supported = lerp(b.supported, c.supported, splinePosition.change);
   return {
-    wristInChest: blendArc(a.wristInChest, b.wristInChest, c.wristInChest, d.wristInChest, at),
+    wristInChest: blendArc(
+      a.wristInChest,
+      b.wristInChest,
+      c.wristInChest,
+      d.wristInChest,
+      splinePosition,
+    ),
     wristInRoom:
       supported > 0
-        ? blendFields(a.wristInRoom, b.wristInRoom, c.wristInRoom, d.wristInRoom, at)
+        ? blendFields(a.wristInRoom, b.wristInRoom, c.wristInRoom, d.wristInRoom, splinePosition)
         : b.wristInRoom,
-    reach: blendMonotone(a.reach, b.reach, c.reach, d.reach, at),
+    reach: blendMonotone(a.reach, b.reach, c.reach, d.reach, splinePosition),
     supported,
-    elbowInChest: blendArc(a.elbowInChest, b.elbowInChest, c.elbowInChest, d.elbowInChest, at),
-    wristAngles: blendFields(a.wristAngles, b.wristAngles, c.wristAngles, d.wristAngles, at),
-    fingers: blendFields(a.fingers, b.fingers, c.fingers, d.fingers, at),
+    elbowInChest: blendArc(
+      a.elbowInChest,
+      b.elbowInChest,
+      c.elbowInChest,
+      d.elbowInChest,
+      splinePosition,
+    ),
+    wristAngles: blendFields(
+      a.wristAngles,
+      b.wristAngles,
+      c.wristAngles,
+      d.wristAngles,
+      splinePosition,
+    ),
+    fingers: blendFields(a.fingers, b.fingers, c.fingers, d.fingers, splinePosition),
   };
 }
 
@@ -68,7 +92,7 @@ export function blendRig(motion: Motion, schedule: MoveSchedule, phase: MovePhas
   const to = getKeyframe(schedule, keyframeIndex + 1);
   const next = getKeyframe(schedule, keyframeIndex + 2);
   const seconds = to.timeSec - from.timeSec;
-  const at = createSplinePosition(
+  const splinePosition = createSplinePosition(
     progress,
     seconds / (from.timeSec - previous.timeSec || seconds),
     seconds / (next.timeSec - to.timeSec || seconds),
@@ -79,11 +103,16 @@ export function blendRig(motion: Motion, schedule: MoveSchedule, phase: MovePhas
   const c = getRig(motion, to);
   const d = getRig(motion, next);
   return {
-    trunk: blendFields(a.trunk, b.trunk, c.trunk, d.trunk, at),
-    feet: blendFeet([a.feet, b.feet, c.feet, d.feet], progress, at, b.trunk.seated === 1),
-    head: blendFields(a.head, b.head, c.head, d.head, at),
-    leftArm: blendArm(a.leftArm, b.leftArm, c.leftArm, d.leftArm, at),
-    rightArm: blendArm(a.rightArm, b.rightArm, c.rightArm, d.rightArm, at),
+    trunk: blendFields(a.trunk, b.trunk, c.trunk, d.trunk, splinePosition),
+    feet: blendFeet(
+      [a.feet, b.feet, c.feet, d.feet],
+      progress,
+      splinePosition,
+      b.trunk.seated === 1,
+    ),
+    head: blendFields(a.head, b.head, c.head, d.head, splinePosition),
+    leftArm: blendArm(a.leftArm, b.leftArm, c.leftArm, d.leftArm, splinePosition),
+    rightArm: blendArm(a.rightArm, b.rightArm, c.rightArm, d.rightArm, splinePosition),
   };
 }
 

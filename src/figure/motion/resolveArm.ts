@@ -6,7 +6,7 @@ import type { ArmRig, FingerRig, SideSign, WristAngles } from '../skeleton/rig';
 import { solveTwoBone } from '../skeleton/twoBone';
 import {
   createTransform,
-  toLocalDirection,
+  convertToLocalDirection,
   type Transform,
   transformDirection,
   transformPoint,
@@ -47,13 +47,13 @@ const FINGER_RIGS: Record<HandShape, FingerRig> = {
   point: { curl: 0.9, indexCurl: 0, spread: 1 },
 };
 
-function toSignedVector({ x, y, z }: Vector, sideSign: SideSign): Vector {
+function applySideSign({ x, y, z }: Vector, sideSign: SideSign): Vector {
   return { x: x * sideSign, y, z };
 }
 
 /** The palm's center, with the axes in which the target's directions are written. */
 function locatePalm(body: Body, target: HandTarget, sideSign: SideSign): Transform {
-  const { x, y, z } = toSignedVector(target.position, sideSign);
+  const { x, y, z } = applySideSign(target.position, sideSign);
   switch (target.anchor) {
     case 'chest':
       return { ...body.chest, origin: transformPoint(body.chest, x, y - BODY.shoulderHeight, z) };
@@ -88,11 +88,11 @@ function getDefaultFingers(palm: Vector, forearm: Vector, chest: Transform): Vec
 }
 
 function getWristAngles(neutralHand: Transform, thumb: Vector, fingers: Vector): WristAngles {
-  const localThumb = toLocalDirection(neutralHand, thumb);
+  const localThumb = convertToLocalDirection(neutralHand, thumb);
   const signedRoll = Math.atan2(-localThumb.z, localThumb.x) / RADIANS_PER_DEGREE;
   const roll = clamp(signedRoll, -MAX_PRONATION, MAX_SUPINATION);
   const rolledHand = rotateHand(neutralHand, { roll, flexion: 0, deviation: 0 });
-  const localFingers = toLocalDirection(rolledHand, fingers);
+  const localFingers = convertToLocalDirection(rolledHand, fingers);
   const flexion = Math.atan2(localFingers.z, localFingers.y) / RADIANS_PER_DEGREE;
   const deviation = Math.asin(clamp(localFingers.x, -1, 1)) / RADIANS_PER_DEGREE;
   return {
@@ -107,10 +107,10 @@ export function resolveArm(body: Body, target: HandTarget, sideSign: SideSign): 
   const { chest } = body;
   const shoulder = sideSign === 1 ? body.leftShoulder : body.rightShoulder;
   const anchor = locatePalm(body, target, sideSign);
-  const palm = normalize(transformDirection(anchor, toSignedVector(target.palm, sideSign)));
-  const reachInChest = toLocalDirection(chest, getDirection(shoulder, anchor.origin));
+  const palm = normalize(transformDirection(anchor, applySideSign(target.palm, sideSign)));
+  const reachInChest = convertToLocalDirection(chest, getDirection(shoulder, anchor.origin));
   const elbow = target.elbow ?? getDefaultElbow(reachInChest, sideSign);
-  const elbowInChest = orthonormalize(toSignedVector(elbow, sideSign), reachInChest);
+  const elbowInChest = orthonormalize(applySideSign(elbow, sideSign), reachInChest);
   const pole = transformDirection(chest, elbowInChest);
   const isSupported = target.anchor === 'room' || target.anchor === 'thigh';
 
@@ -120,7 +120,7 @@ export function resolveArm(body: Body, target: HandTarget, sideSign: SideSign): 
     const limb = solveTwoBone(shoulder, wrist, pole, BODY.upperArm, BODY.forearm);
     const neutralHand = getNeutralHand(limb, sideSign);
     const fingerHint = target.fingers
-      ? transformDirection(anchor, toSignedVector(target.fingers, sideSign))
+      ? transformDirection(anchor, applySideSign(target.fingers, sideSign))
       : getDefaultFingers(palm, neutralHand.up, chest);
     const fingers = orthonormalize(fingerHint, palm);
     wristAngles = getWristAngles(neutralHand, scale(cross(palm, fingers), sideSign), fingers);
@@ -131,7 +131,7 @@ export function resolveArm(body: Body, target: HandTarget, sideSign: SideSign): 
   }
 
   return {
-    wristInChest: toLocalDirection(chest, subtract(wrist, shoulder)),
+    wristInChest: convertToLocalDirection(chest, subtract(wrist, shoulder)),
     reach: getDistance(shoulder, wrist),
     wristInRoom: wrist,
     supported: isSupported ? 1 : 0,

@@ -3,7 +3,7 @@ import type { Side } from '@/domain/movement/moveTiming';
 import { resolveArm } from './resolveArm';
 import { BODY } from '../dimensions';
 import type { Gaze, Pose, Prop } from '../pose';
-import { solveBody } from '../skeleton/body';
+import { NEUTRAL_BREATH_LEVEL, solveBody } from '../skeleton/body';
 import type { ArmRig, FeetRig, HeadRig, Rig, SideSign, TrunkRig } from '../skeleton/rig';
 import { clamp, RADIANS_PER_DEGREE } from '../vector';
 
@@ -66,7 +66,7 @@ export function resolvePose(pose: Pose, side: Side, prop: Prop | undefined): Rig
   const sideSign = side === 'left' ? 1 : -1;
   const feet = resolveFeet(pose, side);
   const trunk = resolveTrunk(pose, sideSign);
-  const body = solveBody(trunk, feet, 0.5);
+  const body = solveBody(trunk, feet, NEUTRAL_BREATH_LEVEL);
 
   const { leftHand, rightHand = leftHand, gaze = {} } = pose;
   const isBesideCounter = prop?.kind === 'counter' && prop.placement === 'left';

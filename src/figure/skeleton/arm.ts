@@ -15,13 +15,13 @@ import {
   type Vector,
 } from '../vector';
 
-export interface Arm {
+export type Arm = {
   shoulder: Vector;
   elbow: Vector;
   /** At the wrist. Local x points to the thumb, y along the fingers and z out of the palm. */
   hand: Transform;
   fingers: FingerRig;
-}
+};
 
 /** The hand with a straight wrist and its thumb toward the inside of the elbow. */
 export function getNeutralHand(limb: TwoBoneSolution, sideSign: SideSign): Transform {

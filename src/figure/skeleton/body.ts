@@ -4,13 +4,16 @@ import { BODY, CHAIR } from '../dimensions';
 import { createTransform, type Transform, transformPoint } from '../transform';
 import { addScaled, lerp, RADIANS_PER_DEGREE, type Vector } from '../vector';
 
+/** Halfway between an exhale and an inhale. */
+export const NEUTRAL_BREATH_LEVEL = 0.5;
+
 const MAX_LEG_REACH = BODY.thigh + BODY.shin - 0.0005;
 const HEIGHT_BLEND_DISTANCE = 0.003;
 const ANKLE_TO_BALANCE_POINT = 0.015;
 const SEATED_WEIGHT_SHIFT = 0.06;
 const INHALE_SPINE_GROWTH = 0.022;
 
-interface Torso {
+type Torso = {
   /** The spine, from the hip joints up to the shoulder line. */
   pelvis: Transform;
   waist: Transform;
@@ -18,12 +21,12 @@ interface Torso {
   chest: Transform;
   leftShoulder: Vector;
   rightShoulder: Vector;
-}
+};
 
-export interface Body extends Torso {
+export type Body = Torso & {
   leftLeg: Leg;
   rightLeg: Leg;
-}
+};
 
 /** The greatest height of a pelvis at (`x`, `z`) from which the leg still reaches `foot`. */
 function getMaxPelvisHeight(
@@ -88,7 +91,8 @@ export function solveTorso(origin: Vector, trunk: TrunkRig, breathLevel: number)
   'worklet';
   // An arch tips the pelvis forward and the chest back, which curves the spine between them.
   const pelvis = createTransform(origin, trunk.pelvisTurn, trunk.hinge + trunk.arch, 0);
-  const segmentLength = BODY.spineSegment * (1 + INHALE_SPINE_GROWTH * (breathLevel - 0.5));
+  const segmentLength =
+    BODY.spineSegment * (1 + INHALE_SPINE_GROWTH * (breathLevel - NEUTRAL_BREATH_LEVEL));
   const waist = extendSpine(pelvis, trunk, 0.5, segmentLength);
   const ribs = extendSpine(waist, trunk, 0.9, segmentLength);
   const chest = extendSpine(ribs, trunk, 1, segmentLength);

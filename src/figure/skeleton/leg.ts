@@ -9,13 +9,12 @@ import {
   lerpVector,
   RADIANS_PER_DEGREE,
   sumScaled,
+  UP,
   type Vector,
 } from '../vector';
 
-const UP: Vector = { x: 0, y: 1, z: 0 };
-
 /** `heel`, `ball` and `toe` are on the sole. */
-export interface Foot {
+export type Foot = {
   ankle: Vector;
   heel: Vector;
   ball: Vector;
@@ -24,14 +23,14 @@ export interface Foot {
   heading: Vector;
   /** Unit normal of the sole. */
   up: Vector;
-}
+};
 
-export interface Leg {
+export type Leg = {
   hip: Vector;
   knee: Vector;
   ankle: Vector;
   foot: Foot;
-}
+};
 
 export function solveFoot(placement: FootPlacement, sideSign: SideSign): Foot {
   'worklet';

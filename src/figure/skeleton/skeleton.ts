@@ -8,7 +8,7 @@ import type { Vector } from '../vector';
 const CHEST_TO_NECK_PIVOT = 0.064;
 const NECK_PIVOT_TO_HEAD = 0.064;
 
-export interface Skeleton {
+export type Skeleton = {
   rig: Rig;
   breathLevel: number;
   body: Body;
@@ -16,7 +16,7 @@ export interface Skeleton {
   head: Transform;
   leftArm: Arm;
   rightArm: Arm;
-}
+};
 
 function solveHead(chest: Transform, { trunk, head }: Rig): Transform {
   'worklet';

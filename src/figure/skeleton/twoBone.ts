@@ -9,12 +9,12 @@ import {
 
 const MIN_REACH = 0.06;
 
-export interface TwoBoneSolution {
+export type TwoBoneSolution = {
   joint: Vector;
   end: Vector;
   /** Unit vector from the root-to-end line toward the joint. */
   bendDirection: Vector;
-}
+};
 
 /** Two-bone inverse kinematics. The joint bends toward `pole`; an unreachable target is clamped. */
 export function solveTwoBone(

@@ -2,12 +2,10 @@ import type { TeacherView } from '@/domain/records/profile';
 
 import type { Choreography, ViewAngle } from '../pose';
 import type { Transform } from '../transform';
-import { lerp, RADIANS_PER_DEGREE, scale, sumScaled, type Vector } from '../vector';
+import { lerp, RADIANS_PER_DEGREE, scale, sumScaled, UP, type Vector } from '../vector';
 
 /** Picture units per body height: large enough for integer coordinates to move smoothly. */
 export const PICTURE_SCALE = 10_000;
-
-const UP: Vector = { x: 0, y: 1, z: 0 };
 
 /** Degrees above the horizon. */
 const FRONT_TILT = 10;
@@ -32,17 +30,17 @@ const VIEW_YAWS: Record<ViewAngle, Record<TeacherView, number>> = {
 };
 
 /** The picture's axes in room coordinates. */
-interface Projection {
+type Projection = {
   right: Vector;
   down: Vector;
   /** Unit vector toward the viewer. */
   near: Vector;
-}
+};
 
-export interface Camera extends Projection {
+export type Camera = Projection & {
   /** For the head, which appears bowed when it is seen from above. */
   eyeLevel: Projection;
-}
+};
 
 /** `yaw` and `tilt` are in degrees. */
 function createProjection(yaw: number, tilt: number, isFromBehind: boolean): Projection {
@@ -79,7 +77,7 @@ export function isViewedFromBehind(camera: Camera): boolean {
 }
 
 /** Orthographic. The result's x and y are in picture units; z is nearness in body heights. */
-export function project({ right, down, near }: Projection, { x, y, z }: Vector): Vector {
+export function projectVector({ right, down, near }: Projection, { x, y, z }: Vector): Vector {
   'worklet';
   return {
     x: x * right.x + z * right.z,
@@ -92,9 +90,9 @@ export function project({ right, down, near }: Projection, { x, y, z }: Vector):
 export function projectTransform(projection: Projection, transform: Transform): Transform {
   'worklet';
   return {
-    origin: project(projection, transform.origin),
-    left: project(projection, transform.left),
-    up: project(projection, transform.up),
-    forward: project(projection, transform.forward),
+    origin: projectVector(projection, transform.origin),
+    left: projectVector(projection, transform.left),
+    up: projectVector(projection, transform.up),
+    forward: projectVector(projection, transform.forward),
   };
 }

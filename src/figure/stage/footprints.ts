@@ -1,4 +1,4 @@
-import { type Camera, project } from './camera';
+import { type Camera, projectVector } from './camera';
 import { drawPolygon } from '../drawing/path';
 import type { FootPlacement } from '../pose';
 import { solveFoot } from '../skeleton/leg';
@@ -22,7 +22,7 @@ function drawFootprint(placement: FootPlacement, sideSign: SideSign, camera: Cam
         across,
         HALF_WIDTH * Math.sin(angle),
       );
-      return project(camera, addScaled(center, offset, 1));
+      return projectVector(camera, addScaled(center, offset, 1));
     }),
   );
 }

@@ -1,4 +1,4 @@
-import { type Camera, PICTURE_SCALE, project } from './camera';
+import { type Camera, PICTURE_SCALE, projectVector } from './camera';
 import { drawFootprints } from './footprints';
 import { createChair } from './props/chair';
 import { createCounter } from './props/counter';
@@ -11,7 +11,7 @@ import type { Skeleton } from '../skeleton/skeleton';
 import { transformPoint } from '../transform';
 import type { Vector } from '../vector';
 
-/** Covers the thickness of a limb around its landmarks, and leaves some air. */
+/** Covers the thickness of a limb around its landmarks, plus padding. */
 const STAGE_MARGIN = 0.042 * PICTURE_SCALE;
 const EDGE_PADDING = 0.012 * PICTURE_SCALE;
 const FLOOR_MARGIN_X = 0.085 * PICTURE_SCALE;
@@ -19,20 +19,20 @@ const FLOOR_MARGIN_Y = 0.04 * PICTURE_SCALE;
 /** Keeps the floor wider than the weight glow when the feet are close together. */
 const MIN_FLOOR_POINTS: Vector[] = [-0.14, 0.14].map((x) => ({ x, y: 0, z: 0 }));
 
-export interface Bounds {
+type Bounds = {
   x: number;
   y: number;
   width: number;
   height: number;
-}
+};
 
 /** Everything about a picture that does not change while the teacher moves. */
-export interface Stage {
+export type Stage = {
   camera: Camera;
   bounds: Bounds;
   background: Shape[];
   foreground: Shape[];
-}
+};
 
 function getBounds(points: readonly Point[], marginX: number, marginY: number): Bounds {
   const xValues = points.map((point) => point.x);
@@ -101,7 +101,7 @@ function createPropParts(
 function drawPropParts(parts: readonly PropPart[], camera: Camera): Shape[] {
   return parts.map(({ polygons, paint }) => ({
     path: polygons
-      .map((points) => drawPolygon(points.map((point) => project(camera, point))))
+      .map((points) => drawPolygon(points.map((point) => projectVector(camera, point))))
       .join(''),
     paint,
   }));
@@ -123,7 +123,7 @@ export function fitStage(
     ...propPoints,
   ];
   const floor = getBounds(
-    floorPoints.map((point) => project(camera, { ...point, y: 0 })),
+    floorPoints.map((point) => projectVector(camera, { ...point, y: 0 })),
     FLOOR_MARGIN_X,
     FLOOR_MARGIN_Y,
   );
@@ -140,7 +140,7 @@ export function fitStage(
   const showsFloor = framing === 'wholeBody';
   const landmarks = skeletons.flatMap((skeleton) => getLandmarks(skeleton, framing));
   const subject = getBounds(
-    [...landmarks, ...(showsFloor ? propPoints : [])].map((point) => project(camera, point)),
+    [...landmarks, ...(showsFloor ? propPoints : [])].map((point) => projectVector(camera, point)),
     STAGE_MARGIN,
     STAGE_MARGIN,
   );

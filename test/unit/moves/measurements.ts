@@ -3,7 +3,7 @@ import type { Prop } from '@/figure/pose';
 import type { Arm } from '@/figure/skeleton/arm';
 import type { Foot, Leg } from '@/figure/skeleton/leg';
 import type { Skeleton } from '@/figure/skeleton/skeleton';
-import { toLocalPoint, transformPoint } from '@/figure/transform';
+import { convertToLocalPoint, transformPoint } from '@/figure/transform';
 import {
   clamp,
   dot,
@@ -59,7 +59,7 @@ export function getJoints({ body, head, leftArm, rightArm }: Skeleton) {
 /** 0 on or outside the trunk's surface and 1 on the spine. */
 export function getTrunkPenetration({ body }: Skeleton, point: Vector) {
   const depths = [body.pelvis, body.waist, body.ribs].map((joint) => {
-    const { x, y, z } = toLocalPoint(joint, point);
+    const { x, y, z } = convertToLocalPoint(joint, point);
     if (y < 0 || y > BODY.spineSegment) return 0;
     return 1 - Math.hypot(x / BODY.trunkHalfWidth, z / BODY.trunkHalfDepth);
   });

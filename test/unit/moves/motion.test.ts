@@ -8,7 +8,7 @@ import { TEACHER_VIEWS } from '@/domain/records/profile';
 import { drawFrame } from '@/figure/drawFrame';
 import { createMotion, sampleSkeleton } from '@/figure/motion/motion';
 import { createAnimatedScene } from '@/figure/scene';
-import { PICTURE_SCALE, project } from '@/figure/stage/camera';
+import { PICTURE_SCALE, projectVector } from '@/figure/stage/camera';
 import { getLandmarks } from '@/figure/stage/stage';
 import { getDistance, type Vector } from '@/figure/vector';
 
@@ -72,7 +72,7 @@ describe.each(listMoves().map((move) => [move.id, move] as const))('%s', (id, mo
           max: 0,
           measure: ({ skeleton }) =>
             getLandmarks(skeleton, choreography.framing).map((landmark) => {
-              const { x, y } = project(camera, landmark);
+              const { x, y } = projectVector(camera, landmark);
               const inset = Math.min(
                 x - bounds.x,
                 bounds.x + bounds.width - x,

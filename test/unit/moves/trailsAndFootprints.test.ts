@@ -7,7 +7,7 @@ import { SIDES } from '@/domain/movement/moveTiming';
 import { drawFrame } from '@/figure/drawFrame';
 import { createMotion, sampleSkeleton } from '@/figure/motion/motion';
 import { createAnimatedScene } from '@/figure/scene';
-import { PICTURE_SCALE, project } from '@/figure/stage/camera';
+import { PICTURE_SCALE, projectVector } from '@/figure/stage/camera';
 
 function createFacingScene(moveId: MoveId) {
   const { versions, timing, defaultSec } = getMove(moveId);
@@ -28,7 +28,7 @@ describe('a circle trail', () => {
 
     const distances = [0.5, 1.5, 2.5, 3.5, 4.5, 5.5].map((elapsedSec) => {
       const { body } = sampleSkeleton(motion, schedule, elapsedSec);
-      const toe = project(stage.camera, body[`${side}Leg`].foot.toe);
+      const toe = projectVector(stage.camera, body[`${side}Leg`].foot.toe);
       const dot = getFirstDotCenter(
         drawFrame(motion, stage.camera, schedule, elapsedSec).frontTrails,
       );

@@ -7,7 +7,7 @@ import { TEACHER_VIEWS, type TeacherView } from '@/domain/records/profile';
 import { drawFrame } from '@/figure/drawFrame';
 import { sampleSkeleton } from '@/figure/motion/motion';
 import { createAnimatedScene } from '@/figure/scene';
-import { createCamera, project } from '@/figure/stage/camera';
+import { createCamera, projectVector } from '@/figure/stage/camera';
 
 describe.each(['facing', 'behind'] as const)('in the %s view', (view) => {
   test.each([
@@ -20,7 +20,7 @@ describe.each(['facing', 'behind'] as const)('in the %s view', (view) => {
     const { leftArm, rightArm } = sampleSkeleton(motion, createLoopSchedule(timing, side), 4);
     const raisedArm = leftArm.elbow.y > rightArm.elbow.y ? leftArm : rightArm;
 
-    expect(Math.sign(project(stage.camera, raisedArm.hand.origin).x)).toBe(expectedSign);
+    expect(Math.sign(projectVector(stage.camera, raisedArm.hand.origin).x)).toBe(expectedSign);
   });
 });
 

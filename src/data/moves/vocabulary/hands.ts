@@ -46,17 +46,19 @@ type DirectionName = keyof typeof DIRECTIONS;
 /** A list is summed: `['up', 'up', 'back']` is up, tilted a little toward the body. */
 type Direction = DirectionName | readonly DirectionName[];
 
-interface HandOptions {
+type HandOptions = {
   fingers?: Direction;
   elbow?: Direction;
   shape?: HandShape;
   /** Added to the named position. */
   offset?: Partial<Vector>;
-}
+};
 
-function toVector(direction: Direction): Vector {
+function convertToVector(direction: Direction): Vector {
   if (typeof direction === 'string') return DIRECTIONS[direction];
-  return direction.map(toVector).reduce((a, b) => ({ x: a.x + b.x, y: a.y + b.y, z: a.z + b.z }));
+  return direction
+    .map(convertToVector)
+    .reduce((a, b) => ({ x: a.x + b.x, y: a.y + b.y, z: a.z + b.z }));
 }
 
 /** A hand at exact coordinates. See `HandTarget` for the meaning of `position` under each anchor. */
@@ -70,9 +72,9 @@ export function anchorHand(
   return {
     anchor,
     position: { x: position.x + x, y: position.y + y, z: position.z + z },
-    palm: toVector(palm),
-    fingers: fingers && toVector(fingers),
-    elbow: elbow && toVector(elbow),
+    palm: convertToVector(palm),
+    fingers: fingers && convertToVector(fingers),
+    elbow: elbow && convertToVector(elbow),
     shape,
   };
 }

@@ -11,12 +11,12 @@ export type Range = readonly [min: number, max: number];
 export type Box = Record<keyof Vector, Range>;
 
 /** Polygons in the room that share a paint. A polygon of two points is a line. */
-export interface PropPart {
+export type PropPart = {
   polygons: Vector[][];
   paint: Paint;
   /** True when the part is drawn over the teacher. */
   isInFront?: boolean;
-}
+};
 
 /** Of the two faces of `box` that are perpendicular to `axis`, the one that `camera` sees. */
 export function getVisibleFace(box: Box, axis: keyof Vector, camera: Camera): Vector[] {
