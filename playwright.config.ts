@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { getChromiumLaunchOptions } from './dev/chromium';
@@ -6,7 +8,7 @@ export default defineConfig({
   testDir: 'test/browser',
   globalSetup: require.resolve('./test/browser/support/globalSetup'),
   fullyParallel: true,
-  workers: '100%',
+  workers: availableParallelism(),
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'line',
