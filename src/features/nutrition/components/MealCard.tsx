@@ -8,32 +8,27 @@ import { ListItem } from '@/components/ui/ListItem';
 import type { MealSlot } from '@/domain/nutrition/mealEntryDraft';
 import { sumNutrients } from '@/domain/nutrition/nutrients';
 import type { MealEntry } from '@/domain/records/mealEntry';
+import { addCalendarDays } from '@/domain/time/localDate';
 import { useTheme } from '@/theme/useTheme';
 
 import { MealHeader } from './MealHeader';
 import { RepeatMealItem } from './RepeatMealItem';
 import { useFoods } from '../hooks/useFoods';
+import { useSlotEntries } from '../hooks/useSlotEntries';
 import { formatCalories, formatPortion, getEntryText } from '../model/foodText';
 
 type MealCardProps = {
   slot: MealSlot;
-  entries: readonly MealEntry[];
-  /** The entries of the same meal one day earlier. */
-  previousEntries: readonly MealEntry[];
   onAddFood: () => void;
   onEditEntry: (entry: MealEntry) => void;
 };
 
-export function MealCard({
-  slot,
-  entries,
-  previousEntries,
-  onAddFood,
-  onEditEntry,
-}: MealCardProps): ReactElement {
+export function MealCard({ slot, onAddFood, onEditEntry }: MealCardProps): ReactElement {
   const { t } = useTranslation();
   const { isCompact } = useTheme();
   const { findFood } = useFoods();
+  const entries = useSlotEntries(slot);
+  const previousEntries = useSlotEntries({ ...slot, date: addCalendarDays(slot.date, -1) });
   const isEmpty = entries.length === 0;
 
   return (

@@ -14,7 +14,6 @@ import { ListCard } from '@/components/ui/ListCard';
 import { ListItem } from '@/components/ui/ListItem';
 import { Text } from '@/components/ui/Text';
 import { type MealEntry, MEALS } from '@/domain/records/mealEntry';
-import { addCalendarDays } from '@/domain/time/localDate';
 import { useTheme } from '@/theme/useTheme';
 
 import { DaySummaryCard } from '../components/DaySummaryCard';
@@ -31,9 +30,7 @@ export function DiaryScreen(): ReactElement {
   const { isCompact } = useTheme();
   const { date, today, pastDate, selectDate } = useTabDate();
   const [editedEntry, setEditedEntry] = useState<MealEntry>();
-  const previousDate = addCalendarDays(date, -1);
   const { entries } = useMealEntries(date, date);
-  const { entries: previousEntries } = useMealEntries(previousDate, previousDate);
 
   return (
     <TabScreen
@@ -51,8 +48,6 @@ export function DiaryScreen(): ReactElement {
           <MealCard
             key={meal}
             slot={{ date, meal }}
-            entries={entries.filter((entry) => entry.meal === meal)}
-            previousEntries={previousEntries.filter((entry) => entry.meal === meal)}
             onAddFood={() =>
               router.navigate({ pathname: '/nutrition/add', params: { meal, date: pastDate } })
             }
