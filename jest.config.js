@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -29,4 +31,8 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 180_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  maxWorkers: availableParallelism(),
+  testTimeout: 180_000,
+};
