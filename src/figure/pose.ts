@@ -89,11 +89,20 @@ export type Prop =
 
 /**
  * `corner` is `front` with a side view that suits a step to the corner.
+ * `seatedFront` is turned just enough to show the thighs and the seat.
  * `nearFront` shows both a forward reach and a sideways one.
  * At `pastProfile` and `back`, a wall or counter that she faces is beyond her and hides nothing.
  */
 export type ViewAngle =
-  'front' | 'corner' | 'nearFront' | 'threeQuarter' | 'side' | 'profile' | 'pastProfile' | 'back';
+  | 'front'
+  | 'corner'
+  | 'seatedFront'
+  | 'nearFront'
+  | 'threeQuarter'
+  | 'side'
+  | 'profile'
+  | 'pastProfile'
+  | 'back';
 export type Framing = 'wholeBody' | 'upperBody' | 'lowerBody';
 export type CirclingJoint = 'toes' | 'heel' | 'hips' | 'shoulders';
 /** The body part whose path is drawn ahead of it. */

@@ -21,6 +21,7 @@ const BACK_TURNED_THRESHOLD = -0.3;
 const VIEW_YAWS: Record<ViewAngle, Record<TeacherView, number>> = {
   front: { facing: 0, side: 72, behind: 0 },
   corner: { facing: 0, side: 32, behind: 0 },
+  seatedFront: { facing: 17, side: 72, behind: 0 },
   nearFront: { facing: 28, side: 84, behind: 24 },
   threeQuarter: { facing: 42, side: 84, behind: 30 },
   side: { facing: 67, side: 88, behind: 56 },

@@ -12,7 +12,7 @@ export const SEATED_CLOUD_HANDS = defineMove({
   traditionalName: { chinese: '云手', pinyin: 'yún shǒu' },
   position: 'chair',
   pattern: 'alternating',
-  bestAngle: 'front',
+  bestAngle: 'seatedFront',
   defaultSec: 60,
   loads: ['shoulders', 'back'],
   repetitionsPerBreath: 1,

@@ -20,7 +20,7 @@ export const SEATED_HEAVEN_EARTH = defineMove({
   traditionalName: { chinese: '调理脾胃须单举', pinyin: 'tiáo lǐ pí wèi xū dān jǔ' },
   position: 'chair',
   pattern: 'alternating',
-  bestAngle: 'front',
+  bestAngle: 'seatedFront',
   defaultSec: 48,
   loads: ['shoulders', 'wrists'],
   poses: [

@@ -13,7 +13,7 @@ export const SEATED_LOOK_BACK = defineMove({
   traditionalName: { chinese: '五劳七伤往后瞧', pinyin: 'wǔ láo qī shāng wǎng hòu qiáo' },
   position: 'chair',
   pattern: 'alternating',
-  bestAngle: 'front',
+  bestAngle: 'seatedFront',
   defaultSec: 48,
   loads: ['neck', 'shoulders'],
   poses: [

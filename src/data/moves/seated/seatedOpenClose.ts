@@ -10,7 +10,7 @@ export const SEATED_OPEN_CLOSE = defineMove({
   traditionalName: { chinese: '开合手', pinyin: 'kāi hé shǒu' },
   position: 'chair',
   pattern: 'symmetric',
-  bestAngle: 'front',
+  bestAngle: 'nearFront',
   defaultSec: 40,
   loads: ['shoulders', 'wrists'],
   poses: [
@@ -49,5 +49,4 @@ export const SEATED_OPEN_CLOSE = defineMove({
       easier: { leftHand: placeHand('belly', 'mid', 'inward', { offset: { y: 0.03 } }) },
     },
   ],
-  easier: { bestAngle: 'nearFront' },
 });

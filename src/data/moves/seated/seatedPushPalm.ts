@@ -11,7 +11,7 @@ export const SEATED_PUSH_PALM = defineMove({
   traditionalName: { chinese: '转腰推掌', pinyin: 'zhuǎn yāo tuī zhǎng' },
   position: 'chair',
   pattern: 'alternating',
-  bestAngle: 'front',
+  bestAngle: 'seatedFront',
   defaultSec: 48,
   loads: ['back', 'shoulders', 'wrists'],
   poses: [

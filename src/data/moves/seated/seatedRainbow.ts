@@ -11,7 +11,7 @@ export const SEATED_RAINBOW = defineMove({
   traditionalName: { chinese: '挥舞彩虹', pinyin: 'huī wǔ cǎi hóng' },
   position: 'chair',
   pattern: 'alternating',
-  bestAngle: 'front',
+  bestAngle: 'seatedFront',
   defaultSec: 48,
   loads: ['shoulders', 'back', 'neck'],
   poses: [

@@ -15,7 +15,7 @@ export const SEATED_SETTLE = defineMove({
   traditionalName: { chinese: '按掌平气', pinyin: 'àn zhǎng píng qì' },
   position: 'chair',
   pattern: 'symmetric',
-  bestAngle: 'front',
+  bestAngle: 'nearFront',
   defaultSec: 50,
   loads: ['shoulders'],
   poses: [

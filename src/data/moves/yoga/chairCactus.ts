@@ -21,7 +21,7 @@ export const CHAIR_CACTUS = defineMove({
   text: TEXT,
   position: 'chair',
   pattern: 'symmetric',
-  bestAngle: 'front',
+  bestAngle: 'seatedFront',
   defaultSec: 48,
   loads: ['shoulders', 'back'],
   poses: [

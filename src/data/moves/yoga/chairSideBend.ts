@@ -21,7 +21,7 @@ export const CHAIR_SIDE_BEND = defineMove({
   text: TEXT,
   position: 'chair',
   pattern: 'alternating',
-  bestAngle: 'front',
+  bestAngle: 'seatedFront',
   defaultSec: 48,
   loads: ['back', 'shoulders'],
   poses: [
