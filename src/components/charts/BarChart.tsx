@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { type DimensionValue, View } from 'react-native';
-import Svg, { Line } from 'react-native-svg';
+import { StyleSheet, View } from 'react-native';
+import Svg, { G, Line, Rect } from 'react-native-svg';
 
-import { createStylesHook } from '@/theme/createStylesHook';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
 import { ChartLabel } from './ChartLabel';
@@ -23,31 +22,44 @@ type BarChartProps = {
   description: string;
 };
 
-function GoalLine({ height }: { height: number }): ReactElement {
+function GoalLine({ x }: { x: string }): ReactElement {
   const { colors } = useTheme();
-  const x = GOAL_LINE_WIDTH / 2;
   return (
-    <Svg width={GOAL_LINE_WIDTH} height={height}>
-      <Line
-        x1={x}
-        x2={x}
-        y1={0}
-        y2={height}
-        stroke={colors.text}
-        strokeDasharray={[5, 3]}
-        strokeWidth={GOAL_LINE_WIDTH}
-      />
-    </Svg>
+    <Line
+      x1={x}
+      x2={x}
+      y1={0}
+      y2="100%"
+      stroke={colors.text}
+      strokeDasharray={[5, 3]}
+      strokeWidth={GOAL_LINE_WIDTH}
+    />
+  );
+}
+
+type BarShapeProps = { rowIndex: number; width: string; isEmphasized: boolean };
+
+function BarShape({ rowIndex, width, isEmphasized }: BarShapeProps): ReactElement {
+  const { colors } = useTheme();
+  const geometry = {
+    y: rowIndex * ROW_HEIGHT + (ROW_HEIGHT - BAR_THICKNESS) / 2,
+    height: BAR_THICKNESS,
+    rx: BAR_THICKNESS / 2,
+  };
+  return (
+    <G>
+      <Rect {...geometry} width="100%" fill={colors.inset} />
+      <Rect {...geometry} width={width} fill={colors.accent} opacity={isEmphasized ? 1 : 0.65} />
+    </G>
   );
 }
 
 /** The bars are horizontal because five-digit values do not fit above seven columns on a phone. */
 export function BarChart({ bars, goal, goalLabel, description }: BarChartProps): ReactElement {
-  const styles = useStyles();
   // The 15% margin keeps the goal line off the rounded ends of the tracks.
   const maxValue = Math.max(goal * 1.15, ...bars.map(({ value }) => value));
 
-  function convertToPercentage(value: number): DimensionValue {
+  function convertToPercentage(value: number): string {
     return `${(100 * value) / maxValue}%`;
   }
 
@@ -62,22 +74,17 @@ export function BarChart({ bars, goal, goalLabel, description }: BarChartProps):
           ))}
         </View>
         <View style={styles.plot}>
-          {bars.map(({ key, value, isEmphasized }) => (
-            <View key={key} style={styles.row}>
-              <View style={styles.track}>
-                <View
-                  style={[
-                    styles.bar,
-                    !isEmphasized && styles.mutedBar,
-                    { width: convertToPercentage(value) },
-                  ]}
-                />
-              </View>
-            </View>
-          ))}
-          <View style={[styles.goalLine, { left: convertToPercentage(goal) }]}>
-            <GoalLine height={bars.length * ROW_HEIGHT} />
-          </View>
+          <Svg width="100%" height={bars.length * ROW_HEIGHT}>
+            {bars.map(({ key, value, isEmphasized }, rowIndex) => (
+              <BarShape
+                key={key}
+                rowIndex={rowIndex}
+                width={convertToPercentage(value)}
+                isEmphasized={isEmphasized}
+              />
+            ))}
+            <GoalLine x={convertToPercentage(goal)} />
+          </Svg>
         </View>
         <View>
           {bars.map(({ key, valueLabel, isEmphasized }) => (
@@ -90,22 +97,20 @@ export function BarChart({ bars, goal, goalLabel, description }: BarChartProps):
         </View>
       </View>
       <View style={styles.legend}>
-        <GoalLine height={LEGEND_LINE_HEIGHT} />
+        <Svg width={GOAL_LINE_WIDTH} height={LEGEND_LINE_HEIGHT}>
+          <GoalLine x="50%" />
+        </Svg>
         <ChartLabel style={styles.legendLabel}>{goalLabel}</ChartLabel>
       </View>
     </View>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   chart: { gap: SPACING.sm },
   columns: { flexDirection: 'row', gap: SPACING.md },
   row: { justifyContent: 'center', height: ROW_HEIGHT },
   plot: { flex: 1 },
-  track: { overflow: 'hidden', borderRadius: RADIUS.full, backgroundColor: colors.inset },
-  bar: { height: BAR_THICKNESS, borderRadius: RADIUS.full, backgroundColor: colors.accent },
-  mutedBar: { opacity: 0.65 },
-  goalLine: { position: 'absolute', top: 0, marginLeft: -GOAL_LINE_WIDTH / 2 },
   legend: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
   legendLabel: { flexShrink: 1 },
-}));
+});

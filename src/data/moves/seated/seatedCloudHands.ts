@@ -38,7 +38,7 @@ export const SEATED_CLOUD_HANDS = defineMove({
       cue: createSidedCue(`${TEXT}.cues.drift`),
       stance: SEATED,
       leftHand: placeHand('face', 'midCenter', 'back', {
-        offset: { x: 0.065, y: 0.02 },
+        offset: { x: 0.065, y: -0.025 },
         elbow: ['down', 'outward'],
       }),
       rightHand: placeHand('belly', 'near', ['back', 'inward'], { offset: { x: -0.05, y: 0.035 } }),
