@@ -1,6 +1,7 @@
 import { defineMove } from '../defineMove';
 import { createSidedCue } from '../moveDefinition';
 import { halveTurn } from '../vocabulary/adjustments';
+import { CLOUD_HANDS_ARMS } from '../vocabulary/cloudHandsArms';
 import { LAP, placeHand } from '../vocabulary/hands';
 import { SEATED } from '../vocabulary/stances';
 
@@ -23,29 +24,14 @@ export const SEATED_CLOUD_HANDS = defineMove({
       stance: SEATED,
       weight: [40, 60],
       waist: -25,
-      leftHand: placeHand('shoulder', 'midAcross', 'back'),
-      rightHand: placeHand('ribs', 'mid', ['down', 'down', 'front'], {
-        offset: { x: 0.1, y: 0.02, z: -0.03 },
-      }),
-      gaze: 'leftHand',
-      easier: {
-        leftHand: placeHand('chest', 'midAcross', 'back', { offset: { y: 0.02 } }),
-        rightHand: placeHand('belly', 'mid', 'down', { offset: { x: 0.1, y: 0.03, z: -0.03 } }),
-      },
+      ...CLOUD_HANDS_ARMS.start,
     },
     {
       seconds: 1.6,
       cue: createSidedCue(`${TEXT}.cues.drift`),
       stance: SEATED,
-      leftHand: placeHand('face', 'midCenter', 'back', {
-        offset: { x: 0.065, y: -0.025 },
-        elbow: ['down', 'outward'],
-      }),
+      ...CLOUD_HANDS_ARMS.middle,
       rightHand: placeHand('belly', 'near', ['back', 'inward'], { offset: { x: -0.05, y: 0.035 } }),
-      gaze: 'leftHand',
-      easier: {
-        leftHand: placeHand('chest', 'midCenter', 'back', { offset: { x: 0.04, y: 0.04 } }),
-      },
     },
     {
       seconds: 1.6,
@@ -53,17 +39,7 @@ export const SEATED_CLOUD_HANDS = defineMove({
       stance: SEATED,
       weight: [60, 40],
       waist: 25,
-      leftHand: placeHand('face', 'mid', ['front', 'inward'], {
-        offset: { x: 0.06, y: 0.01, z: -0.02 },
-      }),
-      rightHand: placeHand('ribs', 'nearAcross', ['back', 'up'], { offset: { y: -0.03 } }),
-      gaze: 'leftHand',
-      easier: {
-        leftHand: placeHand('chest', 'mid', ['front', 'inward'], {
-          fingers: 'up',
-          offset: { x: 0.12, y: 0.04, z: -0.03 },
-        }),
-      },
+      ...CLOUD_HANDS_ARMS.end,
     },
   ],
   neutralPose: { stance: SEATED, leftHand: LAP },
