@@ -14,9 +14,8 @@ type RangeSelector<T> = (
   endDate: LocalDate,
 ) => readonly T[];
 
-// Selectors run after every action, so the date arithmetic and the page schemas are cached.
+// Selectors run after every action, so the date arithmetic is cached.
 const listMonthsMemoized = weakMapMemoize(listMonths);
-const getPageMemoized = weakMapMemoize(getPage);
 
 export function getPageByDate<C extends PagedCollection>(
   collection: C,
@@ -38,7 +37,7 @@ export function createRangeSelector<C extends PagedCollection>(
   );
   return (state, startDate, endDate) => {
     const pages = listMonthsMemoized(startDate, endDate).map((month) =>
-      selectDocument(state, getPageMemoized(collection, month)),
+      selectDocument(state, getPage(collection, month)),
     );
     return filterPages(startDate, endDate, ...pages);
   };

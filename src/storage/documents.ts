@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 
 import { LANGUAGES } from '@/domain/localization/language';
@@ -77,7 +78,7 @@ export function getCollection(documentName: string): StoredCollection {
   return documentName.split('/')[0] as StoredCollection;
 }
 
-export function getPage<C extends PagedCollection>(
+function definePage<C extends PagedCollection>(
   collection: C,
   month: YearMonth,
 ): ListDocument<RecordByCollection[C]> {
@@ -88,6 +89,9 @@ export function getPage<C extends PagedCollection>(
     getKey,
   });
 }
+
+/** Memoized, because selectors call it after every action and a definition builds a schema. */
+export const getPage = weakMapMemoize(definePage);
 
 /** Ignores the names that denote no document, such as those of set-aside copies. */
 export function findDocuments(names: readonly string[]): DocumentDefinition[] {
